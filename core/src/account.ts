@@ -1,0 +1,18 @@
+import { z } from 'zod';
+
+import { countrySchema } from './catalog';
+import { timestampSchema } from './time';
+
+export const reminderTimeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
+
+export const userSchema = z.object({
+  id: z.uuid(),
+  /** The e-mail address that signs in. */
+  authSubject: z.string(),
+  createdAt: timestampSchema,
+  country: countrySchema.nullable(),
+  isPremium: z.boolean(),
+  premiumExpiresAt: timestampSchema.nullable(),
+  reminderTime: reminderTimeSchema.nullable(),
+});
+export type User = z.infer<typeof userSchema>;

@@ -1,0 +1,38 @@
+import { z } from 'zod';
+
+import { bookIdSchema } from './book';
+
+export const LEVELS = ['A2', 'B1', 'B2', 'C1'] as const;
+export type Level = (typeof LEVELS)[number];
+
+export const countrySchema = z.string().regex(/^[A-Z]{2}$/);
+
+export const catalogBookSchema = z.object({
+  id: bookIdSchema,
+  title: z.string(),
+  author: z.string(),
+  description: z.string(),
+  level: z.enum(LEVELS),
+  kind: z.enum(['story', 'novel']),
+  /** A retelling is model-written. */
+  edition: z.enum(['original', 'abridged', 'retelling']),
+  firstPublished: z.int().nullable(),
+  wordCount: z.int(),
+  chapterCount: z.int(),
+  /** Running words in each frequency band. */
+  bandCounts: z.array(z.int()),
+  countries: z.array(countrySchema),
+  /** A path on the API. */
+  coverUrl: z.string(),
+  contentVersion: z.int(),
+});
+export type CatalogBook = z.infer<typeof catalogBookSchema>;
+
+export const catalogSchema = z.object({ books: z.array(catalogBookSchema) });
+
+/** A learner's pace, look-ups included. */
+const WORDS_PER_MINUTE = 120;
+
+export function readingMinutes(wordCount: number): number {
+  return Math.max(1, Math.round(wordCount / WORDS_PER_MINUTE));
+}

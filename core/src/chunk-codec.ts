@@ -1,0 +1,166 @@
+import { BLOCK_KINDS, placeOf, type Analysis, type Block, type Sentence } from './book';
+import type { PartOfSpeech } from './translation';
+
+export const CHUNK_FORMAT = 1;
+
+/** An analysis whose lemma is an edit of the surface, so that many words share one pattern. */
+type Pattern = [cut: number, suffix: string, pos: PartOfSpeech, form: string, sense: string | null];
+
+/**
+ * `spans` has a length for each token, preceded by `-1 - gap` when the gap before it is not one.
+ * `codes` has 0 for a token analysed as the same word last was, or else pattern and band, each + 1.
+ */
+type PackedSentence = [
+  start: number,
+  length: number,
+  spans: number[],
+  codes: number[],
+  expressions?: PackedExpression[],
+];
+type PackedExpression = [
+  tokens: number[],
+  lemma: string,
+  pos: PartOfSpeech,
+  form: string,
+  sense: string | null,
+  band: number | null,
+];
+type PackedBlock = [kind: number, place: number, sentences: PackedSentence[]];
+
+/** How a chunk travels and rests. Texts sit together because they compress better so. */
+export type PackedChunk = {
+  format: typeof CHUNK_FORMAT;
+  texts: string[];
+  patterns: Pattern[];
+  blocks: PackedBlock[];
+};
+
+function patternOf(word: string, { lemma, pos, form, sense }: Analysis): Pattern {
+  let shared = 0;
+  while (shared < word.length && word[shared] === lemma[shared]) shared += 1;
+  return [word.length - shared, lemma.slice(shared), pos, form, sense];
+}
+
+export function packChunk(blocks: Block[]): PackedChunk {
+  const patterns: Pattern[] = [];
+  const patternCodes = new Map<string, number>();
+  const lastCodes = new Map<string, [code: number, band: number]>();
+
+  function codeOf(pattern: Pattern): number {
+    const key = pattern.join('\t');
+    const code = patternCodes.get(key) ?? patterns.push(pattern);
+    patternCodes.set(key, code);
+    return code;
+  }
+
+  function packSentence(sentence: Sentence, block: Block): PackedSentence {
+    const spans: number[] = [];
+    const codes: number[] = [];
+    let end = -1;
+    for (const token of sentence.tokens) {
+      if (token.start - end !== 1) spans.push(end - token.start - 1);
+      spans.push(token.end - token.start);
+      end = token.end;
+
+      const word = token.surface.toLowerCase();
+      const code = codeOf(patternOf(word, token));
+      const band = (token.band ?? -1) + 1;
+      const last = lastCodes.get(word);
+      if (last?.[0] === code && last[1] === band) {
+        codes.push(0);
+      } else {
+        codes.push(code, band);
+        lastCodes.set(word, [code, band]);
+      }
+    }
+    const packed: PackedSentence = [
+      placeOf(sentence) - block.place,
+      sentence.text.length,
+      spans,
+      codes,
+    ];
+    if (sentence.expressions.length > 0) {
+      packed[4] = sentence.expressions.map((e) => [
+        e.tokens,
+        e.lemma,
+        e.pos,
+        e.form,
+        e.sense,
+        e.band,
+      ]);
+    }
+    return packed;
+  }
+
+  return {
+    format: CHUNK_FORMAT,
+    texts: blocks.map((block) => block.text),
+    patterns,
+    blocks: blocks.map((block) => [
+      BLOCK_KINDS.indexOf(block.kind),
+      block.place,
+      block.sentences.map((sentence) => packSentence(sentence, block)),
+    ]),
+  };
+}
+
+function present<T>(value: T | undefined): T {
+  if (value === undefined) throw new Error('This chunk is damaged.');
+  return value;
+}
+
+/** Throws when the chunk is damaged or in a format that this release does not know. */
+export function unpackChunk(chunk: PackedChunk): Block[] {
+  if (chunk.format !== CHUNK_FORMAT) throw new Error('This chunk has an unknown format.');
+  const lastAnalyses = new Map<string, Analysis>();
+
+  function unpackSentence(packed: PackedSentence, blockText: string, blockPlace: number): Sentence {
+    const [offset, length, spans, codes, expressions = []] = packed;
+    const sentence: Sentence = {
+      id: String(blockPlace + offset),
+      text: blockText.slice(offset, offset + length),
+      tokens: [],
+      expressions: expressions.map(([tokens, lemma, pos, form, sense, band]) => ({
+        tokens,
+        lemma,
+        pos,
+        form,
+        sense,
+        band,
+      })),
+    };
+    let end = -1;
+    let gap = 1;
+    let next = 0;
+    for (const span of spans) {
+      if (span < 0) {
+        gap = -1 - span;
+        continue;
+      }
+      const start = end + gap;
+      end = start + span;
+      gap = 1;
+      const surface = sentence.text.slice(start, end);
+      const word = surface.toLowerCase();
+      const code = present(codes[next++]);
+      if (code !== 0) {
+        const [cut, suffix, pos, form, sense] = present(chunk.patterns[code - 1]);
+        const band = present(codes[next++]) - 1;
+        const lemma = word.slice(0, word.length - cut) + suffix;
+        lastAnalyses.set(word, { lemma, pos, form, sense, band: band < 0 ? null : band });
+      }
+      sentence.tokens.push({ surface, start, end, ...present(lastAnalyses.get(word)) });
+    }
+    return sentence;
+  }
+
+  return chunk.blocks.map(([kind, place, sentences], index) => {
+    const text = present(chunk.texts[index]);
+    return {
+      kind: present(BLOCK_KINDS[kind]),
+      place,
+      text,
+      sentences: sentences.map((sentence) => unpackSentence(sentence, text, place)),
+    };
+  });
+}

@@ -1,0 +1,15 @@
+const NOT_PART_OF_A_WORD = /[^\p{L}\p{M}\p{N}\s]/gu;
+
+/** The key a word or expression is looked up by: lower case, no punctuation, accents kept. */
+export function normalizeWord(text: string): string {
+  return collapseSpaces(text.toLowerCase().replace(NOT_PART_OF_A_WORD, '').normalize('NFC'));
+}
+
+/** For searching: ignores case and accents. */
+export function foldText(text: string): string {
+  return collapseSpaces(text.toLowerCase().normalize('NFD').replace(/\p{M}/gu, ''));
+}
+
+export function collapseSpaces(text: string): string {
+  return text.replace(/\s+/g, ' ').trim();
+}

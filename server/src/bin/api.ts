@@ -1,0 +1,17 @@
+import { startApi } from '../api';
+import { createSmtpMailer } from '../auth/smtp-mailer';
+import { runMain } from '../lifecycle';
+import { openContext } from '../open-context';
+import { apiSettingsSchema, parseSettings } from '../settings';
+import { startSentenceEngine } from '../translate/engines/start-engine';
+
+runMain(async () => {
+  const context = await openContext(parseSettings(apiSettingsSchema));
+  return startApi({
+    ...context,
+    mailer: createSmtpMailer(context.settings),
+    // docs/releasing.md shows how to connect a store.
+    purchaseVerifier: null,
+    sentenceEngine: startSentenceEngine(context),
+  });
+});

@@ -1,0 +1,6 @@
+import type { WorkerContext } from '../context';
+import type { Jobs } from '../jobs/queue';
+
+export function catalogJobs(_context: WorkerContext): Jobs {
+  return { tasks: {} };
+}

@@ -1,0 +1,5 @@
+import type { Sequelize } from 'sequelize';
+
+export function defineReaderDataModels(_sequelize: Sequelize) {
+  return {};
+}

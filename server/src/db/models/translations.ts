@@ -1,0 +1,5 @@
+import type { Sequelize } from 'sequelize';
+
+export function defineTranslationModels(_sequelize: Sequelize) {
+  return {};
+}

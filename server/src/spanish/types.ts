@@ -1,0 +1,20 @@
+import type { Sentence } from '@glosa/core/book';
+import type { Conjugation, Reading } from '@glosa/core/translation';
+
+/** `start` is the sentence's offset in its paragraph. */
+export type AnalyzedSentence = Omit<Sentence, 'id'> & { start: number };
+
+/** All that the server knows of the language. */
+export type Spanish = {
+  /** Changes whenever the rules or the loaded dictionaries do. Stored books then get re-analysed. */
+  version: string;
+  /** False when Wiktionary could not be had, and only the learner's dictionary answers. */
+  hasReference: boolean;
+  /** The sentences cover every character of the paragraph but the white space between them. */
+  analyze(paragraph: string): AnalyzedSentence[];
+  /** Takes a `normalizeWord` key. Includes every reading and sense that `analyze` can give it. */
+  readings(key: string): Reading[];
+  conjugate(lemma: string): Conjugation | null;
+  /** Today's spelling, with literary attached pronouns moved before their verb. */
+  modernize(sentence: string): string;
+};

@@ -1,0 +1,5 @@
+import type { IRouter } from 'express';
+
+import type { ApiContext } from '../context';
+
+export function translateRoutes(_router: IRouter, _context: ApiContext): void {}

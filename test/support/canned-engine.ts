@@ -1,0 +1,7 @@
+export function createCannedEngine() {
+  return {
+    ready: () => 'canned',
+    translate: async (text) => `English for: ${text}`,
+    stop: async () => {},
+  };
+}
