@@ -7,6 +7,20 @@ export type Level = (typeof LEVELS)[number];
 
 export const countrySchema = z.string().regex(/^[A-Z]{2}$/);
 
+/** The query of the catalog and book routes. An empty country is the same as none. */
+export const countryQuerySchema = z.object({
+  country: z
+    .string()
+    .toUpperCase()
+    .pipe(countrySchema.or(z.literal('')))
+    .optional(),
+});
+
+export const chunkRequestSchema = z.object({
+  index: z.coerce.number().pipe(z.int32().nonnegative()),
+  version: z.coerce.number().int().optional(),
+});
+
 export const catalogBookSchema = z.object({
   id: bookIdSchema,
   title: z.string(),

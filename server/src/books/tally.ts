@@ -1,0 +1,31 @@
+import type { Block } from '@glosa/core/book';
+import { BAND_COUNT } from '@glosa/core/frequency';
+import { normalizeWord } from '@glosa/core/text';
+
+/** Counts a book's sentences and vocabulary as its chunks go by. */
+export class Tally {
+  words = 0;
+  sentences = 0;
+  readonly bandCounts = new Array<number>(BAND_COUNT).fill(0);
+  private readonly surfaces = new Set<string>();
+
+  add(blocks: Block[]): this {
+    for (const { tokens, expressions } of blocks.flatMap((block) => block.sentences)) {
+      this.sentences += 1;
+      this.words += tokens.length;
+      for (const { surface, band } of tokens) {
+        this.surfaces.add(surface);
+        if (band !== null) this.bandCounts[band] = (this.bandCounts[band] ?? 0) + 1;
+      }
+      for (const expression of expressions) {
+        this.surfaces.add(expression.tokens.map((index) => tokens[index]?.surface).join(' '));
+      }
+    }
+    return this;
+  }
+
+  /** The distinct keys that the words and expressions are looked up by. */
+  lookupKeys(): string[] {
+    return [...new Set(Array.from(this.surfaces, normalizeWord))].filter(Boolean).sort();
+  }
+}
