@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
 
 import { DAY_MS } from '@glosa/core/time';
 import { startApi } from '@glosa/server/api';
@@ -93,6 +94,12 @@ export async function startTestApi({ environment = {}, ...services } = {}) {
       const worker = await startWorker({ ...context, db: await openDatabase(settings) });
       workers.add(worker);
       return { stop: () => workers.delete(worker) && worker.stop() };
+    },
+
+    /** Waits until the queue holds no job that is due. */
+    async jobsDone() {
+      const due = 'SELECT 1 FROM graphile_worker.jobs WHERE run_at <= now() LIMIT 1';
+      while (await context.db.sequelize.query(due, { plain: true })) await setTimeout(50);
     },
 
     async stop() {

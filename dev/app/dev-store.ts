@@ -1,0 +1,5 @@
+import type { Device } from '@/types/device';
+
+export function withDevStore(device: Device): Device {
+  return device;
+}

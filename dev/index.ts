@@ -1,0 +1,5 @@
+import { registerRootComponent } from 'expo';
+
+import { DevRoot } from './app/dev-root';
+
+registerRootComponent(DevRoot);

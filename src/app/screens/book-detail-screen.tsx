@@ -1,0 +1,3 @@
+export function BookDetailScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function EditWordScreen() {
+  return null;
+}

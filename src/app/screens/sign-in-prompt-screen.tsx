@@ -1,0 +1,3 @@
+export function SignInPromptScreen() {
+  return null;
+}

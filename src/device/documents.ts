@@ -1,0 +1,3 @@
+import type { Documents } from '@/types/documents';
+
+export const phoneDocuments: Documents = {};

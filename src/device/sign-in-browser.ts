@@ -1,0 +1,3 @@
+import type { SignInBrowser } from '@/types/sign-in';
+
+export const phoneSignInBrowser: SignInBrowser = {};

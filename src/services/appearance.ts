@@ -1,0 +1,5 @@
+import type { KeyValueStorage } from '@/types/device';
+
+export async function loadAppearance(_storage: KeyValueStorage) {
+  return {};
+}

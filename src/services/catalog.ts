@@ -1,0 +1,5 @@
+import type { AccountContext } from './context';
+
+export function createCatalog(_context: AccountContext) {
+  return {};
+}

@@ -1,0 +1,21 @@
+import type { User } from '@glosa/core/account';
+
+import type { ApiClient } from '@/api/client';
+import type { Store } from '@/stores/store';
+import type { Device, FileStorage, KeyValueStorage } from '@/types/device';
+
+/** What a service that belongs to one account, or to the guest, is built from. */
+export type AccountContext = {
+  device: Device;
+  api: ApiClient;
+  storage: KeyValueStorage;
+  files: FileStorage;
+  /** Null for a guest. */
+  user: Store<User | null>;
+  /** Takes the server's newer copy of this account. */
+  receiveUser(user: User): Promise<void>;
+  /** False while the phone has no network, or the last request got no answer. */
+  online: Store<boolean>;
+  /** Registers clean-up for when the reader leaves this account. */
+  onClose(cleanUp: () => void): void;
+};

@@ -1,0 +1,5 @@
+import type { AccountContext } from './context';
+
+export function createPremium(_context: AccountContext) {
+  return {};
+}

@@ -1,0 +1,1 @@
+export type Documents = Record<string, never>;

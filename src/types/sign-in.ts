@@ -1,0 +1,1 @@
+export type SignInBrowser = Record<string, never>;

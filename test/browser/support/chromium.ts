@@ -1,0 +1,19 @@
+import which from 'which';
+
+const executablePath =
+  process.env.CHROMIUM_PATH ??
+  ['chromium', 'chromium-browser', 'google-chrome']
+    .map((name) => which.sync(name, { nothrow: true }))
+    .find(Boolean);
+
+if (!executablePath) throw new Error('Put Chromium on your PATH, or set CHROMIUM_PATH to it.');
+
+export const launchOptions = { executablePath, args: ['--disable-gpu', '--disable-quic'] };
+
+export const PHONE = {
+  viewport: { width: 390, height: 844 },
+  hasTouch: true,
+  isMobile: true,
+  locale: 'en-US',
+  timezoneId: 'America/New_York',
+};
