@@ -1,0 +1,71 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Icon } from '@/components/ui/icon';
+import { Radius, Space, type ColorName } from '@/constants/theme';
+import { usePalette } from '@/hooks/use-palette';
+
+export const BUBBLE_TAIL = 6;
+
+type BubbleProps = {
+  text: string;
+  /** For a remark, such as "Name", which must not be mistaken for a translation. */
+  muted?: boolean;
+};
+
+const fillOf = (muted?: boolean): ColorName => (muted ? 'textSecondary' : 'accent');
+
+export function BubbleBody({ text, muted }: BubbleProps) {
+  const backgroundColor = usePalette()[fillOf(muted)];
+  return (
+    <View style={[styles.body, !muted && styles.withChevron, { backgroundColor }]}>
+      <AppText
+        variant={muted ? 'small' : 'strong'}
+        color="onAccent"
+        maxFontSizeMultiplier={1.4}
+        centered
+        style={styles.text}>
+        {text}
+      </AppText>
+      {!muted && <Icon name="chevron-right" size={16} color="onAccent" />}
+    </View>
+  );
+}
+
+export function BubbleTail({ muted }: Pick<BubbleProps, 'muted'>) {
+  return <View style={[styles.tail, { borderTopColor: usePalette()[fillOf(muted)] }]} />;
+}
+
+/** A gloss that points down at whatever is centred under it. */
+export function Bubble(props: BubbleProps) {
+  return (
+    <View style={styles.bubble}>
+      <BubbleBody {...props} />
+      <BubbleTail muted={props.muted} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bubble: { alignItems: 'center' },
+  body: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: 32,
+    paddingHorizontal: 10,
+    paddingVertical: Space.xs,
+    borderRadius: Radius.card,
+    boxShadow: '0 2px 6px rgba(0, 0, 0, 0.25)',
+  },
+  withChevron: { paddingRight: Space.xs },
+  text: { flexShrink: 1 },
+  tail: {
+    width: 0,
+    borderTopWidth: BUBBLE_TAIL,
+    borderLeftWidth: BUBBLE_TAIL,
+    borderRightWidth: BUBBLE_TAIL,
+    borderLeftColor: 'transparent',
+    borderRightColor: 'transparent',
+  },
+});

@@ -1,0 +1,68 @@
+import { expect } from '@playwright/test';
+
+export const pageLines = (page) => page.getByTestId('page-line');
+
+export const bubble = (page) => page.getByTestId('bubble');
+
+/** The page's lines, joined by spaces. */
+export async function pageText(page) {
+  await pageLines(page).first().waitFor();
+  return (await pageLines(page).allTextContents()).join(' ');
+}
+
+/** Where Chromium has drawn each word of the page. */
+export function drawnWords(page) {
+  return pageLines(page).evaluateAll((lines) =>
+    lines.flatMap((line) =>
+      [...line.textContent.matchAll(/[\p{L}\p{M}\p{N}]+/gu)].map(({ 0: word, index }) => {
+        const range = new Range();
+        range.setStart(line.firstChild, index);
+        range.setEnd(line.firstChild, index + word.length);
+        const { x, y, width, height } = range.getBoundingClientRect();
+        return { word, x, y, width, height };
+      }),
+    ),
+  );
+}
+
+async function pointAt(page, word, nth) {
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  const find = async () => (await drawnWords(page)).filter((drawn) => drawn.word === word)[nth];
+  await expect.poll(async () => (await find())?.width, `"${word}" on the page`).toBeGreaterThan(0);
+  const { x, y, width, height } = await find();
+  await page.mouse.move(x + width / 2, y + height / 2);
+}
+
+/** `nth` counts from 0 among the page's words that are written exactly so. */
+export async function tapWord(page, word, nth = 0) {
+  await pointAt(page, word, nth);
+  await page.mouse.down();
+  await page.mouse.up();
+}
+
+/** Keeps pressing until the sentence is marked, whatever then opens over it. */
+export async function holdWord(page, word, nth = 0) {
+  await pointAt(page, word, nth);
+  await page.mouse.down();
+  await page.getByTestId('sentence-mark').first().waitFor({ state: 'attached' });
+  await page.mouse.up();
+}
+
+/** Swipes without waiting for a new page, since a guest may be asked to sign in instead. */
+export async function swipePage(page, direction = 1) {
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  const { x, y, width, height } = await page.getByTestId('page').boundingBox();
+  const [middle, reach] = [x + width / 2, (direction * width) / 4];
+  await page.mouse.move(middle + reach, y + height - 4);
+  await page.mouse.down();
+  await page.mouse.move(middle - reach, y + height - 4, { steps: 4 });
+  await page.mouse.up();
+}
+
+/** Turns forwards, or backwards with -1, and waits until the page is gone. */
+export async function turnPage(page, direction = 1) {
+  await pageLines(page).first().waitFor();
+  const before = await pageLines(page).allTextContents();
+  await swipePage(page, direction);
+  await expect.poll(() => pageLines(page).allTextContents()).not.toEqual(before);
+}
