@@ -1,9 +1,10 @@
 import type { AccountContext } from '../context';
 import type { UserData } from '../user-data/user-data';
+import { createUploads } from './uploads';
 
 export function createImports(
-  _context: AccountContext,
-  _userData: Pick<UserData, 'library' | 'sync'>,
+  context: AccountContext,
+  userData: Pick<UserData, 'library' | 'sync'>,
 ) {
-  return {};
+  return createUploads(context, (item) => userData.library.receive(item));
 }
