@@ -1,0 +1,71 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState } from 'react';
+import { RefreshControl, StyleSheet, View } from 'react-native';
+
+import { Space } from '@/constants/theme';
+import { usePalette } from '@/hooks/use-palette';
+import { showFailure } from '@/services/failure';
+
+// By default the list holds on to the rows in view, which hides a new first row.
+const FOLLOW_THE_TOP = { disabled: true };
+
+type CardListProps<Item> = Pick<
+  FlashListProps<Item>,
+  | 'data'
+  | 'renderItem'
+  | 'keyExtractor'
+  | 'ListHeaderComponent'
+  | 'ListFooterComponent'
+  | 'ListEmptyComponent'
+> & {
+  onPull(): Promise<unknown>;
+  /** The list returns to its top whenever this changes. */
+  view?: unknown;
+};
+
+function Gap() {
+  return <View style={styles.gap} />;
+}
+
+/** A tab's list of cards, of any length, that is pulled down to refresh. */
+export function CardList<Item>({ onPull, view, ...rows }: CardListProps<Item>) {
+  const palette = usePalette();
+  const list = useRef<FlashListRef<Item>>(null);
+  const [refreshing, setRefreshing] = useState(false);
+
+  useScrollToTop(list);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [view]);
+
+  async function refresh() {
+    setRefreshing(true);
+    await onPull().catch(showFailure);
+    setRefreshing(false);
+  }
+
+  return (
+    <FlashList
+      ref={list}
+      contentContainerStyle={styles.content}
+      ItemSeparatorComponent={Gap}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={FOLLOW_THE_TOP}
+      refreshControl={
+        <RefreshControl
+          refreshing={refreshing}
+          onRefresh={refresh}
+          colors={[palette.accent]}
+          tintColor={palette.accent}
+          progressBackgroundColor={palette.card}
+        />
+      }
+      {...rows}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: Space.lg, paddingBottom: Space.lg },
+  gap: { height: Space.md },
+});

@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Badge } from '@/components/ui/badge';
+import { useServices } from '@/hooks/use-services';
+import { useStore } from '@/hooks/use-store';
+
+export function OfflineBadge() {
+  const { t } = useTranslation();
+  const online = useStore(useServices().online);
+  return (
+    <View aria-live="polite">
+      {!online && <Badge tone="notice" icon="cloud-off-outline" label={t('offline')} />}
+    </View>
+  );
+}
