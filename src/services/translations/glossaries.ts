@@ -1,0 +1,104 @@
+import type { BookOutline } from '@glosa/core/book';
+import { readingsIn, type Glossary } from '@glosa/core/glossary';
+import type { Reading } from '@glosa/core/translation';
+
+import { fetchGlossaryOutline, fetchGlossaryShard } from '@/api/translations';
+import { glossaryFiles, type GlossaryIndex } from '@/db/glossary-files';
+
+import type { AccountContext } from '../context';
+
+type Book = Pick<BookOutline, 'id'>;
+type DownloadOptions = { onProgress?(fraction: number): void; signal?: AbortSignal };
+type OpenGlossary = { index: GlossaryIndex; shards: Map<number, Glossary> };
+
+function shardOf({ firstWords }: GlossaryIndex, key: string): number {
+  return Math.max(
+    0,
+    firstWords.findLastIndex((word) => word <= key),
+  );
+}
+
+/** The downloaded word translations of whole books. */
+export function createGlossaries({ api, device, files }: AccountContext) {
+  const changes = new Map<string, Promise<void>>();
+  /** Only the book being read stays in memory. */
+  let current: { bookId: string; opening: Promise<OpenGlossary | null> } | undefined;
+  let lastUsed: OpenGlossary | null = null;
+
+  const stored = (bookId: string) =>
+    glossaryFiles(files, bookId)
+      .readIndex()
+      .catch(() => null);
+
+  function open(bookId: string): Promise<OpenGlossary | null> {
+    if (current?.bookId !== bookId) {
+      const opening = stored(bookId).then((index) => index && { index, shards: new Map() });
+      current = { bookId, opening };
+    }
+    return current.opening;
+  }
+
+  /** Changes to one book's files run in turn. */
+  function change(bookId: string, task: () => Promise<void>): Promise<void> {
+    const done = (changes.get(bookId) ?? Promise.resolve()).then(task, task).finally(() => {
+      current = undefined;
+      lastUsed = null;
+    });
+    changes.set(bookId, done);
+    return done;
+  }
+
+  function peek(key: string, glossary = lastUsed): Reading[] | undefined {
+    const shard = glossary?.shards.get(shardOf(glossary.index, key));
+    return shard && readingsIn(shard, key);
+  }
+
+  async function get(bookId: string, key: string): Promise<Reading[] | undefined> {
+    const glossary = await open(bookId);
+    if (!glossary) return undefined;
+    lastUsed = glossary;
+    const { index, shards } = glossary;
+    const number = shardOf(index, key);
+    if (!shards.has(number)) {
+      const shard = await glossaryFiles(files, bookId)
+        .readShard(index.copy, number)
+        .catch(() => null);
+      if (shard) shards.set(number, shard);
+    }
+    return peek(key, glossary);
+  }
+
+  async function fetchCopy(bookId: string, { onProgress, signal }: DownloadOptions) {
+    const book = glossaryFiles(files, bookId);
+    const request = { bookId, country: device.region(), signal };
+    const outline = await fetchGlossaryOutline(api, request);
+    const { contentVersion: version, firstWords } = outline;
+    const copy = device.randomUuid();
+    try {
+      let bytes = 0;
+      for (const index of firstWords.keys()) {
+        const shard = await fetchGlossaryShard(api, request, { index, version });
+        bytes += await book.writeShard(copy, index, shard);
+        onProgress?.((index + 1) / firstWords.length);
+      }
+      await book.writeIndex({ ...outline, bytes, copy });
+    } finally {
+      await book.sweep();
+    }
+  }
+
+  return {
+    open,
+    peek,
+    get,
+    stored,
+    size: async ({ id }: Book) =>
+      (await fetchGlossaryOutline(api, { bookId: id, country: device.region() })).bytes,
+    /** An older copy goes on answering until the new one is whole. */
+    download: ({ id }: Book, options: DownloadOptions = {}) =>
+      change(id, () => fetchCopy(id, options)),
+    remove: (bookId: string) => change(bookId, glossaryFiles(files, bookId).remove),
+  };
+}
+
+export type Glossaries = ReturnType<typeof createGlossaries>;
