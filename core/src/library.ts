@@ -38,3 +38,32 @@ export type ReadingPosition = z.infer<typeof readingPositionSchema>;
 export function placeOfPosition(position: Pick<ReadingPosition, 'sentenceId' | 'offset'>): number {
   return Number(position.sentenceId) + position.offset;
 }
+
+export const librarySchema = z.object({ items: z.array(libraryItemSchema) });
+
+/** How long after a removal the book can come back as it was. An import is then erased. */
+export const REMOVAL_UNDO_MS = 2 * MINUTE_MS;
+
+type BookFacts = Pick<
+  LibraryItem,
+  'id' | 'title' | 'author' | 'chapterCount' | 'wordCount' | 'bandCounts'
+>;
+
+export function catalogItem(book: BookFacts, addedAt: string): LibraryItem {
+  return {
+    id: book.id,
+    source: 'catalog',
+    catalogBookId: book.id,
+    title: book.title,
+    author: book.author,
+    status: 'ready',
+    failureReason: null,
+    notice: null,
+    coverUrl: null,
+    fileSizeBytes: null,
+    chapterCount: book.chapterCount,
+    wordCount: book.wordCount,
+    bandCounts: book.bandCounts,
+    addedAt,
+  };
+}
