@@ -16,3 +16,17 @@ export const userSchema = z.object({
   reminderTime: reminderTimeSchema.nullable(),
 });
 export type User = z.infer<typeof userSchema>;
+
+/** A null `time` turns the reminder off. The later `updatedAt` wins. */
+export const reminderChangeSchema = z.object({
+  time: reminderTimeSchema.nullable(),
+  updatedAt: timestampSchema,
+});
+export type ReminderChange = z.infer<typeof reminderChangeSchema>;
+
+/** The body of PATCH /account, which answers with the user. */
+export const accountChangeSchema = z.object({
+  country: countrySchema.nullable().optional(),
+  reminder: reminderChangeSchema.optional(),
+});
+export type AccountChange = z.infer<typeof accountChangeSchema>;

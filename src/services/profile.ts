@@ -1,6 +1,86 @@
+import { reminderChangeSchema } from '@glosa/core/account';
+
+import { changeAccount } from '@/api/account';
+import { storedRecord } from '@/db/record';
+import { i18n } from '@/i18n';
+import { createStore, type Store } from '@/stores/store';
+import { createTurns } from '@/utils/turns';
+
 import type { AccountContext } from './context';
+import { keepFresh } from './keep-fresh';
+
+/**
+ * Keeps the phone's daily notification at the account's time, and says whether the system blocks
+ * it. A guest has no time, so leaving an account cancels its reminder.
+ */
+function scheduleReminder({ device, user, onClose }: AccountContext): Store<boolean> {
+  const { notifications, reportError } = device;
+  const blocked = createStore(false);
+  const inTurn = createTurns();
+  let scheduled: string | null | undefined;
+
+  async function follow(): Promise<void> {
+    const time = user.get()?.reminderTime ?? null;
+    if (time !== scheduled) {
+      if (time && !scheduled) await notifications.requestPermission();
+      await notifications.setDailyReminder(time, {
+        title: i18n.t('settings:reminder.noticeTitle'),
+        body: i18n.t('settings:reminder.noticeBody'),
+      });
+      scheduled = time;
+    }
+    blocked.set(time !== null && !(await notifications.isAllowed()));
+  }
+
+  const update = () => void inTurn(follow).catch(reportError);
+  update();
+  onClose(user.subscribe(update));
+  onClose(device.onResume(update));
+  return blocked;
+}
 
 /** The account's country and reminder. */
-export function createProfile(_context: AccountContext) {
-  return {};
+export function createProfile(context: AccountContext) {
+  const { device, api, user } = context;
+  const unsent = storedRecord(context.storage, 'unsent-reminder', reminderChangeSchema);
+  const sendInTurn = createTurns();
+  const saveInTurn = createTurns();
+
+  async function receive(fields: { country?: string | null; reminderTime: string | null }) {
+    const current = user.get();
+    if (current) await context.receiveUser({ ...current, ...fields });
+  }
+
+  async function exchange(): Promise<void> {
+    const reminder = (await unsent.read()) ?? undefined;
+    const { country, reminderTime } = await changeAccount(api, {
+      country: device.region(),
+      reminder,
+    });
+    await saveInTurn(async () => {
+      // A change made meanwhile is newer than this answer, and has its own exchange coming.
+      if (JSON.stringify((await unsent.read()) ?? undefined) !== JSON.stringify(reminder)) return;
+      if (reminder) await unsent.remove();
+      await receive({ country, reminderTime });
+    });
+  }
+  const refresh = keepFresh(context, () => sendInTurn(exchange));
+
+  const region = createStore(device.region());
+  context.onClose(device.onResume(() => region.set(device.region())));
+  const country: Store<string | null> = region;
+
+  return {
+    country,
+    reminderBlocked: scheduleReminder(context),
+
+    /** `time` is "HH:mm", and null turns the reminder off. */
+    async setReminder(time: string | null): Promise<void> {
+      await saveInTurn(async () => {
+        await unsent.write({ time, updatedAt: new Date(device.clock.now()).toISOString() });
+        await receive({ reminderTime: time });
+      });
+      void refresh();
+    },
+  };
 }

@@ -1,28 +1,84 @@
 import type { User } from '@glosa/core/account';
+import { SIGN_IN_PATH } from '@glosa/core/auth';
 
+import { openSession, revokeSession } from '@/api/account';
+import { ApiError, createApiClient } from '@/api/client';
+import { storedSession, type SessionState } from '@/db/session';
 import { createStore, type Store } from '@/stores/store';
 import type { Device } from '@/types/device';
+import { createTurns } from '@/utils/turns';
 
-export type SessionState =
-  | { mode: 'signed-out'; problem: 'failed' | 'expired' | null }
-  | { mode: 'guest' }
-  | { mode: 'signed-in'; token: string; user: User };
+export type { SessionState };
 
 export type Session = {
   state: Store<SessionState>;
   browseAsGuest(): Promise<void>;
+  /** Changes nothing when the reader closes the sign-in page. */
+  signIn(): Promise<void>;
+  /** The account's data stays on the phone for its next sign-in. */
+  signOut(): Promise<void>;
   /** The server refused this token. */
   expire(token: string): Promise<void>;
   /** Ignored unless it is the signed-in account. */
   receiveUser(user: User): Promise<void>;
 };
 
-export async function restoreSession(_device: Device): Promise<Session> {
-  const state = createStore<SessionState>({ mode: 'signed-out', problem: null });
+/** Whether the token is now worthless. */
+function revoke(device: Device, token: string): Promise<boolean> {
+  return revokeSession(createApiClient({ baseUrl: device.apiUrl, token })).then(
+    () => true,
+    (error: unknown) => error instanceof ApiError && error.status === 401,
+  );
+}
+
+export async function restoreSession(device: Device): Promise<Session> {
+  const stored = storedSession(device);
+  const state = createStore(await stored.read());
+  const inTurn = createTurns();
+
+  async function revokeRetiredTokens(): Promise<void> {
+    for (const token of await stored.retiredTokens()) {
+      if (await revoke(device, token)) await inTurn(() => stored.forgetRetiredToken(token));
+    }
+  }
+  const revokeSoon = () => void revokeRetiredTokens().catch(device.reportError);
+  revokeSoon();
+  device.onResume(revokeSoon);
+  device.onNetworkChange((connected) => connected && revokeSoon());
+
+  async function enter(next: SessionState): Promise<void> {
+    // A full phone must not keep anyone in or out, so the change stands even when it isn't saved.
+    await inTurn(() => stored.write(next).finally(() => state.set(next)));
+    revokeSoon();
+  }
+
+  function signedIn() {
+    const now = state.get();
+    return now.mode === 'signed-in' ? now : null;
+  }
+
   return {
     state,
-    browseAsGuest: async () => state.set({ mode: 'guest' }),
-    expire: async () => {},
-    receiveUser: async () => {},
+    browseAsGuest: () => enter({ mode: 'guest' }),
+    signOut: () => enter({ mode: 'signed-out', expired: false }),
+
+    async signIn() {
+      const grant = await device.signInBrowser.authorize(device.apiUrl + SIGN_IN_PATH);
+      if (!grant) return;
+      const opened = await openSession(createApiClient({ baseUrl: device.apiUrl }), grant);
+      await enter({ mode: 'signed-in', ...opened });
+    },
+
+    async expire(token) {
+      if (signedIn()?.token === token) await enter({ mode: 'signed-out', expired: true });
+    },
+
+    async receiveUser(user) {
+      const current = signedIn();
+      if (current?.user.id !== user.id) return;
+      if (JSON.stringify(current.user) === JSON.stringify(user)) return;
+      state.set({ ...current, user });
+      await inTurn(async () => signedIn()?.user === user && stored.writeUser(user));
+    },
   };
 }

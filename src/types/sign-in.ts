@@ -1,1 +1,6 @@
-export type SignInBrowser = Record<string, never>;
+import type { SignInGrant } from '@glosa/core/auth';
+
+export type SignInBrowser = {
+  /** Shows the sign-in page at this address. Null when the reader closes it. */
+  authorize(pageUrl: string): Promise<SignInGrant | null>;
+};

@@ -1,5 +1,34 @@
+import { accountChangeSchema, type AccountChange } from '@glosa/core/account';
 import type { IRouter } from 'express';
+import { Op } from 'sequelize';
 
+import { requireUser } from '../auth/identity';
 import type { ApiContext } from '../context';
+import { parseInput } from '../http/errors';
+import { describeUser } from './user';
 
-export function accountRoutes(_router: IRouter, _context: ApiContext): void {}
+async function changeAccount({ db, clock }: ApiContext, id: string, change: AccountChange) {
+  const { country, reminder } = change;
+  if (country !== undefined) await db.User.update({ country }, { where: { id } });
+  if (!reminder) return;
+  // A phone whose clock runs ahead must not win for ever.
+  const changedAt = new Date(Math.min(Date.parse(reminder.updatedAt), clock.now()));
+  await db.User.update(
+    { reminderTime: reminder.time, reminderUpdatedAt: changedAt },
+    { where: { id, reminderUpdatedAt: { [Op.or]: { [Op.is]: null, [Op.lte]: changedAt } } } },
+  );
+}
+
+export function accountRoutes(router: IRouter, context: ApiContext): void {
+  const { db, clock } = context;
+
+  router.get('/account', async (request, response) => {
+    response.json(describeUser(await requireUser(request), clock));
+  });
+
+  router.patch('/account', async (request, response) => {
+    const user = await requireUser(request);
+    await changeAccount(context, user.id, parseInput(accountChangeSchema, request.body));
+    response.json(describeUser((await db.User.findByPk(user.id)) ?? user, clock));
+  });
+}

@@ -1,3 +1,42 @@
-export function SignInPromptScreen() {
-  return null;
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/ui/app-text';
+import { BackHeader } from '@/components/ui/headers';
+import type { IconName } from '@/components/ui/icon';
+import { Screen, ScreenBody } from '@/components/ui/screen';
+import { EmptyState } from '@/components/ui/states';
+import { SignInActions } from '@/components/welcome/sign-in-actions';
+import { useCloseWhen } from '@/hooks/use-close-when';
+import { useAccount } from '@/hooks/use-services';
+import type { ScreenProps, SignInReason } from '@/types/navigation';
+
+const ICONS: Record<SignInReason, IconName> = {
+  'read-on': 'book-open-page-variant-outline',
+  'add-book': 'bookshelf',
+  'save-word': 'bookmark-plus-outline',
+  sentence: 'translate',
+  import: 'file-upload-outline',
+  premium: 'star-outline',
+};
+
+export function SignInPromptScreen({ route, navigation }: ScreenProps<'SignInPrompt'>) {
+  const { t } = useTranslation('welcome');
+  const { reason } = route.params;
+  useCloseWhen(useAccount().mode === 'signed-in');
+  return (
+    <Screen>
+      <BackHeader closes />
+      <ScreenBody>
+        <EmptyState
+          icon={ICONS[reason]}
+          title={t(`prompt.${reason}.title`)}
+          message={t(`prompt.${reason}.message`)}
+        />
+        <AppText variant="small" color="textSecondary" centered>
+          {t('prompt.how')}
+        </AppText>
+        <SignInActions declineLabel={t('prompt.decline')} onDecline={() => navigation.goBack()} />
+      </ScreenBody>
+    </Screen>
+  );
 }

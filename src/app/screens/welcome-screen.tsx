@@ -1,25 +1,48 @@
-import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
 import { AppText } from '@/components/ui/app-text';
-import { Button } from '@/components/ui/button';
 import { Screen, ScreenBody } from '@/components/ui/screen';
-import { Sheet } from '@/components/ui/sheet';
+import { SampleLine } from '@/components/welcome/sample-line';
+import { SignInActions } from '@/components/welcome/sign-in-actions';
+import { Space } from '@/constants/theme';
 import { useServices } from '@/hooks/use-services';
+import { showFailure } from '@/services/failure';
 
 export function WelcomeScreen() {
+  const { t } = useTranslation('welcome');
   const { session } = useServices();
-  const [open, setOpen] = useState(false);
   return (
     <Screen>
       <ScreenBody>
-        <Button label="Browse as guest" onPress={session.browseAsGuest} />
-        <Button label="Sheet" onPress={() => setOpen(true)} />
-        {open && (
-          <Sheet label="Trial" onClose={() => setOpen(false)}>
-            <AppText>Hello</AppText>
-            <Button label="Take away" onPress={() => setOpen(false)} />
-          </Sheet>
-        )}
+        <View style={styles.column}>
+          <View style={styles.pitch}>
+            <AppText
+              role="heading"
+              variant="spanishWord"
+              color="accent"
+              allowFontScaling={false}
+              style={styles.name}>
+              {t('name')}
+            </AppText>
+            <AppText variant="display" maxFontSizeMultiplier={1.3} style={styles.promise}>
+              {t('promise')}
+            </AppText>
+            <SampleLine />
+          </View>
+          <SignInActions
+            declineLabel={t('browse')}
+            onDecline={() => session.browseAsGuest().catch(showFailure)}
+          />
+        </View>
       </ScreenBody>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  column: { flexGrow: 1, width: '100%', maxWidth: 440, alignSelf: 'center', padding: Space.sm },
+  pitch: { flexGrow: 1, justifyContent: 'center', paddingBottom: Space.xl },
+  name: { fontSize: 56, lineHeight: 76 },
+  promise: { marginBottom: Space.xxl },
+});

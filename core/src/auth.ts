@@ -1,0 +1,17 @@
+import { z } from 'zod';
+
+import { userSchema } from './account';
+
+/** The server's page at which sign-in starts. */
+export const SIGN_IN_PATH = '/auth/sign-in';
+
+/** The body of POST /auth/session: what the sign-in page gave, with its PKCE verifier. */
+export const signInGrantSchema = z.object({
+  code: z.string().min(1).max(128),
+  codeVerifier: z.string().regex(/^[\w.~-]{43,128}$/),
+  redirectUri: z.string().max(2000),
+});
+export type SignInGrant = z.infer<typeof signInGrantSchema>;
+
+export const newSessionSchema = z.object({ token: z.string(), user: userSchema });
+export type NewSession = z.infer<typeof newSessionSchema>;

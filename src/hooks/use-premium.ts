@@ -1,0 +1,6 @@
+import { useAccount } from './use-services';
+import { useStore } from './use-store';
+
+export function usePremium(): boolean {
+  return useStore(useAccount().premium.active);
+}
