@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { bookIdSchema } from './book';
+import { bookIdSchema, indexAtPlace, type BookOutline } from './book';
+import { GUEST_CHAPTERS } from './limits';
 
 export const LEVELS = ['A2', 'B1', 'B2', 'C1'] as const;
 export type Level = (typeof LEVELS)[number];
@@ -42,7 +43,16 @@ export const catalogBookSchema = z.object({
 });
 export type CatalogBook = z.infer<typeof catalogBookSchema>;
 
-export const catalogSchema = z.object({ books: z.array(catalogBookSchema) });
+export const catalogSchema = z.object({
+  books: z.array(catalogBookSchema),
+  /** True while the server is still loading books, so that one's absence means nothing yet. */
+  filling: z.boolean(),
+});
+
+/** A guest reads the story's first chapter, and any preface before it. */
+export function guestChapterCount(outline: Pick<BookOutline, 'chapters' | 'storyStart'>): number {
+  return indexAtPlace(outline.chapters, outline.storyStart) + GUEST_CHAPTERS;
+}
 
 /** A learner's pace, look-ups included. */
 const WORDS_PER_MINUTE = 120;

@@ -3,6 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { prepareBook } from '@glosa/server/books/prepare';
 import { saveBook } from '@glosa/server/books/store';
 import { ALWAYS_FREE } from '@glosa/server/catalog/copyright';
+import { createLogger } from '@glosa/server/logger';
+import { contentSettingsSchema, parseSettings } from '@glosa/server/settings';
+
+import { TEST_ENVIRONMENT } from './test-api';
 
 const NEVER = 9999;
 
@@ -19,6 +23,12 @@ function toChapter(chapter, index) {
 
 function freeOnlyIn(countries) {
   return { countries: Object.fromEntries(countries.map((code) => [code, 0])), elsewhere: NEVER };
+}
+
+/** What reading content needs when there is no database. */
+export function contentContext(environment = {}) {
+  const settings = parseSettings(contentSettingsSchema, { ...TEST_ENVIRONMENT, ...environment });
+  return { settings, logger: createLogger(settings) };
 }
 
 /** A chapter is a paragraph, a list of blocks or `{ title, blocks }`. A block may be plain text. */

@@ -1,5 +1,4 @@
-import { chunkRequestSchema } from '@glosa/core/catalog';
-import { GUEST_CHAPTERS } from '@glosa/core/limits';
+import { chunkRequestSchema, guestChapterCount } from '@glosa/core/catalog';
 import type { IRouter } from 'express';
 
 import type { ApiContext } from '../context';
@@ -30,7 +29,10 @@ export function bookRoutes(router: IRouter, context: ApiContext): void {
       throw new HttpError(409, 'stale-version', 'This book has been updated. Load it again.');
     }
     if (!chunk) throw notFound('part of this book');
-    if (reader.userId === null && chunk.chapter >= GUEST_CHAPTERS) {
+    if (
+      reader.userId === null &&
+      chunk.chapter >= guestChapterCount(await readOutline(db, book.id))
+    ) {
       throw new HttpError(403, 'sign-in-required', 'Sign in to read past the first chapter.');
     }
     await sendGzippedJson(response, chunk.data);

@@ -1,9 +1,20 @@
 import { isDeepStrictEqual } from 'node:util';
 
+import { Op } from 'sequelize';
+
 import { prepareBook } from '../books/prepare';
 import { lockBook, saveBook } from '../books/store';
 import type { WorkerContext } from '../context';
+import type { Database } from '../db/database';
 import type { Work } from './work';
+
+/** Unlists the books that have left the manifest. Libraries that hold them can still read them. */
+export async function withdrawOtherWorks(db: Database, works: Work[]): Promise<void> {
+  const ids = works.map((work) => work.entry.id);
+  await db.CatalogEntry.destroy({
+    where: { id: { [Op.notIn]: ids }, fingerprint: { [Op.not]: null } },
+  });
+}
 
 /** Brings one book up to date. Its file is read only when its text would change. */
 export async function loadWork(

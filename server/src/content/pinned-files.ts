@@ -6,6 +6,7 @@ import type { Logger } from 'pino';
 import { z } from 'zod';
 
 import type { ContentSettings } from '../settings';
+import { download } from './download';
 
 export const pinnedFileSchema = z.object({
   /** The path under the cache or the mirror. */
@@ -17,17 +18,15 @@ export type PinnedFile = z.infer<typeof pinnedFileSchema>;
 
 export type ContentContext = { settings: ContentSettings; logger: Logger };
 
-const DOWNLOAD_TIMEOUT_MS = 120_000;
-
 function matches(bytes: Buffer, pinned: PinnedFile): boolean {
   return createHash('sha256').update(bytes).digest('hex') === pinned.sha256;
 }
 
-async function download(pinned: PinnedFile, { settings, logger }: ContentContext): Promise<Buffer> {
-  const response = await fetch(pinned.url, { signal: AbortSignal.timeout(DOWNLOAD_TIMEOUT_MS) });
-  if (!response.ok) throw new Error(`${pinned.url} answered ${response.status}`);
-  logger.info(`Downloading ${pinned.file}`);
-  const bytes = Buffer.from(await response.arrayBuffer());
+async function downloadToCache(
+  pinned: PinnedFile,
+  { settings, logger }: ContentContext,
+): Promise<Buffer> {
+  const bytes = await download(pinned.url, pinned.file, logger);
   if (!matches(bytes, pinned)) throw new Error(`${pinned.url} does not have its pinned sha256`);
 
   const target = path.join(settings.CONTENT_CACHE, pinned.file);
@@ -35,7 +34,6 @@ async function download(pinned: PinnedFile, { settings, logger }: ContentContext
   await mkdir(path.dirname(target), { recursive: true });
   await writeFile(partial, bytes);
   await rename(partial, target);
-  logger.info(`Downloaded ${pinned.file} (${Math.ceil(bytes.length / 1024)} KB)`);
   return bytes;
 }
 
@@ -50,7 +48,7 @@ export async function readPinnedFile(
     if (bytes && matches(bytes, pinned)) return bytes;
   }
   if (!CONTENT_DOWNLOADS) return null;
-  return download(pinned, context).catch((error: unknown) => {
+  return downloadToCache(pinned, context).catch((error: unknown) => {
     context.logger.debug({ err: error }, `Could not download ${pinned.file}`);
     return null;
   });
