@@ -1,28 +1,45 @@
 import type { ContentContext } from '../content/pinned-files';
+import { analyzeParagraph } from './analyze';
+import { createCandidateFinder } from './context/candidates';
+import { readLearnerDictionary } from './dictionary/learner-dictionary';
+import { createLexicon } from './dictionary/lexicon';
+import { loadReference } from './dictionary/reference';
+import { toReading } from './english/reading';
+import { parseExpression } from './expressions/look-up';
+import { indexPatterns } from './expressions/patterns';
+import { modernizeSentence } from './modernize';
+import { createWordParser } from './morphology/word-parser';
+import { stripAccents } from './text/accents';
 import type { Spanish } from './types';
+import { conjugationTable } from './verbs/conjugation-table';
 
-export async function loadSpanish(_context: ContentContext): Promise<Spanish> {
+/** Raise this with any change to the code that alters an analysis or a reading. */
+const RULES_VERSION = 1;
+
+export async function loadSpanish(context: ContentContext): Promise<Spanish> {
+  const [dictionary, reference] = await Promise.all([
+    readLearnerDictionary(),
+    loadReference(context),
+  ]);
+  const lexicon = createLexicon(dictionary, reference);
+  const parseWord = createWordParser(dictionary, lexicon);
+  const findCandidates = createCandidateFinder(parseWord, dictionary.personalNames);
+  const patterns = indexPatterns(dictionary.expressions);
+
   return {
-    version: '0',
-    hasReference: false,
-    analyze: (paragraph) =>
-      [...paragraph.matchAll(/\S[^.!?]*[.!?]*/g)].map((s) => ({
-        start: s.index,
-        text: s[0],
-        expressions: [],
-        tokens: [...s[0].matchAll(/\p{L}+/gu)].map((w) => ({
-          surface: w[0],
-          start: w.index,
-          end: w.index + w[0].length,
-          lemma: w[0].toLowerCase(),
-          pos: 'unknown' as const,
-          form: '',
-          sense: null,
-          band: 0,
-        })),
-      })),
-    readings: () => [],
-    conjugate: () => null,
-    modernize: (sentence) => sentence,
+    version: `${RULES_VERSION}-${dictionary.hash}-${reference ? 'full' : 'own'}`,
+    hasReference: reference !== null,
+    analyze: (paragraph) => analyzeParagraph(paragraph, findCandidates, patterns),
+    readings(key) {
+      const parses = key.includes(' ') ? parseExpression(key, patterns, parseWord) : parseWord(key);
+      return parses.map((parse) => toReading(parse, key, lexicon));
+    },
+    conjugate(lemma) {
+      const isVerb = lexicon
+        .find(stripAccents(lemma))
+        .some((entry) => entry.lemma === lemma && entry.pos === 'verb');
+      return isVerb ? conjugationTable(lemma) : null;
+    },
+    modernize: (sentence) => modernizeSentence(sentence, findCandidates),
   };
 }

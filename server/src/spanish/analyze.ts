@@ -1,0 +1,50 @@
+import type { Expression, Token } from '@glosa/core/book';
+
+import type { FindCandidates } from './context/candidates';
+import { fittingSense } from './context/cues';
+import { tagSentence } from './context/tag-sentence';
+import type { Word } from './context/word';
+import { findExpressions, type FoundExpression } from './expressions/matcher';
+import type { PatternIndex } from './expressions/patterns';
+import { isFigure } from './morphology/figures';
+import { splitSentences } from './text/sentences';
+import type { AnalyzedSentence } from './types';
+
+function toToken({ surface, start, chosen: reading }: Word, index: number, words: Word[]): Token {
+  const { entry, form, band } = reading;
+  const { lemma, pos, senses } = entry;
+  const fitting =
+    senses.length > 1 ? fittingSense({ words, first: index, last: index, reading }) : null;
+  return {
+    surface,
+    start,
+    end: start + surface.length,
+    lemma,
+    pos,
+    form,
+    sense: (fitting ?? senses[0])?.id ?? null,
+    band: pos === 'name' || isFigure(entry) ? null : band,
+  };
+}
+
+function toExpression({
+  tokens,
+  parse: { entry, form, band },
+  sense,
+}: FoundExpression): Expression {
+  return { tokens, lemma: entry.lemma, pos: entry.pos, form, sense: sense.id, band };
+}
+
+export function analyzeParagraph(
+  paragraph: string,
+  findCandidates: FindCandidates,
+  patterns: PatternIndex,
+): AnalyzedSentence[] {
+  const isCommonWord = (word: string) =>
+    !['name', 'noun', 'adjective'].includes(findCandidates(word).chosen.entry.pos);
+  return splitSentences(paragraph, isCommonWord).map(({ start, text }) => {
+    const words = tagSentence(text, findCandidates);
+    const expressions = findExpressions(words, patterns).map(toExpression);
+    return { start, text, tokens: words.map(toToken), expressions };
+  });
+}

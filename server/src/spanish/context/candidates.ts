@@ -1,0 +1,85 @@
+import { bandOfRank } from '@glosa/core/frequency';
+import { normalizeWord } from '@glosa/core/text';
+import { LRUCache } from 'lru-cache';
+
+import { createEntry, hasCue } from '../dictionary/entry';
+import { isFigure } from '../morphology/figures';
+import { inflection } from '../morphology/inflection';
+import type { Parse, ParseWord } from '../morphology/word-parser';
+import { stripAccents } from '../text/accents';
+import { isCapitalized } from '../text/tokens';
+import { roleAheadOf, roleOf } from './roles';
+import type { Candidate, Word } from './word';
+
+/** All that a word's spelling says before its sentence is looked at. */
+type Candidates = Pick<Word, 'key' | 'candidates' | 'chosen' | 'isKnownName'>;
+
+export type FindCandidates = (surface: string) => Candidates;
+
+const CACHED_WORDS = 40_000;
+/** On the scale of a parse's weight: a listed name is as likely as a common noun. */
+const KNOWN_NAME_WEIGHT = 5.5;
+const OTHER_NAME_WEIGHT = -1.5;
+const ROMAN_NUMERAL_WEIGHT = 8;
+
+function toCandidate(parse: Parse): Candidate {
+  // El cura and la cura are one entry, so either article agrees with it.
+  const hasBothGenders =
+    parse.entry.pos === 'noun' &&
+    parse.entry.senses.some((sense) => hasCue(sense, 'm') || hasCue(sense, 'f'));
+  const gender = hasBothGenders ? null : parse.gender;
+  return { ...parse, gender, role: roleOf(parse), roleAhead: roleAheadOf(parse) };
+}
+
+function withoutEntry(lemma: string, pos: 'name' | 'unknown', key: string, weight: number): Parse {
+  return { ...inflection(createEntry(lemma, pos), key), form: '', band: bandOfRank(null), weight };
+}
+
+function capitalizedParses(
+  surface: string,
+  key: string,
+  parses: Parse[],
+  isListed: boolean,
+): Parse[] {
+  const translated = parses.find(({ entry }) => entry.pos === 'name');
+  const weight = isListed || translated ? KNOWN_NAME_WEIGHT : OTHER_NAME_WEIGHT;
+  const lemma = surface.replace(/\p{Cf}/gu, '').normalize('NFC');
+  const name = translated ? { ...translated, weight } : withoutEntry(lemma, 'name', key, weight);
+  const common = parses.flatMap((parse) => {
+    if (!isFigure(parse.entry)) return parse.entry.pos === 'name' ? [] : parse;
+    const isNumeral = surface === parse.entry.lemma && !/^[LCDM]$/.test(surface);
+    return isNumeral ? { ...parse, weight: surface === 'V' ? 0 : ROMAN_NUMERAL_WEIGHT } : [];
+  });
+  return [...common, name].sort((a, b) => b.weight - a.weight);
+}
+
+function lowerCaseParses(parses: Parse[]): Parse[] {
+  const common = parses.filter(({ entry }) => entry.pos !== 'name' && !isFigure(entry));
+  return common.length > 0 ? common : parses;
+}
+
+export function createCandidateFinder(
+  parseWord: ParseWord,
+  personalNames: Set<string>,
+): FindCandidates {
+  const plainNames = new Set([...personalNames].map((name) => stripAccents(name.toLowerCase())));
+  const cache = new LRUCache<string, Candidates>({ max: CACHED_WORDS });
+
+  function find(surface: string): Candidates {
+    const key = normalizeWord(surface);
+    const isListed = plainNames.has(stripAccents(key));
+    const parses = isCapitalized(surface)
+      ? capitalizedParses(surface, key, parseWord(key), isListed)
+      : lowerCaseParses(parseWord(key));
+    const [chosen = toCandidate(withoutEntry(key, 'unknown', key, 0)), ...others] =
+      parses.map(toCandidate);
+    const isKnownName = parses.some(({ weight }) => weight === KNOWN_NAME_WEIGHT);
+    return { key, candidates: [chosen, ...others], chosen, isKnownName };
+  }
+
+  return (surface) => {
+    let found = cache.get(surface);
+    if (!found) cache.set(surface, (found = find(surface)));
+    return found;
+  };
+}

@@ -1,0 +1,78 @@
+import { hasCue } from '../dictionary/entry';
+import { wordSet } from '../text/word-set';
+import { REFLEXIVE_PRONOUNS, sharesFirstAndThird } from '../verbs/tenses';
+import { isAside, wordBefore, type Candidate, type Word } from './word';
+
+/** Verbs that may hold the pronoun of the verb after them: se va a dormir, se está riendo. */
+const AUXILIARIES = wordSet(
+  'haber poder querer deber soler ir estar seguir volver empezar comenzar acabar tener venir andar',
+);
+const LINKS = wordSet('a de que');
+const FIRST_PERSON_REACH = 12;
+
+type PronounGroup = { pronouns: readonly string[]; host: Candidate };
+
+function auxiliaryIndex(words: Word[], index: number): number {
+  const before = wordBefore(words, index);
+  const isLinked = before && (LINKS.has(before.chosen.standard) || isAside(before));
+  const at = isLinked ? index - 1 : index;
+  const entry = wordBefore(words, at)?.chosen.entry;
+  return entry?.pos === 'verb' && AUXILIARIES.has(entry.lemma) ? at - 1 : -1;
+}
+
+function isClitic(word: Word | undefined): word is Word {
+  return word?.candidates.some(({ role }) => role === 'clitic') ?? false;
+}
+
+/** A verb's pronouns wherever they stand, and the verb that shows who its subject is. */
+function pronounGroup(words: Word[], index: number, verb: Candidate, depth = 0): PronounGroup {
+  if (verb.person) {
+    if (verb.pronouns.length > 0) return { pronouns: verb.pronouns, host: verb };
+    const last = wordBefore(words, index);
+    const clitics = isClitic(last) ? [wordBefore(words, index - 1), last].filter(isClitic) : [];
+    return { pronouns: clitics.map(({ chosen }) => chosen.standard), host: verb };
+  }
+  const at = depth < 2 ? auxiliaryIndex(words, index) : -1;
+  const auxiliary = words[at]?.chosen;
+  if (!auxiliary) return { pronouns: verb.pronouns, host: verb };
+  const group = pronounGroup(words, at, auxiliary, depth + 1);
+  return verb.pronouns.length > 0 ? { ...group, pronouns: verb.pronouns } : group;
+}
+
+function speaksInFirstPerson(words: Word[], index: number): boolean {
+  return words
+    .slice(Math.max(0, index - FIRST_PERSON_REACH), index + FIRST_PERSON_REACH)
+    .some(({ chosen }) => chosen.standard === 'yo' || chosen.person === '1s');
+}
+
+const takes = (verb: Candidate, cue: 'se' | 'le') =>
+  verb.entry.senses.some((sense) => hasCue(sense, cue));
+
+export function isReflexive(words: Word[], index: number, verb: Candidate): boolean {
+  const {
+    pronouns: [first, second = ''],
+    host,
+  } = pronounGroup(words, index, verb);
+  if (first === undefined || first.startsWith('l')) return false;
+  // In se lo dijo, se stands for le.
+  if (first === 'se')
+    return !/^l[oa]/.test(second) || (!/^[12]/.test(host.person ?? '') && !takes(verb, 'le'));
+  if (!host.person) return !takes(verb, 'le') || verb.entry.isPronominal;
+  if (REFLEXIVE_PRONOUNS[host.person] === first) return true;
+  const mayBeFirstPerson =
+    first === 'me' && host.person === '3s' && sharesFirstAndThird(host.tense);
+  if (!mayBeFirstPerson) return false;
+  if (verb.entry.isPronominal || words[index + 1]?.chosen.role === 'of') return true;
+  return !takes(verb, 'le') && speaksInFirstPerson(words, index);
+}
+
+export function hasIndirectObject(words: Word[], index: number, verb: Candidate): boolean {
+  const { pronouns } = pronounGroup(words, index, verb);
+  if (pronouns.length === 0) return false;
+  const objects = isReflexive(words, index, verb) ? pronouns.slice(1) : pronouns;
+  return objects.some((pronoun) => !/^l[oa]/.test(pronoun));
+}
+
+export function hasObjectPronoun(words: Word[], index: number, verb: Candidate): boolean {
+  return pronounGroup(words, index, verb).pronouns.some((pronoun) => /^l[oa]/.test(pronoun));
+}

@@ -1,0 +1,39 @@
+import type { Parse } from '../morphology/word-parser';
+import type { WrittenWord } from '../text/tokens';
+import type { Role } from './roles';
+
+/** A reading with the part that it plays towards the words on each side. */
+export type Candidate = Parse & { role: Role; roleAhead: Role };
+
+/** A word of a sentence that is being analysed. */
+export type Word = WrittenWord & {
+  /** What the word is looked up by. */
+  key: string;
+  candidates: readonly Candidate[];
+  /** The likeliest candidate out of context, until the tagger has chosen. */
+  chosen: Candidate;
+  /** Capitalized, and in one of our lists of names. */
+  isKnownName: boolean;
+};
+
+/** The word after `index`, unless punctuation comes between. */
+export function wordAfter(words: Word[], index: number): Word | undefined {
+  const next = words[index + 1];
+  return next?.gap === 'space' ? next : undefined;
+}
+
+/** The word before `index`, unless punctuation comes between. */
+export function wordBefore(words: Word[], index: number): Word | undefined {
+  return words[index]?.gap === 'space' ? words[index - 1] : undefined;
+}
+
+/** Adverbs and subjects may come between words that belong together: se dio ella cuenta. */
+export function isAside({ chosen: { role } }: Word): boolean {
+  return (
+    role === 'adverb' ||
+    role === 'degree' ||
+    role === 'subject' ||
+    role === 'name' ||
+    role === 'title'
+  );
+}

@@ -1,0 +1,61 @@
+import type { PartOfSpeech } from '@glosa/core/translation';
+
+import { createEntry, FLAG_CUES, type Cue, type Entry, type EntrySense } from './entry';
+
+const WORD_CLASSES = new Map<string, Partial<Entry> & { pos: PartOfSpeech }>([
+  ['m', { pos: 'noun', gender: 'm' }],
+  ['f', { pos: 'noun', gender: 'f' }],
+  ['mf', { pos: 'noun', gender: 'mf' }],
+  ['m+f', { pos: 'noun', gender: 'm', hasFeminine: true }],
+  ['v', { pos: 'verb' }],
+  ['vr', { pos: 'verb', isPronominal: true }],
+  ['adj', { pos: 'adjective' }],
+  ['adv', { pos: 'adverb' }],
+  ['pron', { pos: 'pronoun' }],
+  ['det', { pos: 'determiner' }],
+  ['prep', { pos: 'preposition' }],
+  ['conj', { pos: 'conjunction' }],
+  ['interj', { pos: 'interjection' }],
+  ['num', { pos: 'numeral' }],
+  ['name', { pos: 'name' }],
+]);
+const WORD_CUES = ['+', '-', '~', '<'] as const;
+const SENSE = /^(\d+) (?:\[(.+?)\] )?(=)?([^[\]()]+?)(?: \((.+)\))?$/;
+
+export function parseCue(written: string): Cue {
+  const negated = written.startsWith('!');
+  const text = negated ? written.slice(1) : written;
+  const flag = FLAG_CUES.find((name) => name === text);
+  if (flag) return { kind: flag, steps: [], negated };
+  const kind = WORD_CUES.find((sign) => text.startsWith(sign));
+  if (!kind) throw new Error(`The dictionary has an unknown cue: ${written}`);
+  const steps = text.slice(1).split(kind);
+  return { kind, steps: steps.map((step) => step.split('/')), negated };
+}
+
+function parseSense(text: string): EntrySense {
+  const [, id, cues, fixedSign, english, note = ''] = SENSE.exec(text) ?? [];
+  if (!id || !english) throw new Error(`The dictionary has a malformed sense: ${text}`);
+  return { id, english, isFixed: !!fixedSign, note, cues: cues?.split(' ').map(parseCue) ?? [] };
+}
+
+/** Senses that differ only in their cues are one sense to the reader, so they share an id. */
+function shareIds(senses: EntrySense[]): EntrySense[] {
+  for (const sense of senses) {
+    const first = senses.find(
+      ({ english, note }) => english === sense.english && note === sense.note,
+    );
+    sense.id = first?.id ?? sense.id;
+  }
+  return senses;
+}
+
+export function parseEntry([lemma = '', wordClass = '', senses = '']: string[]): Entry {
+  const traits = WORD_CLASSES.get(wordClass);
+  if (!traits) throw new Error(`The dictionary gives ${lemma} an unknown class: ${wordClass}`);
+  return createEntry(lemma, traits.pos, {
+    ...traits,
+    senses: shareIds(senses.split(' | ').map(parseSense)),
+    isOwn: true,
+  });
+}

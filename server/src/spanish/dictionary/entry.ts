@@ -1,0 +1,70 @@
+import type { PartOfSpeech, Reading } from '@glosa/core/translation';
+
+export const FLAG_CUES = [
+  'se',
+  'le',
+  'm',
+  'f',
+  'pl',
+  'pre',
+  'tag',
+  'obj',
+  'first',
+  'last',
+] as const;
+
+/** A condition on the sentence. server/data/dictionary/README.md says when each one holds. */
+export type Cue = {
+  kind: (typeof FLAG_CUES)[number] | '+' | '-' | '~' | '<';
+  /** The words that the cue looks for, in order, each with its alternatives. */
+  steps: string[][];
+  negated: boolean;
+};
+
+export type EntrySense = {
+  id: string;
+  /** One meaning or two near-synonyms, uninflected. */
+  english: string;
+  /** The English stays as it is in every form of the word. */
+  isFixed: boolean;
+  note: string;
+  cues: Cue[];
+};
+
+export type Entry = {
+  lemma: string;
+  pos: PartOfSpeech;
+  gender: Reading['gender'];
+  /** A masculine noun whose feminine is formed regularly. */
+  hasFeminine: boolean;
+  /** A verb that nearly always has its reflexive pronoun. */
+  isPronominal: boolean;
+  senses: EntrySense[];
+  /** From the learner's dictionary rather than from Wiktionary. */
+  isOwn: boolean;
+};
+
+export function createEntry(lemma: string, pos: PartOfSpeech, rest: Partial<Entry> = {}): Entry {
+  return {
+    lemma,
+    pos,
+    gender: null,
+    hasFeminine: false,
+    isPronominal: false,
+    senses: [],
+    isOwn: false,
+    ...rest,
+  };
+}
+
+export function createSense(id: string, english: string, cues: Cue[] = []): EntrySense {
+  return { id, english, isFixed: false, note: '', cues };
+}
+
+export function hasCue(sense: EntrySense, kind: Cue['kind']): boolean {
+  return sense.cues.some((cue) => cue.kind === kind && !cue.negated);
+}
+
+export function isContentWord({ pos }: { pos: PartOfSpeech }): boolean {
+  return pos === 'noun' || pos === 'verb' || pos === 'adjective' || pos === 'adverb';
+}

@@ -1,0 +1,113 @@
+import { promisify } from 'node:util';
+import { gunzip } from 'node:zlib';
+
+import type { PartOfSpeech } from '@glosa/core/translation';
+
+import manifest from '../../../data/reference-files.json';
+import { pinnedFileSchema, readPinnedFile, type ContentContext } from '../../content/pinned-files';
+import { stripAccents } from '../text/accents';
+import { createEntry, type Entry } from './entry';
+import { Multimap } from './multimap';
+import { openSenseList, openStarDict, type DefinitionSource } from './wiktionary-files';
+import { toSenses, type Definition } from './wiktionary-senses';
+
+type MeaningOf = (lemma: string, pos: PartOfSpeech) => string | undefined;
+
+/** The downloaded dictionaries that stand behind our own. */
+export type Reference = {
+  /** Takes a lemma without accents. `ownMeaning` resolves "synonym of" and the like. */
+  find(plain: string, ownMeaning: MeaningOf): Entry[];
+  /** Lemmas of modern spoken Spanish, commonest first. */
+  modernRanking: string[];
+};
+
+/** Maps a noun to its gender code, followed by "+" when it has a feminine. */
+function readGenders(text: string): Map<string, string> {
+  const genders = new Map<string, string>();
+  for (const [, noun = '', feminine, code = ''] of text.matchAll(
+    /^([^\s=#]+)( [^\s=[]+)?[^=\n]*=categories: (MF|M|F)/gm,
+  )) {
+    if (feminine || !genders.has(noun)) genders.set(noun, feminine ? 'M+' : code);
+  }
+  return genders;
+}
+
+function nounTraits(code: string | undefined): Partial<Entry> {
+  if (code === undefined) return {};
+  if (code === 'MF') return { gender: 'mf' };
+  return { gender: code === 'F' ? 'f' : 'm', hasFeminine: code === 'M+' };
+}
+
+/** Wiktionary files some verbs under their pronominal form: arrepentirse. */
+function withPronominal(source: DefinitionSource, lemma: string): Definition[] {
+  const pronominal = lemma.endsWith('r') ? source.define(`${lemma}se`) : [];
+  return [
+    ...source.define(lemma),
+    ...pronominal.map((each) => ({ ...each, id: `${each.id}r`, labels: 'reflexive' })),
+  ];
+}
+
+function createFinder(
+  sources: DefinitionSource[],
+  genders: Map<string, string>,
+): Reference['find'] {
+  const accented = new Multimap<string>();
+  for (const { headwords } of sources) {
+    for (const headword of headwords) {
+      const plain = stripAccents(headword);
+      if (plain !== headword)
+        accented.add(plain.replace(/rse$/, 'r'), headword.replace(/rse$/, 'r'));
+    }
+  }
+
+  /** A later source answers only for words that the earlier ones lack. */
+  function entriesOf(lemma: string, meaningOf: MeaningOf): Entry[] {
+    for (const source of sources) {
+      const definitions = withPronominal(source, lemma);
+      if (definitions.length === 0) continue;
+      const entries = [...new Set(definitions.map(({ pos }) => pos))].flatMap((pos) => {
+        const senses = toSenses(
+          definitions.filter((each) => each.pos === pos),
+          (target) => meaningOf(target, pos),
+        );
+        const traits = pos === 'noun' ? nounTraits(genders.get(lemma)) : {};
+        return senses.length > 0 ? [createEntry(lemma, pos, { ...traits, senses })] : [];
+      });
+      if (entries.length > 0) return entries;
+    }
+    return [];
+  }
+
+  return (plain, ownMeaning) => {
+    const meaningOf: MeaningOf = (lemma, pos) =>
+      ownMeaning(lemma, pos) ??
+      entriesOf(lemma, ownMeaning).find((entry) => entry.pos === pos)?.senses[0]?.english;
+    return [...new Set([plain, ...accented.get(plain)])].flatMap((lemma) =>
+      entriesOf(lemma, meaningOf),
+    );
+  };
+}
+
+/** Null unless every file can be had, so that a version names one set of answers. */
+export async function loadReference(context: ContentContext): Promise<Reference | null> {
+  const read = (file: unknown) => readPinnedFile(pinnedFileSchema.parse(file), context);
+  const [index, articles, senseList, nouns, frequencies] = await Promise.all([
+    read(manifest.wiktionaryIndex),
+    read(manifest.wiktionaryArticles),
+    read(manifest.wiktionary2015),
+    read(manifest.nounGenders),
+    read(manifest.modernFrequencies),
+  ]);
+  if (!index || !articles || !senseList || !nouns || !frequencies) return null;
+  const sources = [
+    openStarDict(index, await promisify(gunzip)(articles)),
+    openSenseList(senseList.toString()),
+  ];
+  return {
+    find: createFinder(sources, readGenders(nouns.toString())),
+    modernRanking: Array.from(
+      frequencies.toString().matchAll(/^\d+,([^,]+)/gm),
+      ([, lemma = '']) => lemma,
+    ),
+  };
+}

@@ -1,0 +1,98 @@
+import type { EntrySense } from '../dictionary/entry';
+import { agree } from '../context/affinities';
+import { fittingSense } from '../context/cues';
+import { isReflexive } from '../context/verb-pronouns';
+import { isAside, wordAfter, type Candidate, type Word } from '../context/word';
+import type { Multimap } from '../dictionary/multimap';
+import type { Parse } from '../morphology/word-parser';
+import { parseOf, type Pattern, type PatternIndex } from './patterns';
+
+export type FoundExpression = { tokens: number[]; parse: Parse; sense: EntrySense };
+
+const MAX_ASIDES = 2;
+
+/** Tener mucho miedo, darse perfecta cuenta, echó ella de menos. */
+function mayInterrupt(word: Word): boolean {
+  return isAside(word) || word.chosen.role === 'quantifier' || word.chosen.role === 'adjective';
+}
+
+/** In de nuevo cuño, the last word belongs with what follows, so the words are meant literally. */
+function runsOn(words: Word[], last: number): boolean {
+  const end = words[last]?.chosen;
+  const next = wordAfter(words, last)?.chosen;
+  return end?.role === 'adjective' && next?.role === 'noun' && agree(end, next);
+}
+
+/** Matches a pattern whose first part is at `first` and whose other parts start at `second`. */
+function match(
+  words: Word[],
+  pattern: Pattern,
+  head: Candidate,
+  [first, second]: [number, number],
+): FoundExpression | null {
+  const { entry, parts } = pattern;
+  const tokens = [first];
+  for (const part of parts.slice(1)) {
+    const at = second + tokens.length - 1;
+    const word = wordAfter(words, at - 1);
+    if (word?.key !== part && word?.chosen.standard !== part) return null;
+    tokens.push(at);
+  }
+  const last = second + parts.length - 2;
+  if (entry.isPronominal && !isReflexive(words, first, { ...head, entry })) return null;
+  if (entry.pos === 'adverb' && runsOn(words, last)) return null;
+
+  const parse = parseOf(
+    pattern,
+    entry.pos === 'verb' ? head : null,
+    tokens.flatMap((at) => words[at]?.chosen ?? []),
+  );
+  const sense = fittingSense({ words, first, last, reading: { ...head, ...parse } });
+  return sense ? { tokens, parse, sense } : null;
+}
+
+function matchesFrom(
+  words: Word[],
+  first: number,
+  head: Candidate,
+  bySecond: Multimap<Pattern>,
+  isVerb: boolean,
+): FoundExpression[] {
+  const found: FoundExpression[] = [];
+  for (let second = first + 1; second <= first + 1 + MAX_ASIDES; second += 1) {
+    const word = wordAfter(words, second - 1);
+    if (!word) break;
+    const written = bySecond.get(word.key);
+    for (const pattern of written.length > 0 ? written : bySecond.get(word.chosen.standard)) {
+      if ((pattern.entry.pos === 'verb') !== isVerb) continue;
+      const expression = match(words, pattern, head, [first, second]);
+      if (expression) found.push(expression);
+    }
+    if (!isVerb || !mayInterrupt(word)) break;
+  }
+  return found;
+}
+
+const rank = ({ tokens, parse }: FoundExpression) =>
+  tokens.length * 2 + Number(parse.entry.isPronominal);
+
+/** The fixed expressions of a tagged sentence. Where two overlap, the longer one stays. */
+export function findExpressions(words: Word[], index: PatternIndex): FoundExpression[] {
+  const found: FoundExpression[] = [];
+  words.forEach(({ key, chosen }, first) => {
+    const fixed = index.get(chosen.standard) ?? index.get(key);
+    if (fixed) found.push(...matchesFrom(words, first, chosen, fixed, false));
+    const conjugated = chosen.tense && index.get(chosen.entry.lemma);
+    if (conjugated) found.push(...matchesFrom(words, first, chosen, conjugated, true));
+  });
+  if (found.length < 2) return found;
+
+  const taken = new Set<number>();
+  return found
+    .sort((a, b) => rank(b) - rank(a))
+    .filter(({ tokens }) => {
+      if (tokens.some((token) => taken.has(token))) return false;
+      tokens.forEach((token) => taken.add(token));
+      return true;
+    });
+}

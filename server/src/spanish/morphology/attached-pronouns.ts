@@ -1,0 +1,76 @@
+import type { FindEntries } from '../dictionary/lexicon';
+import { accentAt, addSyllables } from '../text/accents';
+import type { Tense } from '../verbs/tenses';
+import type { Inflection } from './inflection';
+import { verbForms } from './verb-forms';
+
+/** Pronouns attach in this order, with at most one from each group. */
+const PRONOUN_ORDER = [
+  ['se'],
+  ['te', 'os'],
+  ['me', 'nos'],
+  ['lo', 'la', 'los', 'las', 'le', 'les'],
+];
+
+/** How often a tense carries its pronouns. Outside the first three it is a literary habit. */
+const ATTACHING_SHARES: Partial<Record<Tense, number>> = {
+  inf: 0.2,
+  ger: 0.2,
+  imp: 0.3,
+  pret: 0.02,
+  impf: 0.02,
+  pres: 0.003,
+  fut: 0.003,
+  cond: 0.01,
+  subjra: 0.003,
+  subjse: 0.001,
+  part: 0.0002,
+};
+
+type Split = { verb: string; pronouns: string[] };
+
+function splits(word: string, groups = PRONOUN_ORDER, after: string[] = []): Split[] {
+  return groups.flatMap((group, index) =>
+    group
+      .filter((pronoun) => word.endsWith(pronoun))
+      .flatMap((pronoun) => {
+        const split = { verb: word.slice(0, -pronoun.length), pronouns: [pronoun, ...after] };
+        return [split, ...splits(split.verb, groups.slice(0, index), split.pronouns)];
+      }),
+  );
+}
+
+/** Vamos loses its s before nos, and sentad its d before os. */
+function clippedForms({ verb, pronouns: [first] }: Split, find: FindEntries): Inflection[] {
+  if (verb.endsWith('mo') && (first === 'nos' || first === 'se')) {
+    return verbForms(`${verb}s`, find).map((form) => ({
+      ...form,
+      standard: form.standard.slice(0, -1),
+    }));
+  }
+  if (first !== 'os' || verb.length < 3) return [];
+  const standard = accentAt(verb, verb.length - 1);
+  return verbForms(`${verb}d`, find).map((form) => ({ ...form, standard }));
+}
+
+/** A command to tú cannot be reflexive with se, so hállase is a statement. */
+function canCarry({ tense, person }: Inflection, [first, second]: string[]): boolean {
+  if (tense !== 'imp') return true;
+  if (first === 'se') return person === '3s' || person === '3p' || /^l[oa]/.test(second ?? '');
+  if (first === 'te') return person !== '2p';
+  return first !== 'os' || (person !== '2s' && person !== 'vos');
+}
+
+/** Reads dárselo, vámonos and díjole. Takes a word without accents. */
+export function formsWithPronouns(plain: string, find: FindEntries): Inflection[] {
+  if (!/(?:[mts]e|os|l[aeo]s?)$/.test(plain)) return [];
+  return splits(plain).flatMap((split) =>
+    [...verbForms(split.verb, find), ...clippedForms(split, find)].flatMap((form) => {
+      const { pronouns } = split;
+      const share = form.tense && ATTACHING_SHARES[form.tense];
+      if (!share || !canCarry(form, pronouns)) return [];
+      const standard = addSyllables(form.standard, pronouns.join(''));
+      return { ...form, standard, share: form.share * share, pronouns };
+    }),
+  );
+}

@@ -1,0 +1,57 @@
+import type { Entry } from '../dictionary/entry';
+import type { Person, Tense } from '../verbs/tenses';
+
+export type Suffix = 'dim' | 'aug' | 'pej' | 'sup';
+
+/** One way to derive a written word from a dictionary entry. */
+export type Inflection = {
+  entry: Entry;
+  /** How the word is spelled today. */
+  standard: string;
+  /** About what part of the entry's uses take this form. */
+  share: number;
+  tense: Tense | null;
+  person: Person | null;
+  /** Null where the form does not show it. */
+  gender: 'm' | 'f' | null;
+  plural: boolean | null;
+  suffix: Suffix | null;
+  /** The pronouns attached to a verb. */
+  pronouns: readonly string[];
+};
+
+const NO_PRONOUNS: readonly string[] = [];
+
+export function inflection(
+  entry: Entry,
+  standard: string,
+  traits: Partial<Inflection> = {},
+): Inflection {
+  return {
+    entry,
+    standard,
+    share: traits.share ?? 1,
+    tense: traits.tense ?? null,
+    person: traits.person ?? null,
+    gender: traits.gender ?? null,
+    plural: traits.plural ?? null,
+    suffix: traits.suffix ?? null,
+    pronouns: NO_PRONOUNS,
+  };
+}
+
+export function rarer(form: Inflection, factor: number): Inflection {
+  return { ...form, share: form.share * factor };
+}
+
+/** Whether the form is a feminine of its lemma, which a feminine noun is not. */
+export function isFeminineForm({ gender, entry }: Inflection): boolean {
+  return gender === 'f' && entry.gender !== 'f';
+}
+
+/** Books and phones store this: "pret.3s+le", "f.pl.dim", or "" for a base form. */
+export function formCode(form: Inflection): string {
+  const { tense, person, plural, suffix, pronouns } = form;
+  const traits = [tense, person, isFeminineForm(form) && 'f', plural && 'pl', suffix];
+  return [traits.filter(Boolean).join('.'), ...pronouns].join('+');
+}

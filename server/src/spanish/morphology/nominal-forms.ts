@@ -1,0 +1,117 @@
+import type { Entry } from '../dictionary/entry';
+import type { FindEntries } from '../dictionary/lexicon';
+import { Multimap } from '../dictionary/multimap';
+import { addSyllables, isMonosyllable, stripAccents } from '../text/accents';
+import { inflection, type Inflection } from './inflection';
+
+/** Reads any word but a verb. Takes it without accents. */
+export type FindNominalForms = (plain: string) => Inflection[];
+
+const PLURAL_SHARE = 0.3;
+const FEMININE_NOUN_SHARE = 0.2;
+const GENDERED_ADJECTIVE_SHARE = 0.5;
+const ONE_FORM_FOR_BOTH_GENDERS = /(?:erior|^mejor|^peor|^mayor|^menor|color|cortés|marrón|afín)$/;
+
+function feminineOf(word: string): string | null {
+  if (/os?$/.test(word)) return word.replace(/o(s?)$/, 'a$1');
+  if (/[eo]te$/.test(word)) return `${word.slice(0, -1)}a`;
+  if (ONE_FORM_FOR_BOTH_GENDERS.test(word)) return null;
+  return /(?:or|[óáí]n|és|ñol|aluz)$/.test(word) ? addSyllables(word, 'a') : null;
+}
+
+/** Empty for words such as lunes and tijeras, whose one form may be either number. */
+export function pluralsOf(word: string): string[] {
+  if (/[aeiouéó]$/.test(word)) return [`${word}s`];
+  if (/[áíú]$/.test(word)) return [`${word}es`, `${word}s`];
+  if (/[aeiou][sx]$/.test(word) && !isMonosyllable(word)) return [];
+  const plural = addSyllables(word.replace(/z$/, 'c'), 'es');
+  return /[lrndzjsy]$/.test(word) ? [plural] : [plural, `${word}s`];
+}
+
+function singularsOf(entry: Entry): Inflection[] {
+  const { lemma, pos, gender, hasFeminine } = entry;
+  if (pos === 'noun') {
+    const base = inflection(entry, lemma, { gender: gender === 'mf' ? null : gender });
+    if (!hasFeminine) return [base];
+    const standard = feminineOf(lemma) ?? lemma.replace(/e?$/, 'a');
+    return [base, inflection(entry, standard, { gender: 'f', share: FEMININE_NOUN_SHARE })];
+  }
+  const feminine = feminineOf(lemma);
+  if (!feminine) return [inflection(entry, lemma)];
+  return [
+    inflection(entry, lemma, { gender: 'm', share: GENDERED_ADJECTIVE_SHARE }),
+    inflection(entry, feminine, { gender: 'f', share: GENDERED_ADJECTIVE_SHARE }),
+  ];
+}
+
+function regularForms(entry: Entry): Inflection[] {
+  const { lemma, pos } = entry;
+  if (pos === 'verb') return [];
+  if (pos !== 'noun' && pos !== 'adjective' && !lemma.endsWith('ientos')) {
+    return [inflection(entry, lemma.toLowerCase())];
+  }
+  return singularsOf(entry).flatMap((form) => {
+    const share = form.share * PLURAL_SHARE;
+    const plurals = pluralsOf(form.standard).map((standard) => ({
+      ...form,
+      standard,
+      share,
+      plural: true,
+    }));
+    return plurals.length > 0 ? [{ ...form, plural: false }, ...plurals] : [form];
+  });
+}
+
+/** Two columns are singular and plural. Four are masculine and feminine of each. */
+function listedForms(entry: Entry, row: string): Inflection[] {
+  const columns = row.split(' ');
+  const genders = columns.length === 4 ? (['m', 'f'] as const) : [];
+  return columns.flatMap((column, index) =>
+    column
+      .split('/')
+      .filter((standard) => standard !== '-')
+      .map((standard) =>
+        inflection(entry, standard, {
+          gender: genders[index % 2],
+          plural: index >= columns.length / 2,
+          share: (index >= columns.length / 2 ? PLURAL_SHARE : 1) / (genders.length || 1),
+        }),
+      ),
+  );
+}
+
+function possibleLemmas(plain: string): Set<string> {
+  const lemmas = new Set([plain]);
+  if (plain.endsWith('s')) lemmas.add(plain.slice(0, -1));
+  if (plain.endsWith('es')) lemmas.add(plain.slice(0, -2)).add(plain.replace(/ces$/, 'z'));
+  const stem = /^(.+)as?$/.exec(plain)?.[1];
+  if (stem) for (const ending of ['o', 'e', 'os', '']) lemmas.add(stem + ending);
+  return lemmas;
+}
+
+export function createNominalForms(
+  find: FindEntries,
+  irregularForms: string[][],
+): FindNominalForms {
+  const listed = new Multimap<Inflection>();
+  const irregular = new Set<Entry>();
+  for (const [lemma = '', classes = '', row = ''] of irregularForms) {
+    for (const entry of find(stripAccents(lemma))) {
+      if (entry.lemma !== lemma || !entry.isOwn || !classes.split(' ').includes(entry.pos))
+        continue;
+      irregular.add(entry);
+      for (const form of listedForms(entry, row)) listed.add(stripAccents(form.standard), form);
+    }
+  }
+
+  return (plain) => {
+    const forms = [...listed.get(plain)];
+    for (const lemma of possibleLemmas(plain)) {
+      for (const entry of find(lemma)) {
+        if (irregular.has(entry)) continue;
+        forms.push(...regularForms(entry).filter((form) => stripAccents(form.standard) === plain));
+      }
+    }
+    return forms;
+  };
+}

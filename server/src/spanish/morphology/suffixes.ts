@@ -1,0 +1,76 @@
+import { stripAccents } from '../text/accents';
+import type { Inflection, Suffix } from './inflection';
+
+/** `pattern` captures the stem, and its match ends with the word's gender and number. */
+type SuffixRule = { suffix: Suffix; pattern: RegExp; share: number };
+
+function rules(suffix: Suffix, share: number, endings: string[]): SuffixRule[] {
+  return endings.map((ending) => ({ suffix, share, pattern: new RegExp(`^(.{2,})${ending}$`) }));
+}
+
+const SUFFIX_RULES = [
+  ...rules('sup', 0.02, ['isim[oa]s?', 'cisim[oa]s?']),
+  ...rules('dim', 0.02, ['it[oa]s?', 'cit[oa]s?', 'ecit[oa]s?', 'cecit[oa]s?']),
+  ...rules('dim', 0.002, ['ill[oa]s?', 'cill[oa]s?', 'ecill[oa]s?', 'cecill[oa]s?']),
+  ...rules('dim', 0.0005, ['uel[oa]s?', 'zuel[oa]s?', 'ezuel[oa]s?', 'ecic[oa]s?', 'cic[oa]s?']),
+  ...rules('dim', 0.00005, ['ic[oa]s?', 'in(?:es|as?)?', 'iñ[oa]s?', 'et[ea]s?', 'cet[ea]s?']),
+  ...rules('aug', 0.0002, ['az[oa]s?', 'ot[ea]s?', 'onaz[oa]s?']),
+  ...rules('aug', 0.00005, ['on(?:es|as?)?', 'ach[oa]s?', 'arron(?:es|as?)?']),
+  ...rules('pej', 0.0001, ['uch[oa]s?', 'ej[oa]s?', 'uc[oa]s?', 'ajos?']),
+];
+
+/** Undoes the changes of chiquito, amiguito, lucecita, amabilísimo and fortísimo. */
+function originalStems(stem: string): Set<string> {
+  const spelled = stem
+    .replace(/c$/, 'z')
+    .replace(/qu$/, 'c')
+    .replace(/gu$/, 'g')
+    .replace(/bil$/, 'bl');
+  const withDiphthong = spelled.replace(/(?<![iu])[eo](?=[^aeiou]+$)/, (v) =>
+    v === 'e' ? 'ie' : 'ue',
+  );
+  return new Set([spelled, stem, withDiphthong]);
+}
+
+function takesSuffix({ entry, tense, plural }: Inflection, suffix: Suffix): boolean {
+  if (plural) return false;
+  if (entry.pos === 'noun') return suffix !== 'sup';
+  return (
+    entry.pos === 'adjective' ||
+    entry.pos === 'adverb' ||
+    tense === 'part' ||
+    entry.lemma === 'todo'
+  );
+}
+
+/** Reads diminutives, augmentatives and superlatives. `baseForms` takes a word without accents. */
+export function suffixedForms(
+  word: string,
+  baseForms: (plain: string) => Inflection[],
+): Inflection[] {
+  const plain = stripAccents(word);
+  const plural = plain.endsWith('s');
+  const gender = /as?$/.test(plain) ? 'f' : 'm';
+  const [vowel, otherVowel] = gender === 'f' ? ['a', 'o'] : ['o', 'a'];
+  const endings = [vowel, 'e', '', `i${vowel}`, `${vowel}s`, otherVowel];
+
+  return SUFFIX_RULES.flatMap(({ suffix, pattern, share }) => {
+    const stem = pattern.exec(plain)?.[1];
+    if (!stem) return [];
+    const standard = suffix === 'sup' ? word.replace(/isim(?=[oa]s?$)/, 'ísim') : word;
+    const bases = [...originalStems(stem)]
+      .flatMap((original) => endings.map((ending) => original + ending))
+      .filter((base) => base.length > 2)
+      .map((base) => baseForms(base).filter((form) => takesSuffix(form, suffix)));
+    const agreeing = bases.map((forms) =>
+      forms.filter((form) => (form.gender ?? gender) === gender),
+    );
+    const best = [...agreeing, ...(suffix === 'sup' ? [] : bases)].find(
+      (forms) => forms.length > 0,
+    );
+    return (best ?? []).map((form): Inflection => {
+      const derived = { ...form, standard, suffix, share: form.share * share };
+      return form.entry.pos === 'adverb' ? derived : { ...derived, gender, plural };
+    });
+  });
+}

@@ -1,0 +1,159 @@
+import type { Entry } from '../dictionary/entry';
+import type { FindEntries } from '../dictionary/lexicon';
+import { Multimap } from '../dictionary/multimap';
+import { stripAccents } from '../text/accents';
+import { conjugateTense } from '../verbs/conjugator';
+import { IRREGULAR_ROOTS } from '../verbs/irregular-verbs';
+import {
+  endingsOf,
+  isFiniteTense,
+  PERSONS,
+  sharesFirstAndThird,
+  TENSES,
+  type Person,
+  type Tense,
+} from '../verbs/tenses';
+import { inflection, type Inflection } from './inflection';
+
+/** Rough shares in narrative prose. They only break ties between readings. */
+const TENSE_SHARES: Record<Tense, number> = {
+  inf: 0.17,
+  ger: 0.05,
+  part: 0.08,
+  pres: 0.24,
+  pret: 0.16,
+  impf: 0.16,
+  fut: 0.025,
+  cond: 0.015,
+  subj: 0.04,
+  subjra: 0.015,
+  subjse: 0.012,
+  subjre: 0.001,
+  imp: 0.015,
+};
+const PERSON_SHARES: Record<Person, number> = {
+  '1s': 0.12,
+  '2s': 0.035,
+  '3s': 0.63,
+  '1p': 0.03,
+  '2p': 0.01,
+  '3p': 0.17,
+  vos: 0.0005,
+};
+const COMMAND_SHARES: Record<Person, number> = {
+  ...PERSON_SHARES,
+  '2s': 0.6,
+  '3s': 0.3,
+  '2p': 0.05,
+};
+const AGREEING_PARTICIPLE_SHARE = 0.02;
+
+/** What an ending may be: a tense of verbs whose infinitive ends in `replacement` instead. */
+type Ending = { replacement: string; tense: Tense; isRegular: boolean };
+
+function indexEndings(): Multimap<Ending> {
+  const endings = new Multimap<Ending>();
+  const add = (forms: string[], ending: Ending) =>
+    new Set(forms.map(stripAccents)).forEach((form) => endings.add(form, ending));
+  for (const tense of TENSES) {
+    for (const replacement of ['ar', 'er', 'ir']) {
+      const lead = tense === 'fut' || tense === 'cond' ? replacement : '';
+      const forms = endingsOf(replacement, tense).map((ending) => lead + ending);
+      const afterVowel = forms.filter((form) => /^i[eéó]/.test(form)).map((form) => form.slice(1));
+      add([...forms, ...afterVowel], { replacement, tense, isRegular: true });
+    }
+    for (const root of IRREGULAR_ROOTS.keys()) {
+      add(conjugateTense(root, tense), {
+        replacement: stripAccents(root),
+        tense,
+        isRegular: false,
+      });
+    }
+  }
+  return endings;
+}
+
+const ENDINGS = indexEndings();
+
+const SPELLING_CHANGES: [RegExp, string][] = [
+  [/(?:qu|zc|z)$/, 'c'],
+  [/(?:gu|j)$/, 'g'],
+  [/c$/, 'z'],
+  [/g$/, 'gu'],
+  [/nc$/, 'nqu'],
+  [/y$/, ''],
+];
+const VOWEL_CHANGES: [RegExp, string][] = [
+  [/(?:^ye|ie|i)(?=[^aeiou]*(?:gu)?$)/, 'e'],
+  [/(?:ue|u)(?=[^aeiou]+$)/, 'o'],
+  [/^huel$/, 'ol'],
+  [/(?<=ju|qui)e(?=[gr]$)/, ''],
+];
+
+function undo(stems: string[], changes: [RegExp, string][]): string[] {
+  const all = [...stems];
+  for (const stem of stems) {
+    for (const [changed, original] of changes) {
+      if (changed.test(stem)) all.push(stem.replace(changed, original));
+    }
+  }
+  return all;
+}
+
+function formsInTense(entry: Entry, tense: Tense, plain: string): Inflection[] {
+  const forms = conjugateTense(entry.lemma, tense);
+  return PERSONS.flatMap((person, index) => {
+    const form = forms[index];
+    if (form?.length !== plain.length || stripAccents(form) !== plain) return [];
+    if (person === '1s' && sharesFirstAndThird(tense)) return [];
+    if (person === 'vos' && forms.indexOf(form) < index) return [];
+    const share = TENSE_SHARES[tense];
+    if (tense === 'part')
+      return inflection(entry, form, { tense, share, gender: 'm', plural: false });
+    if (!isFiniteTense(tense)) return inflection(entry, form, { tense, share });
+    const personShare = (tense === 'imp' ? COMMAND_SHARES : PERSON_SHARES)[person];
+    return inflection(entry, form, { tense, person, share: share * personShare });
+  });
+}
+
+/** Guesses infinitives from each possible ending, and keeps those that conjugate to the word. */
+function conjugatedForms(plain: string, find: FindEntries): Inflection[] {
+  const found: Inflection[] = [];
+  for (let cut = 0; cut < plain.length; cut += 1) {
+    const endings = ENDINGS.get(plain.slice(cut));
+    if (endings.length === 0) continue;
+    const written = [plain.slice(0, cut)];
+    const stems = undo(undo(written, SPELLING_CHANGES), VOWEL_CHANGES);
+    for (const { replacement, tense, isRegular } of endings) {
+      for (const stem of isRegular ? stems : written) {
+        for (const entry of find(stem + replacement)) {
+          if (entry.pos !== 'verb') continue;
+          if (found.some((form) => form.entry === entry && form.tense === tense)) continue;
+          found.push(...formsInTense(entry, tense, plain));
+        }
+      }
+    }
+  }
+  return found;
+}
+
+function agreeingParticiples(plain: string, find: FindEntries): Inflection[] {
+  const ending = /(?<=[dths])(?:a|as|os)$/.exec(plain)?.[0];
+  if (!ending) return [];
+  return conjugatedForms(`${plain.slice(0, -ending.length)}o`, find)
+    .filter(({ tense }) => tense === 'part')
+    .map((form) => ({
+      ...form,
+      standard: form.standard.slice(0, -1) + ending,
+      share: AGREEING_PARTICIPLE_SHARE,
+      gender: ending.startsWith('a') ? 'f' : 'm',
+      plural: ending.endsWith('s'),
+    }));
+}
+
+/** Takes a word without accents. */
+export function verbForms(plain: string, find: FindEntries): Inflection[] {
+  if (plain === 'hay')
+    return conjugatedForms('ha', find).map((form) => ({ ...form, standard: plain }));
+  return [...conjugatedForms(plain, find), ...agreeingParticiples(plain, find)];
+}

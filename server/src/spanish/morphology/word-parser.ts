@@ -1,0 +1,110 @@
+import type { LearnerDictionary } from '../dictionary/learner-dictionary';
+import type { Lexicon } from '../dictionary/lexicon';
+import { stripAccents } from '../text/accents';
+import { formsWithPronouns } from './attached-pronouns';
+import { coinedForms, mannerAdverbs } from './coinages';
+import { figureEntry } from './figures';
+import { formCode, inflection, rarer, type Inflection } from './inflection';
+import { createNominalForms } from './nominal-forms';
+import { modernSpellings, modernVerbSpellings } from './old-spellings';
+import { suffixedForms } from './suffixes';
+import { verbForms } from './verb-forms';
+
+/** A reading of a word out of context. */
+export type Parse = Inflection & {
+  form: string;
+  band: number;
+  /** The logarithm of how often the catalog would have this word with this reading. */
+  weight: number;
+};
+
+/** Takes a `normalizeWord` key, and gives the likeliest reading first. */
+export type ParseWord = (key: string) => Parse[];
+
+const LONGEST_WORD = 40;
+const SHORTEST_GUESS = 4;
+const MISACCENTED_SHARE = 0.01;
+const RESPELLED_SHARE = 0.01;
+/** A Wiktionary reading this much lighter than the best is only noise. */
+const NOISE_MARGIN = 7.5;
+
+const isOwn = ({ entry }: Inflection) => entry.isOwn && entry.pos !== 'name';
+
+/** Without a pronoun attached, a polite command is just the subjunctive. */
+function isDistinct({ tense, person, pronouns }: Inflection): boolean {
+  return tense !== 'imp' || pronouns.length > 0 || !/^[13]/.test(person ?? '');
+}
+
+export function createWordParser(dictionary: LearnerDictionary, lexicon: Lexicon): ParseWord {
+  const { find } = lexicon;
+  const nominalForms = createNominalForms(find, dictionary.irregularForms);
+  const simpleForms = (plain: string) => [...nominalForms(plain), ...verbForms(plain, find)];
+  const withSuffixes = (plain: string) => [
+    ...simpleForms(plain),
+    ...suffixedForms(plain, simpleForms),
+  ];
+
+  /** Other accents and suffixes are tried only when our dictionary lacks the word as written. */
+  function standardForms(word: string): Inflection[] {
+    const plain = stripAccents(word);
+    const forms = [...simpleForms(plain), ...formsWithPronouns(plain, find)].filter(isDistinct);
+    const exact = forms.filter(({ standard }) => standard === word);
+    if (exact.some((form) => isOwn(form) && form.person !== 'vos')) return exact;
+    const misaccented = forms.filter((form) => form.standard !== word && form.person !== 'vos');
+    return [
+      ...exact,
+      ...misaccented.map((form) => rarer(form, MISACCENTED_SHARE)),
+      ...suffixedForms(word, simpleForms),
+      ...(exact.length === 0 ? mannerAdverbs(word, withSuffixes) : []),
+    ];
+  }
+
+  function respelledForms(spellings: string[]): Inflection[] {
+    return spellings.flatMap(standardForms).map((form) => rarer(form, RESPELLED_SHARE));
+  }
+
+  function guessedForms(word: string): Inflection[] {
+    if (word.length < SHORTEST_GUESS) return [];
+    const respelled = respelledForms(modernSpellings(word)).filter(
+      ({ suffix }) => !suffix || suffix === 'sup',
+    );
+    if (respelled.some(isOwn)) return respelled;
+    const coined = coinedForms(word, withSuffixes);
+    return coined.length > 0 ? coined : respelled;
+  }
+
+  function allForms(word: string): Inflection[] {
+    const forms = standardForms(word);
+    const listed = dictionary.spellings.get(word);
+    if (listed) {
+      const exact = forms.filter((form) => isOwn(form) && form.standard === word && !form.suffix);
+      return [...exact, ...respelledForms([listed]).filter(isOwn)];
+    }
+    if (!forms.some((form) => isOwn(form) && !form.suffix)) {
+      forms.push(...respelledForms(modernVerbSpellings(word)).filter(({ tense }) => tense));
+    }
+    return forms.length > 0 ? forms : guessedForms(word);
+  }
+
+  function toParse(form: Inflection): Parse {
+    const weight = Math.log(lexicon.frequency(form.entry) * form.share);
+    return { ...form, form: formCode(form), band: lexicon.band(form.entry.lemma), weight };
+  }
+
+  return (key) => {
+    const figure = figureEntry(key);
+    const forms = key.length > LONGEST_WORD ? [] : allForms(key);
+    const parses = forms.map(toParse).sort((a, b) => b.weight - a.weight);
+    const floor = (parses[0]?.weight ?? 0) - NOISE_MARGIN;
+    const kept = parses.filter(
+      (parse, index) =>
+        (parse.weight > floor || (parse.entry.isOwn && parse.standard === key && !parse.suffix)) &&
+        parses.findIndex((other) => isSameReading(other, parse)) === index,
+    );
+    return figure ? [...kept, toParse(inflection(figure, key))] : kept;
+  };
+}
+
+function isSameReading(a: Parse, b: Parse): boolean {
+  return a.entry.lemma === b.entry.lemma && a.entry.pos === b.entry.pos && a.form === b.form;
+}

@@ -1,0 +1,4 @@
+export const CONTRACTIONS = new Map([
+  ['al', ['a', 'el']],
+  ['del', ['de', 'el']],
+]);
