@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { bookIdSchema } from './book';
-import { timestampSchema } from './time';
+import { MINUTE_MS, timestampSchema } from './time';
 
 export const libraryItemSchema = z.object({
   /** The book's own id, so that two phones that add one book make one item. */

@@ -12,8 +12,10 @@ export type Collection<Entry, Kind extends ChangeKind, Value> = {
   apply(entry: Entry | undefined, change: Change<Kind>): Entry;
   /** What the reader sees of an entry. Undefined once it is removed. */
   show(entry: Entry): Value | undefined;
-  /** For entries that count against a limit, oldest first. Undefined once it is removed. */
+  /** Since when an entry has counted against its collection's limit, if it does. */
   countedSince?(entry: Entry): string | undefined;
+  /** For how long a removed entry keeps what undoing the removal needs, if it does. */
+  undoMs?(entry: Entry): number | undefined;
 };
 
 /** Last write wins. On a tie, what is held stays. */

@@ -13,4 +13,5 @@ export const factRules: Collection<z.infer<typeof factSchema>, 'set-fact', FactV
   keyOf: (fact) => fact.key,
   apply: (held, { key, value, updatedAt }) => newer(held, { key, value, updatedAt }),
   show: (fact) => fact.value ?? undefined,
+  countedSince: (fact) => (fact.value === null ? undefined : fact.updatedAt),
 };

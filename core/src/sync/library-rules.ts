@@ -7,12 +7,11 @@ import {
   type LibraryItem,
   type ReadingPosition,
 } from '../library';
-import type { Change } from './changes';
 import { newer, type Collection } from './collection';
 
 const libraryEntrySchema = z.object({
   id: z.string(),
-  /** Kept after a removal, for undoing it. Null once an import is erased. */
+  /** Kept for a while after a removal, for undoing it. */
   item: libraryItemSchema.nullable(),
   removed: z.boolean(),
   /** When the reader last added or removed it. */
@@ -25,11 +24,10 @@ export function importEntry(item: LibraryItem): LibraryEntry {
   return { id: item.id, item, removed: false, updatedAt: new Date(0).toISOString() };
 }
 
-function addedItem(entry: LibraryEntry | undefined, { item, updatedAt }: Change<'add-book'>) {
-  const fresh = { ...item, addedAt: updatedAt };
-  if (!entry?.item) return fresh;
-  const absence = entry.removed ? Date.parse(updatedAt) - Date.parse(entry.updatedAt) : 0;
-  return absence > REMOVAL_UNDO_MS ? fresh : entry.item;
+/** The item as it was, if it is still in the library at that time or its removal can be undone. */
+export function keptItem(entry: LibraryEntry | undefined, time: string): LibraryItem | null {
+  const absence = entry?.removed ? Date.parse(time) - Date.parse(entry.updatedAt) : 0;
+  return entry && absence <= REMOVAL_UNDO_MS ? entry.item : null;
 }
 
 export const libraryRules: Collection<LibraryEntry, 'add-book' | 'remove-book', LibraryItem> = {
@@ -37,14 +35,16 @@ export const libraryRules: Collection<LibraryEntry, 'add-book' | 'remove-book', 
   schema: libraryEntrySchema,
   kinds: ['add-book', 'remove-book'],
   keyOf: (entry) => entry.id,
-  apply: (entry, change) =>
-    newer(entry, {
-      id: change.key,
-      item: change.kind === 'add-book' ? addedItem(entry, change) : (entry?.item ?? null),
-      removed: change.kind === 'remove-book',
-      updatedAt: change.updatedAt,
-    }),
+  apply(entry, change) {
+    const { key: id, updatedAt } = change;
+    if (change.kind === 'remove-book') {
+      return newer(entry, { id, item: entry?.item ?? null, removed: true, updatedAt });
+    }
+    const item = keptItem(entry, updatedAt) ?? { ...change.item, addedAt: updatedAt };
+    return newer(entry, { id, item, removed: false, updatedAt });
+  },
   show: ({ item, removed }) => (item && !removed ? item : undefined),
+  undoMs: ({ item, removed }) => (item && removed ? REMOVAL_UNDO_MS : undefined),
 };
 
 export const positionRules: Collection<ReadingPosition, 'set-position', ReadingPosition> = {

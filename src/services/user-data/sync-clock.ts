@@ -1,0 +1,60 @@
+import { CLOCK_TOLERANCE_MS } from '@glosa/core/sync/changes';
+import type { SyncPage } from '@glosa/core/sync/requests';
+import type { Clock } from '@glosa/core/time';
+import { z } from 'zod';
+
+import type { Unsent } from '@/db/outbox';
+
+/** What the phone learned at its last pull. Times are the server's, in milliseconds. */
+export const checkpointSchema = z.object({
+  revision: z.int32().nonnegative(),
+  syncedAt: z.number().nullable(),
+  lastChangeAt: z.number(),
+  /** Added to the phone's clock, it gives the server's. */
+  clockOffset: z.number(),
+});
+export type Checkpoint = z.infer<typeof checkpointSchema>;
+
+export const NEVER_SYNCED: Checkpoint = {
+  revision: 0,
+  syncedAt: null,
+  lastChangeAt: 0,
+  clockOffset: 0,
+};
+
+export function checkpointOf(page: SyncPage, phoneClock: Clock) {
+  const syncedAt = Date.parse(page.serverTime);
+  return {
+    revision: page.revision,
+    syncedAt,
+    lastChangeAt: Date.parse(page.lastChangeAt),
+    clockOffset: syncedAt - phoneClock.now(),
+  };
+}
+
+const timeOf = ({ change }: Unsent) => Date.parse(change.updatedAt);
+
+/** The next change is dated after this, so even a slow clock can alter what it has seen. */
+export function latestKnownTime(checkpoint: Checkpoint, unsent: Unsent[]): number {
+  const pulled = Math.max(checkpoint.syncedAt ?? 0, checkpoint.lastChangeAt);
+  return unsent.reduce((latest, change) => Math.max(latest, timeOf(change)), pulled);
+}
+
+/**
+ * Moves changes that a fast clock dated in the future back by that clock's error, in their order.
+ * The server refuses such dates, so it has never taken one of these changes.
+ */
+export function redateFutureChanges(
+  unsent: Unsent[],
+  before: Checkpoint,
+  { syncedAt, clockOffset }: ReturnType<typeof checkpointOf>,
+): Unsent[] {
+  const isFuture = (change: Unsent) => timeOf(change) > syncedAt + CLOCK_TOLERANCE_MS;
+  const sound = unsent.filter((change) => !isFuture(change));
+  const error = before.clockOffset - clockOffset;
+  let time = latestKnownTime(before, sound);
+  return unsent.filter(isFuture).map((future) => {
+    time = Math.max(time + 1, Math.min(timeOf(future) - error, syncedAt));
+    return { ...future, change: { ...future.change, updatedAt: new Date(time).toISOString() } };
+  });
+}
