@@ -1,9 +1,11 @@
 import { COVER_SIZE, coverDesign } from '@glosa/core/cover';
 import { coverLettering } from '@glosa/core/cover-lettering';
+import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Text } from 'react-native-svg';
 
 import { Radius, Typefaces } from '@/constants/theme';
+import { useOwnCover } from '@/hooks/use-own-cover';
 
 const WIDTHS = { small: 52, medium: 88, large: 168 };
 const FACES = { title: Typefaces.serifBold, author: Typefaces.serif };
@@ -15,6 +17,22 @@ export type CoveredBook = {
   source?: 'catalog' | 'import';
   coverUrl?: string | null;
 };
+
+/** Lies over the drawn cover, which shows until the picture is there, or if it never is. */
+function OwnCover({ bookId, path }: { bookId: string; path: string }) {
+  const uri = useOwnCover(bookId, path);
+  if (uri === null) return null;
+  // The shared disk cache would outlive the account.
+  return (
+    <Image
+      alt=""
+      source={{ uri }}
+      recyclingKey={bookId}
+      cachePolicy="memory"
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
 
 type BookCoverProps = { book: CoveredBook; size?: keyof typeof WIDTHS };
 
@@ -44,6 +62,9 @@ export function BookCover({ book, size = 'small' }: BookCoverProps) {
           </Text>
         ))}
       </Svg>
+      {book.source === 'import' && book.coverUrl ? (
+        <OwnCover bookId={book.id} path={book.coverUrl} />
+      ) : null}
     </View>
   );
 }
