@@ -1,6 +1,6 @@
 import { expressionAt, type Analysis, type Token, type WordInSentence } from '@glosa/core/book';
 import { normalizeWord } from '@glosa/core/text';
-import { MAX_WORD_CHARS } from '@glosa/core/translate-api';
+import { clipSentence, MAX_WORD_CHARS } from '@glosa/core/translate-api';
 import { toWordAnswer, type Reading } from '@glosa/core/translation';
 
 import type { Gloss } from '@/types/gloss';
@@ -22,6 +22,18 @@ export function termOf(word: WordInSentence): Term {
 /** The same word, to be looked up without its expression. */
 export function wordAlone({ sentence, token }: WordInSentence): WordInSentence {
   return { sentence: { ...sentence, expressions: [] }, token };
+}
+
+/** One word for each term of a sentence's translated part, and the held word wherever it is. */
+export function wordsOfLine(held: WordInSentence): WordInSentence[] {
+  const { sentence } = held;
+  const limit = clipSentence(sentence.text).length;
+  return sentence.tokens.flatMap(({ end }, token) => {
+    if (token === held.token) return held;
+    if (end > limit) return [];
+    const group = expressionAt({ sentence, token })?.tokens ?? [token];
+    return group[0] === token && !group.includes(held.token) ? { sentence, token } : [];
+  });
 }
 
 /** A name or an unknown word needs no look-up. */
