@@ -1,4 +1,5 @@
 import type { Change } from '@glosa/core/sync/changes';
+import type { Clock } from '@glosa/core/time';
 
 import { ApiError } from '@/api/client';
 import type { UserDataApi } from '@/api/user-data';
@@ -11,88 +12,95 @@ type Parts = {
   api: UserDataApi;
   data: LocalData;
   words: Words;
+  phoneClock: Clock;
   onRefused(change: Change, reason: string): void;
 };
 
-/** Sending the change again would get the same answer. */
-const FINAL_REFUSALS = new Set<number | null>([400, 403, 404, 413, 422, 451]);
+/** These changes, and later ones to the same thing, wait for the next exchange. */
+type Setbacks = Map<Unsent, ApiError>;
 
-/** After this many server faults, it is the server that fails and not one change. */
+/** Sending the change again would get the same answer. */
+const FINAL_STATUSES = new Set<number | null>([400, 403, 404, 413, 422, 451]);
+
+/** The word limit, a date in the future, or a fault that this change alone may have caused. */
+const SETBACK_STATUSES = new Set<number | null>([402, 409, 500]);
+
+/** After this many, it is the server that fails and not one change. */
 const MAX_FAULTS = 3;
 
-const isRemoval = ({ change }: Unsent) => Number(change.kind === 'remove-word');
+const isFault = (error: ApiError | undefined) => error !== undefined && error.status !== 402;
+const isDeletion = ({ change }: Unsent) => Number(change.kind === 'remove-word');
 
-/** Returns the function that sends the queue and pulls the news. It rejects if it should be retried. */
-export function createExchange({ api, data, words, onRefused }: Parts): () => Promise<void> {
+/** Returns the function that sends the queue and pulls the news. It rejects if work is left. */
+export function createExchange({ api, data, words, phoneClock, onRefused }: Parts) {
   /** These stay in the queue, and so on the screen, until a pull has brought their effect. */
   const accepted = new Set<Unsent>();
 
-  /** `stuck` changes, and later ones to the same thing, wait for the next exchange. */
-  async function sendable(stuck: ReadonlyMap<Unsent, ApiError>): Promise<Unsent[]> {
+  async function sendable(setbacks: Setbacks): Promise<Unsent[]> {
     if (data.queue().some(({ change }) => data.words.owns(change))) await words.load();
     const queue = data.queue();
-    const blocked = new Set(
-      queue.filter((each) => stuck.has(each)).map(({ change }) => change.key),
+    const held = new Set(
+      queue.filter((each) => setbacks.has(each)).map(({ change }) => change.key),
     );
     const waits = ({ change }: Unsent) =>
-      blocked.has(change.key) || (data.words.owns(change) && words.waiting.get().has(change.key));
+      held.has(change.key) || (data.words.owns(change) && words.waiting.get().has(change.key));
     // A deletion goes first, since it may make room for a word saved before it.
     return queue
       .filter((unsent) => !accepted.has(unsent) && !waits(unsent))
-      .sort((a, b) => isRemoval(b) - isRemoval(a));
+      .sort((a, b) => isDeletion(b) - isDeletion(a));
   }
 
-  async function push(changes: Unsent[], stuck: Map<Unsent, ApiError>): Promise<void> {
-    const blocked = new Set<string>();
-    let faults = 0;
-    for (const unsent of changes) {
-      const { change } = unsent;
-      if (blocked.has(change.key)) continue;
-      try {
-        await api.send(change);
-        accepted.add(unsent);
-      } catch (error) {
-        if (!(error instanceof ApiError)) throw error;
-        if (FINAL_REFUSALS.has(error.status)) {
-          await data.dequeue([unsent]);
-          onRefused(change, error.message);
-          continue;
-        }
-        const concernsOneChange =
-          error.status === 500 ? ++faults <= MAX_FAULTS : [402, 409].includes(error.status ?? 0);
-        if (!concernsOneChange) throw error;
-        stuck.set(unsent, error);
-        blocked.add(change.key);
-        // The rest are dated later still. The pull corrects them all.
-        if (error.code === 'clock-ahead') return;
+  async function send(unsent: Unsent, setbacks: Setbacks): Promise<void> {
+    try {
+      await api.send(unsent.change);
+      accepted.add(unsent);
+    } catch (error) {
+      if (!(error instanceof ApiError)) throw error;
+      if (FINAL_STATUSES.has(error.status)) {
+        await data.dequeue([unsent]);
+        return onRefused(unsent.change, error.message);
       }
+      const faults = [...setbacks.values()].filter(isFault).length;
+      if (!SETBACK_STATUSES.has(error.status) || faults >= MAX_FAULTS) throw error;
+      setbacks.set(unsent, error);
+    }
+  }
+
+  async function push(changes: Unsent[], setbacks: Setbacks): Promise<void> {
+    const held = new Set<string>();
+    for (const unsent of changes) {
+      if (held.has(unsent.change.key)) continue;
+      await send(unsent, setbacks);
+      if (setbacks.has(unsent)) held.add(unsent.change.key);
+      // The pull that follows dates all such changes afresh.
+      if (setbacks.get(unsent)?.code === 'clock-ahead') return;
     }
   }
 
   async function pull(): Promise<void> {
     let more = true;
     while (more) {
-      const page = await api.pull(await data.revisionToPullFrom());
-      await data.receive(page);
+      const since = await data.revisionToPullFrom();
+      const askedAt = phoneClock.now();
+      const page = await api.pull(since);
+      await data.receive(page, { askedAt, answeredAt: phoneClock.now() });
       more = page.more || data.damaged.get();
     }
     await data.dequeue([...accepted]);
     accepted.clear();
   }
 
-  return async () => {
-    const stuck = new Map<Unsent, ApiError>();
-    let changes = await sendable(stuck);
+  return async function exchange(): Promise<void> {
+    const setbacks: Setbacks = new Map();
+    let changes = await sendable(setbacks);
     do {
-      await push(changes, stuck);
+      await push(changes, setbacks);
       await pull();
-      changes = await sendable(stuck);
+      changes = await sendable(setbacks);
     } while (changes.length > 0);
 
-    const failure = data
-      .queue()
-      .map((unsent) => stuck.get(unsent))
-      .find((error) => error && error.status !== 402);
-    if (failure) throw failure;
+    const unresolved = data.queue().map((unsent) => setbacks.get(unsent));
+    const fault = unresolved.find(isFault);
+    if (fault) throw fault;
   };
 }

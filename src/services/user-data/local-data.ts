@@ -7,15 +7,17 @@ import { wordRules } from '@glosa/core/sync/word-rules';
 import { openOutbox, type Unsent } from '@/db/outbox';
 import { storedRecord } from '@/db/record';
 import { createStore } from '@/stores/store';
+import { createTurns } from '@/utils/turns';
 
 import type { AccountContext } from '../context';
 import { createReplica } from './replica';
 import {
-  checkpointOf,
   checkpointSchema,
   latestKnownTime,
   NEVER_SYNCED,
+  nextCheckpoint,
   redateFutureChanges,
+  type RoundTrip,
 } from './sync-clock';
 
 type Undated<Each> = Each extends Change ? Omit<Each, 'updatedAt'> : never;
@@ -30,6 +32,7 @@ export async function openLocalData({ device, storage, user }: AccountContext) {
   const unsent = createStore({ count: outbox.size() });
   const damaged = createStore(false);
   const clock = { now: () => device.clock.now() + checkpoint.get().clockOffset };
+  const inTurn = createTurns();
   let latestTime = latestKnownTime(checkpoint.get(), outbox.all());
 
   const place = { storage, storedKeys, outbox, onDamage: () => damaged.set(true) };
@@ -39,13 +42,6 @@ export async function openLocalData({ device, storage, user }: AccountContext) {
   const facts = createReplica(place, factRules, 100);
   const replicas = [library, positions, words, facts];
   await Promise.all([library.load(), positions.load()]);
-
-  let lastWrite: Promise<unknown> = Promise.resolve();
-  function inTurn<T>(write: () => Promise<T>): Promise<T> {
-    const result = lastWrite.then(write, write);
-    lastWrite = result;
-    return result;
-  }
 
   function show(changed: Unsent[]): void {
     if (changed.length === 0) return;
@@ -66,15 +62,15 @@ export async function openLocalData({ device, storage, user }: AccountContext) {
     show([{ slot, change }]);
   }
 
-  async function receive(page: SyncPage): Promise<void> {
-    const next = checkpointOf(page, device.clock);
+  async function receive(page: SyncPage, trip: RoundTrip): Promise<void> {
+    const next = nextCheckpoint(checkpoint.get(), page, trip);
     await Promise.all([
       page.words.length > 0 && words.load(),
       page.facts.length > 0 && facts.load(),
     ]);
     await inTurn(async () => {
       if (damaged.get()) return;
-      const redated = redateFutureChanges(outbox.all(), checkpoint.get(), next);
+      const redated = redateFutureChanges(outbox.all(), checkpoint.get(), next, device.clock.now());
       await outbox.put(redated);
       latestTime = latestKnownTime(next, outbox.all());
       show(redated);

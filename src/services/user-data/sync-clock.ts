@@ -1,6 +1,5 @@
 import { CLOCK_TOLERANCE_MS } from '@glosa/core/sync/changes';
 import type { SyncPage } from '@glosa/core/sync/requests';
-import type { Clock } from '@glosa/core/time';
 import { z } from 'zod';
 
 import type { Unsent } from '@/db/outbox';
@@ -22,13 +21,18 @@ export const NEVER_SYNCED: Checkpoint = {
   clockOffset: 0,
 };
 
-export function checkpointOf(page: SyncPage, phoneClock: Clock) {
+/** By the phone's clock. The server read its own clock at some moment between the two. */
+export type RoundTrip = { askedAt: number; answeredAt: number };
+
+export function nextCheckpoint(before: Checkpoint, page: SyncPage, trip: RoundTrip): Checkpoint {
   const syncedAt = Date.parse(page.serverTime);
+  // The offset moves no further than it must, so an answer that was long on its way does no harm.
+  const atMost = Math.min(before.clockOffset, syncedAt - trip.askedAt);
   return {
     revision: page.revision,
     syncedAt,
-    lastChangeAt: Date.parse(page.lastChangeAt),
-    clockOffset: syncedAt - phoneClock.now(),
+    lastChangeAt: Math.min(Date.parse(page.lastChangeAt), syncedAt + CLOCK_TOLERANCE_MS),
+    clockOffset: Math.max(atMost, syncedAt - trip.answeredAt),
   };
 }
 
@@ -47,14 +51,16 @@ export function latestKnownTime(checkpoint: Checkpoint, unsent: Unsent[]): numbe
 export function redateFutureChanges(
   unsent: Unsent[],
   before: Checkpoint,
-  { syncedAt, clockOffset }: ReturnType<typeof checkpointOf>,
+  { clockOffset }: Checkpoint,
+  phoneTime: number,
 ): Unsent[] {
-  const isFuture = (change: Unsent) => timeOf(change) > syncedAt + CLOCK_TOLERANCE_MS;
+  const now = phoneTime + clockOffset;
+  const isFuture = (change: Unsent) => timeOf(change) > now + CLOCK_TOLERANCE_MS;
   const sound = unsent.filter((change) => !isFuture(change));
   const error = before.clockOffset - clockOffset;
   let time = latestKnownTime(before, sound);
   return unsent.filter(isFuture).map((future) => {
-    time = Math.max(time + 1, Math.min(timeOf(future) - error, syncedAt));
+    time = Math.max(time + 1, Math.min(timeOf(future) - error, now));
     return { ...future, change: { ...future.change, updatedAt: new Date(time).toISOString() } };
   });
 }

@@ -51,7 +51,13 @@ export function startSync(context: AccountContext, data: LocalData, words: Words
   const { device, online, onClose } = context;
   const closing = new AbortController();
   const api = createUserDataApi(context.api, device.region, closing.signal);
-  const exchange = createExchange({ api, data, words, onRefused: tellOfRefusal });
+  const exchange = createExchange({
+    api,
+    data,
+    words,
+    phoneClock: device.clock,
+    onRefused: tellOfRefusal,
+  });
   const isActive = () => context.user.get() !== null && !closing.signal.aborted;
 
   let syncing = false;
@@ -73,8 +79,13 @@ export function startSync(context: AccountContext, data: LocalData, words: Words
     timer = undefined;
   }
 
+  function syncIfNeeded(): void {
+    timer = undefined;
+    if (failures > 0 || status.get().unsent > 0 || data.damaged.get()) void now();
+  }
+
   function syncIn(delay: number): void {
-    if (isActive() && !syncing) timer ??= setTimeout(now, delay);
+    if (isActive()) timer ??= setTimeout(syncIfNeeded, delay);
   }
 
   async function run(): Promise<boolean> {
@@ -88,11 +99,12 @@ export function startSync(context: AccountContext, data: LocalData, words: Words
       failures = 0;
     } catch (error) {
       failures += 1;
+      cancelTimer();
+      syncIn(retryDelay(failures));
       if (!(error instanceof ApiError) && failures === 1) device.reportError(error);
     }
     syncing = false;
     status.set(currentStatus());
-    if (failures > 0) syncIn(retryDelay(failures));
     return failures === 0;
   }
 
@@ -107,7 +119,7 @@ export function startSync(context: AccountContext, data: LocalData, words: Words
     syncSoon();
   });
   data.damaged.subscribe(syncSoon);
-  words.readOnly.subscribe(() => status.get().unsent > 0 && syncSoon());
+  onClose(context.user.subscribe(syncSoon));
   onClose(online.subscribe(() => online.get() && !syncing && void now()));
   onClose(device.onResume(now));
   onClose(() => {

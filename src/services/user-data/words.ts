@@ -59,7 +59,10 @@ export function createWords(context: AccountContext, data: LocalData): Words {
         if (Object.keys(edit).length > 0) await record({ kind: 'edit-word', key: lemma, edit });
         return 'saved';
       }),
-    remove: (lemma) => onceLoaded((record) => record({ kind: 'remove-word', key: lemma })),
+    remove: (lemma) =>
+      onceLoaded(async (record) => {
+        if (all.get().has(lemma)) await record({ kind: 'remove-word', key: lemma });
+      }),
     grade: (lemma, grade) =>
       onceLoaded(async (record) => {
         if (!all.get().has(lemma) || !allows(lemma)) return null;
