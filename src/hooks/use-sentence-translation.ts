@@ -15,7 +15,7 @@ export function useSentenceTranslation(held: HeldSentence) {
   );
 
   async function upgrade() {
-    if (await gate.requirePremium('sentences')) reload();
+    if (await gate.requirePremium('sentences', { refused: true })) reload();
   }
 
   const [hasMetLimit, setHasMetLimit] = useState(false);

@@ -2,9 +2,11 @@ import { normalizeWord } from '@glosa/core/text';
 import { translateRequestSchema } from '@glosa/core/translate-api';
 import type { IRouter } from 'express';
 
+import { requireUser } from '../auth/identity';
 import type { ApiContext } from '../context';
 import { notFound, parseInput } from '../http/errors';
 import { glossaryRoutes } from './glossary-routes';
+import { createSentenceAnswers } from './sentences';
 import { createWordAnswers } from './words';
 
 // "no-transform" skips compression, which would cost more than all the rest of a tap.
@@ -15,10 +17,17 @@ const WORD_HEADERS = {
 
 export function translateRoutes(router: IRouter, context: ApiContext): void {
   const answerWord = createWordAnswers();
+  const answerSentence = createSentenceAnswers(context);
 
   router.post('/translate', async (request, response) => {
     const input = parseInput(translateRequestSchema, request.body);
-    response.set(WORD_HEADERS).end(answerWord(await context.spanish, input.text));
+    if (input.kind === 'word') {
+      response.set(WORD_HEADERS).end(answerWord(await context.spanish, input.text));
+      return;
+    }
+    const connection = new AbortController();
+    response.once('close', () => connection.abort());
+    response.json(await answerSentence(await requireUser(request), input, connection.signal));
   });
 
   router.get('/conjugations/:lemma', async (request, response) => {

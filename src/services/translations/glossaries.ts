@@ -4,6 +4,7 @@ import type { Reading } from '@glosa/core/translation';
 
 import { fetchGlossaryOutline, fetchGlossaryShard } from '@/api/translations';
 import { glossaryFiles, type GlossaryIndex } from '@/db/glossary-files';
+import { createTurns } from '@/utils/turns';
 
 import type { AccountContext } from '../context';
 
@@ -20,7 +21,7 @@ function shardOf({ firstWords }: GlossaryIndex, key: string): number {
 
 /** The downloaded word translations of whole books. */
 export function createGlossaries({ api, device, files }: AccountContext) {
-  const changes = new Map<string, Promise<void>>();
+  const turns = new Map<string, ReturnType<typeof createTurns>>();
   /** Only the book being read stays in memory. */
   let current: { bookId: string; opening: Promise<OpenGlossary | null> } | undefined;
   let lastUsed: OpenGlossary | null = null;
@@ -40,12 +41,12 @@ export function createGlossaries({ api, device, files }: AccountContext) {
 
   /** Changes to one book's files run in turn. */
   function change(bookId: string, task: () => Promise<void>): Promise<void> {
-    const done = (changes.get(bookId) ?? Promise.resolve()).then(task, task).finally(() => {
+    const inTurn = turns.get(bookId) ?? createTurns();
+    turns.set(bookId, inTurn);
+    return inTurn(task).finally(() => {
       current = undefined;
       lastUsed = null;
     });
-    changes.set(bookId, done);
-    return done;
   }
 
   function peek(key: string, glossary = lastUsed): Reading[] | undefined {
