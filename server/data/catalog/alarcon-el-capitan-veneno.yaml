@@ -6,7 +6,9 @@ died: 1891
 markup:
   encoding: iso-8859-1
   strip: a.fnanchor, .footnotes, span.caption
-  headings: p.head
+  headings: p.head, p.head3
+  corrections:
+    NUESTRO HEROE: NUESTRO HÉROE
 works:
   - id: el-capitan-veneno
     title: El capitán Veneno

@@ -5,7 +5,11 @@ author: Pedro Antonio de Alarcón
 died: 1891
 markup:
   strip: span.pagenum, .transnote, p.caption
-  headings: p.subh
+  headings: p.subh2
+  corrections:
+    '>PRÓLOGO</h2>': '>EL CLAVO</h2><h2>PRÓLOGO</h2>'
+    (I+)</h3>: ($1)</h3>
+    FIN DEL PRÓLOGO: Fin del prólogo.
 works:
   - id: el-clavo
     title: El clavo
@@ -14,4 +18,4 @@ works:
     description: >-
       A judge who has lost the mysterious woman he loves finds a skull with a nail through it, and
       vows to track down the killer. One of Spain’s first detective stories.
-    layout: { from: PRÓLOGO, to: FIN }
+    layout: { from: { text: EL CLAVO, occurrence: 3 }, to: FIN }

@@ -7,7 +7,9 @@ markup:
   encoding: iso-8859-1
   strip: span.pagenum, span.linenum, a.fnanchor, .footnotes
   hardWrapped: true
-  headings: p.cap
+  headings: p.cap, p.cap2, p.cap3
+  corrections:
+    (?<=que se dirigía|«Vuestra)\s*<span.*\s*.*</p>\s*<p>: ' '
 works:
   - id: el-sombrero-de-tres-picos
     title: El sombrero de tres picos

@@ -8,6 +8,9 @@ markup:
   strip: span.side, span.rig, sup.up, .footnote
   hardWrapped: true
   headings: p.mid
+  corrections:
+    (?<=</sup></a>)[\]4]: ''
+    \\(?=contestó): ' '
 works:
   - id: la-buenaventura
     title: La buenaventura

@@ -6,6 +6,8 @@ died: 1956
 markup:
   encoding: iso-8859-1
   strip: span.pagenum
+  corrections:
+    ALCOLEA DEL CAMPO: Alcolea del Campo
 works:
   - id: el-arbol-de-la-ciencia
     title: El árbol de la ciencia

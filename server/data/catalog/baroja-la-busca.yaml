@@ -6,7 +6,9 @@ died: 1956
 markup:
   encoding: iso-8859-1
   strip: span.pagenum
-  headings: p.center.smcap
+  headings: h2 + p.center.smcap
+  corrections:
+    La Taberna De La: La taberna de la
 works:
   - id: la-busca
     title: La busca

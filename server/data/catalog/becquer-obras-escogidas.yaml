@@ -5,8 +5,9 @@ author: Gustavo Adolfo Bécquer
 died: 1870
 markup:
   strip: span.pagenum, a.fnanchor, .footnotes, .transnote, p.caption
-  headings: p.coro
-  verse: div.estrofa
+  headings: p.coro, p.coro2
+  corrections:
+    (?<=monótono\s+)v: y
 works:
   - id: maese-perez-el-organista
     title: Maese Pérez el organista

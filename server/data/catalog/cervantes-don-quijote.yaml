@@ -5,6 +5,12 @@ author: Miguel de Cervantes
 died: 1616
 markup:
   encoding: iso-8859-1
+  strip: p:contains(parte del ingenioso):not(:contains(,))
+  corrections:
+    sucedidos\]: sucedidos
+    (?<=asaduras\.)along: ''
+    (?<=<p>.{10,50})</p>\s*<p>(?=\p{Ll}.{5,50}</p>): <br>
+    (?<=ir a|cuando ella)</p>\s*<p>: ' '
 works:
   - id: don-quijote-1
     title: Don Quijote de la Mancha, primera parte
@@ -15,7 +21,7 @@ works:
       horse and a talkative neighbor for a squire.
     layout:
       from: PRÓLOGO
-      to: { text: Segunda parte del ingenioso…, occurrence: 2 }
+      to: Segunda parte del ingenioso…
       chapters: '^Capítulo '
       opening: Prólogo
       prefaces: 1

@@ -5,7 +5,9 @@ author: Leopoldo Alas «Clarín»
 died: 1901
 markup:
   encoding: iso-8859-1
-  verse: p.noindent
+  verse: p.noindent:not(:contains(querido amigo), :contains(amiga mía))
+  corrections:
+    (?<=\p{Ll}|acute;)\s*</p>\s*<p>\s*(?=<i>): ' '
 works:
   - id: la-regenta
     title: La Regenta
@@ -14,4 +16,8 @@ works:
     description: >-
       In rainy, gossiping Vetusta, a retired judge’s young wife is caught between her ambitious
       confessor and the town’s leading seducer.
-    layout: { from: Tomo I, to: FIN DE LA NOVELA }
+    layout:
+      from: Tomo I
+      to: FIN DE LA NOVELA
+      skip:
+        - { from: FIN DE LA PRIMERA PARTE, to: —XVI— }

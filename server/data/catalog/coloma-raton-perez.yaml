@@ -7,6 +7,8 @@ markup:
   encoding: iso-8859-1
   strip: a.fnanchor, .footnotes
   initials: span.figleftup
+  corrections:
+    </td></tr>\s*<tr><td align="left">: <br>
 works:
   - id: raton-perez
     title: Ratón Pérez

@@ -6,6 +6,8 @@ died: 1916
 markup:
   strip: span.pagenum, span.caption, div.ptlft
   initials: span.lettre
+  corrections:
+    (?<=<small>N</small>)\s+n\b: ''
 works:
   - id: el-rey-burgues
     title: El rey burgués

@@ -5,6 +5,8 @@ author: Rafael Delgado
 died: 1914
 markup:
   encoding: iso-8859-1
+  corrections:
+    XXIXV: XXXIV
 works:
   - id: angelina
     title: Angelina

@@ -5,8 +5,14 @@ author: Benito Pérez Galdós
 died: 1920
 markup:
   encoding: iso-8859-1
-  strip: span.pagenum, span.linenum
+  strip: span.pagenum, span.linenum, sup
   hardWrapped: true
+  headings: p:has(> b:contains(cinco minutos)), h3 + p:contains(Donde se ve)
+  corrections:
+    '>(\d+)</span>\1\b': '>$1</span>'
+    '<p>\[Nota 1: ([^\]]+)\]': <p class="footnote">$1
+    (?<=\p{Ll})</p>\s*<a id="p\d+l0".*\s*<p>: ' '
+    Villahorrenda!\.\.\. cinco: ¡Villahorrenda!... ¡Cinco
 works:
   - id: dona-perfecta
     title: Doña Perfecta

@@ -5,6 +5,11 @@ author: Benito Pérez Galdós
 died: 1920
 markup:
   encoding: iso-8859-1
+  strip: div.center
+  corrections:
+    (?<=\p{Ll}|acute;)\s*</p>\s*<p>\s*(?=<i>): ' '
+    PARTE SEGUNDA: Parte segunda
+    <h3>(Madrid.*)</h3>: <p>$1</p>
 works:
   - id: fortunata-y-jacinta
     title: Fortunata y Jacinta
@@ -17,3 +22,7 @@ works:
       from: PARTE PRIMERA
       to: Madrid.—Junio de 1887.
       parts: '^Parte '
+      skip:
+        - { from: FIN DE LA…, to: Parte segunda }
+        - { from: FIN DE LA…, to: PARTE TERCERA }
+        - { from: FIN DE LA…, to: PARTE CUARTA }

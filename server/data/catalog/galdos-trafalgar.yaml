@@ -6,6 +6,9 @@ died: 1920
 markup:
   encoding: iso-8859-1
   strip: a.fnanchor, .footnotes
+  corrections:
+    (?<=\p{Ll}|acute;)\s*</p>\s*<p>\s*(?=<i>): ' '
+    </i>120: </i> 120
 works:
   - id: trafalgar
     title: Trafalgar

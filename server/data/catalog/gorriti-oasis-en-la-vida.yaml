@@ -6,6 +6,8 @@ died: 1892
 markup:
   encoding: iso-8859-1
   strip: span.pagenum
+  corrections:
+    3<i>S</i>4: '384'
 works:
   - id: oasis-en-la-vida
     title: Oasis en la vida

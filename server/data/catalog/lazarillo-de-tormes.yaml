@@ -7,6 +7,7 @@ markup:
   headings: p:contains(Prólogo), p:contains(Tratado), p:contains(Tratado) + p
   corrections:
     '[{}]': ''
+    (?<=[a-z:])</p>\s*<p>(?=\p{Ll}): ' '
 works:
   - id: lazarillo-de-tormes
     title: Lazarillo de Tormes

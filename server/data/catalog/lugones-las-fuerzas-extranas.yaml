@@ -5,6 +5,8 @@ author: Leopoldo Lugones
 died: 1938
 markup:
   strip: span.pagenum, a.fnanchor, .footnotes, .tnote, p.half-title
+  corrections:
+    EVOCACIÓN DE UN DESENCARNADO DE\s+GOMORRA: Evocación de un desencarnado de Gomorra
 works:
   - id: la-lluvia-de-fuego
     title: La lluvia de fuego

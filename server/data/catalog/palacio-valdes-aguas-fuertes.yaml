@@ -5,7 +5,7 @@ author: Armando Palacio Valdés
 died: 1938
 markup:
   encoding: iso-8859-1
-  strip: a.fnanchor, .footnote
+  strip: a.fnanchor, .footnote, h4
 works:
   - id: el-pajaro-en-la-nieve
     title: El pájaro en la nieve

@@ -7,6 +7,8 @@ markup:
   strip: a.fnanchor, .footnotes
   verse: p:has(br)
   headings: p.c
+  corrections:
+    del per&uacute;: del Perú
 works:
   - id: los-polvos-de-la-condesa
     title: Los polvos de la condesa

@@ -6,6 +6,8 @@ died: 1921
 markup:
   strip: span.pagenum
   initials: span.letra
+  corrections:
+    '>EPILOGO': '>EPÍLOGO'
 works:
   - id: insolacion
     title: Insolación

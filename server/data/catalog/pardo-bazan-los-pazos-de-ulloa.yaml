@@ -7,6 +7,8 @@ markup:
   encoding: iso-8859-1
   corrections:
     <p>Arriba (?=De los): <h2>VI</h2><p>
+    \b-(?=exclam): —
+    u\[r\]ces: urces
 works:
   - id: los-pazos-de-ulloa
     title: Los pazos de Ulloa
@@ -15,4 +17,8 @@ works:
     description: >-
       A timid young chaplain arrives at a decaying Galician manor, where the marquis hunts and his
       steward rules, and tries to put the house in order.
-    layout: { from: Tomo I, to: 'París, Marzo de 1886.' }
+    layout:
+      from: Tomo I
+      to: París, Marzo de 1886.
+      skip:
+        - { from: Tomo II, to: -XII- }

@@ -6,6 +6,8 @@ died: 1936
 markup:
   encoding: iso-8859-1
   strip: span.pagenum
+  corrections:
+    QUE PUEDE SALTAR EL LECTOR DE NOVELAS: Que puede saltar el lector de novelas
 works:
   - id: la-tia-tula
     title: La tía Tula

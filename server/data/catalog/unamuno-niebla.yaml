@@ -4,7 +4,9 @@ sha256: 763b48136fb76da497ced22aaebf042ee86dbe4d22f07e489536301b5e2ff0bb
 author: Miguel de Unamuno
 died: 1936
 markup:
-  strip: span.pagenum, a.fnanchor, .footnotes, .transnote
+  strip: span.pagenum, a.fnanchor, .footnotes, .transnote, p.falseh1
+  corrections:
+    '>POR MODO DE': '>ORACIÓN FÚNEBRE POR MODO DE'
 works:
   - id: niebla
     title: Niebla
@@ -17,3 +19,4 @@ works:
       from: PRÓLOGO
       to: ÍNDICE
       chapters: ^([IVXL]+$|Prólogo|Post|Oración)
+      prefaces: 2

@@ -6,6 +6,10 @@ died: 1905
 markup:
   encoding: iso-8859-1
   headings: p.head
+  corrections:
+    EL PADRE GUTIÉRREZ A DON PEPITO: El padre Gutiérrez a don Pepito
+    (?<=L PADRE )GUTIÉRREZ: Gutiérrez
+    DE DOÑA JUANA A DOÑA MICAELA[^G]*: 'De doña Juana a doña Micaela, hermana del padre '
 works:
   - id: el-doble-sacrificio
     title: El doble sacrificio

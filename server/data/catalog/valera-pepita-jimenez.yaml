@@ -5,8 +5,11 @@ author: Juan Valera
 died: 1905
 markup:
   encoding: iso-8859-1
+  strip: h2:contains(-I)
   headings: p.derecha
   verse: p:has(br)
+  corrections:
+    \b-(?=replic): —
 works:
   - id: pepita-jimenez
     title: Pepita Jiménez
@@ -18,3 +21,4 @@ works:
     layout:
       from: El señor deán de la catedral de...,…
       to: End of the Project Gutenberg EBook…
+      chapters: ^(\d+ de |Paralipómenos|Epílogo)

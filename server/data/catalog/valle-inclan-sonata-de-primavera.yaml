@@ -6,7 +6,7 @@ died: 1936
 markup:
   encoding: iso-8859-1
   initials: span.lettre
-  unheadedChapters: p.nind
+  unheadedChapters: p.nind:not(:has(> i:contains(NOTA)))
 works:
   - id: sonata-de-primavera
     title: Sonata de primavera

@@ -4,8 +4,11 @@ sha256: de170a7bae27d513d482ed1addc6067cc8c43baf0af1e9a820d2f92ac546386d
 author: Ramón del Valle-Inclán
 died: 1936
 markup:
-  strip: span.pagenum, .transnote, p.caption
+  strip: span.pagenum, .transnote, p.caption, h3:contains(PRÓLOGO), h3:contains(EPÍLOGO)
   headings: p.subh2, p.subh3
+  corrections:
+    LIBRO SÉPTIMO: Libro séptimo
+    DE LOYOLA: DE Loyola
 works:
   - id: tirano-banderas
     title: Tirano Banderas

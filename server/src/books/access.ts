@@ -7,6 +7,7 @@ import { isFreeIn, yearOf } from '../catalog/copyright';
 import type { WorkerContext } from '../context';
 import type { BookColumns } from '../db/models/books';
 import { HttpError, notFound, parseInput } from '../http/errors';
+import { isInLibrary } from '../library/membership';
 
 /** Who asks for a book, and from where. A guest has no `userId`. */
 export type Reader = { userId: string | null; country: string | null };
@@ -31,6 +32,7 @@ export async function requireBookAccess(
   if (!book || (book.ownerId !== null && book.ownerId !== userId)) throw notFound('book');
   if (book.ownerId !== null) return book;
   if (entry && isFreeIn(entry.freeFrom, country, yearOf(clock))) return book;
+  if (userId !== null && (await isInLibrary(db, userId, bookId))) return book;
   if (!entry) throw notFound('book');
   throw new HttpError(451, 'not-in-your-country', 'This book is not available in your country.');
 }
