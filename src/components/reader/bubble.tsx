@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
-import { Icon } from '@/components/ui/icon';
 import { Radius, Space, type ColorName } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 
@@ -16,9 +15,9 @@ type BubbleProps = {
 const fillOf = (muted?: boolean): ColorName => (muted ? 'textSecondary' : 'accent');
 
 export function BubbleBody({ text, muted }: BubbleProps) {
-  const backgroundColor = usePalette()[fillOf(muted)];
+  const palette = usePalette();
   return (
-    <View style={[styles.body, !muted && styles.withChevron, { backgroundColor }]}>
+    <View style={[styles.body, { backgroundColor: palette[fillOf(muted)] }]}>
       <AppText
         variant={muted ? 'small' : 'strong'}
         color="onAccent"
@@ -27,7 +26,7 @@ export function BubbleBody({ text, muted }: BubbleProps) {
         style={styles.text}>
         {text}
       </AppText>
-      {!muted && <Icon name="chevron-right" size={16} color="onAccent" />}
+      {!muted && <View style={[styles.chevron, { borderColor: palette.onAccent }]} />}
     </View>
   );
 }
@@ -58,7 +57,14 @@ const styles = StyleSheet.create({
     borderRadius: Radius.card,
     boxShadow: '0 2px 6px rgba(0, 0, 0, 0.25)',
   },
-  withChevron: { paddingRight: Space.xs },
+  chevron: {
+    width: 6,
+    height: 6,
+    marginLeft: Space.xs,
+    borderTopWidth: 2,
+    borderRightWidth: 2,
+    transform: [{ rotate: '45deg' }],
+  },
   text: { flexShrink: 1 },
   tail: {
     width: 0,

@@ -10,7 +10,7 @@ export async function pageText(page) {
   return (await pageLines(page).allTextContents()).join(' ');
 }
 
-/** Where Chromium has drawn each word of the page. */
+/** Where Chromium draws each word of the page, once the page has stopped sliding in. */
 export function drawnWords(page) {
   return pageLines(page).evaluateAll((lines) =>
     lines.flatMap((line) =>
@@ -19,7 +19,9 @@ export function drawnWords(page) {
         range.setStart(line.firstChild, index);
         range.setEnd(line.firstChild, index + word.length);
         const { x, y, width, height } = range.getBoundingClientRect();
-        return { word, x, y, width, height };
+        const restingX = line.closest('[data-testid="page"]').getBoundingClientRect().x;
+        const slide = line.parentElement.getBoundingClientRect().x - restingX;
+        return { word, x: x - slide, y, width, height };
       }),
     ),
   );

@@ -1,0 +1,63 @@
+import { StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { Fill } from '@/components/ui/row';
+import { LoadingState } from '@/components/ui/states';
+import { usePageFormat } from '@/hooks/reader/use-page-format';
+import { usePageKeys } from '@/hooks/reader/use-page-keys';
+import { useReaderActions } from '@/hooks/reader/use-reader-actions';
+import { useReading } from '@/hooks/reader/use-reading';
+import { useScreenReader } from '@/hooks/reader/use-screen-reader';
+import { usePalette } from '@/hooks/use-palette';
+import { useStoreSelector } from '@/hooks/use-store';
+import type { RootParams } from '@/types/navigation';
+
+import { PageSurface } from './page-surface';
+import { ReaderFooter } from './reader-footer';
+import { ReaderHeader } from './reader-header';
+import { ReaderPanel } from './reader-panel';
+import { EndOfBook, ProblemState } from './reader-states';
+import { ReadingHint } from './reading-hint';
+import { SpokenPage } from './spoken-page';
+import { WordBubble } from './word-bubble';
+
+/** Each part watches its own store, so neither a tap nor a page turn renders this again. */
+export function BookReader(params: RootParams['Reader']) {
+  const reading = useReading(params);
+  const { session } = reading;
+  const { panel, actions } = useReaderActions(reading);
+  const title = useStoreSelector(session.state, ({ view }) => view?.book.outline.title ?? null);
+  const finished = useStoreSelector(session.state, (state) => state.finished);
+  const problem = useStoreSelector(session.state, (state) => state.problem);
+  const measurePage = usePageFormat(session);
+  const hasScreenReader = useScreenReader();
+  const palette = usePalette();
+  usePageKeys(actions.turn, panel === null || panel.name === 'progress');
+
+  const showsPage = title !== null && !finished;
+  return (
+    <SafeAreaView style={[styles.screen, { backgroundColor: palette.page }]}>
+      <Fill>
+        <ReaderHeader session={session} actions={actions} />
+        <Fill onLayout={measurePage}>
+          {title === null && !problem && <LoadingState />}
+          {problem && <ProblemState problem={problem} onRetry={session.retry} />}
+          {showsPage && <PageSurface reading={reading} panel={panel} actions={actions} />}
+          {showsPage && hasScreenReader && <SpokenPage session={session} actions={actions} />}
+          {title !== null && finished && (
+            <EndOfBook title={title} onTurnBack={() => actions.turn(-1)} />
+          )}
+        </Fill>
+        <ReaderFooter session={session} actions={actions} />
+        {showsPage && !panel && <ReadingHint />}
+        <WordBubble
+          reading={reading}
+          onPress={(word) => actions.open({ name: 'word-card', word })}
+        />
+        {panel && <ReaderPanel panel={panel} session={session} actions={actions} />}
+      </Fill>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({ screen: { flex: 1 } });

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/components/ui/card';
+import { COLUMN_WIDTH, Space, TOUCH_TARGET } from '@/constants/theme';
+
+/** Lies over the foot of the page, just above the footer. */
+export function FloatingCard({ children }: { children: ReactNode }) {
+  return <Card style={styles.card}>{children}</Card>;
+}
+
+const styles = StyleSheet.create({
+  card: {
+    position: 'absolute',
+    bottom: TOUCH_TARGET,
+    alignSelf: 'center',
+    width: '94%',
+    maxWidth: COLUMN_WIDTH,
+    padding: Space.xs,
+    gap: 0,
+    boxShadow: '0 2px 16px rgba(0, 0, 0, 0.18)',
+  },
+});

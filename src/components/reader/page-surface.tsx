@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+
+import { usePageGesture } from '@/hooks/reader/use-page-gesture';
+import type { Panel, ReaderActions } from '@/hooks/reader/use-reader-actions';
+import { useStoreSelector } from '@/hooks/use-store';
+import type { Reading } from '@/services/reading/reading';
+
+import { Marks } from './marks';
+import { PageLines } from './page-lines';
+
+type PageContentProps = { reading: Reading; panel: Panel | null };
+
+function PageContent({ reading, panel }: PageContentProps) {
+  const page = useStoreSelector(reading.session.state, ({ view }) => view?.page);
+  if (!page) return null;
+  return (
+    <>
+      <Marks page={page} taps={reading.taps} panel={panel} />
+      <PageLines page={page} />
+    </>
+  );
+}
+
+type PageSurfaceProps = PageContentProps & { actions: ReaderActions };
+
+export function PageSurface({ reading, panel, actions }: PageSurfaceProps) {
+  const { gesture, slide } = usePageGesture(reading, actions);
+  return (
+    <GestureDetector gesture={gesture}>
+      <View testID="page" collapsable={false} style={styles.surface}>
+        <Animated.View style={[StyleSheet.absoluteFill, slide]}>
+          <PageContent reading={reading} panel={panel} />
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({ surface: { flex: 1, overflow: 'hidden' } });

@@ -1,0 +1,75 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { IconButton } from '@/components/ui/icon-button';
+import { Row } from '@/components/ui/row';
+import { Space, TOUCH_TARGET } from '@/constants/theme';
+import type { ReaderActions } from '@/hooks/reader/use-reader-actions';
+import { useRootNavigation } from '@/hooks/use-root-navigation';
+import { useStoreSelector } from '@/hooks/use-store';
+import type { ReadingState } from '@/services/reading/page-display';
+import type { ReadingSession } from '@/services/reading/session';
+
+export const HEADER_HEIGHT = 48;
+
+function runningTitle({ view }: ReadingState): string | null {
+  if (!view) return null;
+  const { title, chapters } = view.book.outline;
+  const chapter = chapters.length > 1 && chapters[view.page.chapter]?.title;
+  return chapter && chapter !== title ? `${title} · ${chapter}` : title;
+}
+
+type ReaderHeaderProps = { session: ReadingSession; actions: ReaderActions };
+
+export function ReaderHeader({ session, actions }: ReaderHeaderProps) {
+  const { t } = useTranslation(['reader', 'common']);
+  const navigation = useRootNavigation();
+  const title = useStoreSelector(session.state, runningTitle);
+  return (
+    <Row style={styles.header}>
+      <IconButton
+        icon="arrow-left"
+        color="textSecondary"
+        label={t('common:back')}
+        onPress={() => navigation.goBack()}
+      />
+      {title !== null && (
+        <>
+          <Row style={styles.middle}>
+            <Row style={styles.counterweight} />
+            <AppText
+              role="heading"
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.5}
+              style={styles.title}>
+              {title}
+            </AppText>
+          </Row>
+          <IconButton
+            icon="format-list-bulleted"
+            color="textSecondary"
+            label={t('contents.title')}
+            onPress={() => actions.open({ name: 'contents' })}
+          />
+          <IconButton
+            icon="format-letter-case"
+            color="textSecondary"
+            label={t('appearance.title')}
+            onPress={() => actions.open({ name: 'appearance' })}
+          />
+        </>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { height: HEADER_HEIGHT, gap: 0, paddingHorizontal: Space.sm },
+  middle: { flex: 1, gap: 0, justifyContent: 'center' },
+  // Centres a short title between one button and two, and gives way to a long one.
+  counterweight: { width: TOUCH_TARGET, flexShrink: 1 },
+  title: { maxWidth: '100%', flexShrink: 0 },
+});

@@ -1,0 +1,44 @@
+import { indexAtPlace, placeOf, type Block, type Sentence } from '@glosa/core/book';
+import QuickLRU from 'quick-lru';
+
+import type { Books } from '../books/books';
+import type { PageFormat } from '../layout/page-format';
+import { createPager, type Pager } from '../layout/pager';
+
+const CHUNKS_KEPT = 5;
+
+/** A book's outline and the text around the reader. `books` gives the present account's. */
+export async function openBook(bookId: string, books: () => Pick<Books, 'outline' | 'chunk'>) {
+  const outline = await books().outline(bookId);
+  const chunks = new QuickLRU<number, Promise<Block[]>>({ maxSize: CHUNKS_KEPT });
+  let pager: Pager | undefined;
+
+  function blocksOf(index: number): Promise<Block[]> {
+    const kept = chunks.get(index);
+    if (kept) return kept;
+    const loading = books().chunk(outline, index);
+    chunks.set(index, loading);
+    loading.catch(() => chunks.delete(index));
+    return loading;
+  }
+
+  function pagerFor(format: PageFormat): Pager {
+    if (pager?.format !== format) pager = createPager(outline, format, blocksOf);
+    return pager;
+  }
+
+  /** The texts on either side of a sentence, which help to translate a fragment. */
+  async function neighboursOf(sentence: Sentence): Promise<{ before?: string; after?: string }> {
+    const blocks = await blocksOf(indexAtPlace(outline.chunks, placeOf(sentence)));
+    const sentences = blocks
+      .filter(({ kind }) => kind === 'paragraph' || kind === 'verse')
+      .flatMap((block) => block.sentences);
+    const index = sentences.findIndex(({ id }) => id === sentence.id);
+    if (index === -1) return {};
+    return { before: sentences[index - 1]?.text, after: sentences[index + 1]?.text };
+  }
+
+  return { outline, pagerFor, neighboursOf };
+}
+
+export type OpenBook = Awaited<ReturnType<typeof openBook>>;

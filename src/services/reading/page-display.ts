@@ -1,0 +1,141 @@
+import { indexAtPlace, type BookOutline } from '@glosa/core/book';
+import { guestChapterCount } from '@glosa/core/catalog';
+
+import { createStore, type Store } from '@/stores/store';
+
+import type { Account } from '../compose';
+import type { PageFormat } from '../layout/page-format';
+import { openBook, type OpenBook } from './open-book';
+import { isStale, problemOf, type Problem } from './problem';
+import { isLastPage, type PageView } from './view';
+
+/** Long enough for the page to be drawn before any other work is done. */
+const PREFETCH_DELAY_MS = 200;
+const WAITING_DELAY_MS = 200;
+
+/** `ignored` is for a move to nowhere, and for one that a later move overtook. */
+export type Outcome = 'shown' | 'ignored' | 'needs-account' | Problem;
+
+export type ReadingState = {
+  view: PageView | null;
+  /** The reader has turned past the last page. */
+  finished: boolean;
+  /** A page is taking a noticeable time to arrive. */
+  waiting: boolean;
+  /** Why there is no page. */
+  problem: Problem | null;
+};
+
+export type ShowOptions = {
+  /** The reader's place becomes the top of the page, as it does after a turn. */
+  fromTop?: boolean;
+  finished?: boolean;
+};
+
+export type DisplayOptions = {
+  bookId: string;
+  account: Store<Pick<Account, 'books' | 'mode'>>;
+  /** Null opens at the start of the story. */
+  openAt: number | null;
+};
+
+/** Loads and lays out the page that was last asked for. It opens once it is given a format. */
+export function createPageDisplay({ bookId, account, openAt }: DisplayOptions) {
+  const state = createStore<ReadingState>({
+    view: null,
+    finished: false,
+    waiting: false,
+    problem: null,
+  });
+  const update = (changes: Partial<ReadingState>) => state.set({ ...state.get(), ...changes });
+  const open = () => openBook(bookId, () => account.get().books);
+  let format: PageFormat | undefined;
+  let requests = 0;
+
+  function isLocked(outline: BookOutline, place: number): boolean {
+    const chapter = indexAtPlace(outline.chapters, place);
+    return account.get().mode !== 'signed-in' && chapter >= guestChapterCount(outline);
+  }
+
+  function prefetchAround({ book, page }: PageView): void {
+    const { chunks } = book.outline;
+    const here = indexAtPlace(chunks, page.start);
+    for (const index of [here + 1, here - 1]) {
+      const chunk = chunks[index];
+      if (!chunk || isLocked(book.outline, chunk.place)) continue;
+      // A failure is met again, and reported, if the reader gets there.
+      book
+        .pagerFor(page.format)
+        .linesOf(index)
+        .catch(() => {});
+    }
+  }
+
+  function present(view: PageView, changes?: Partial<ReadingState>): void {
+    update({ view, ...changes });
+    setTimeout(() => state.get().view === view && prefetchAround(view), PREFETCH_DELAY_MS);
+    void reflow(view);
+  }
+
+  async function reflow(view: PageView): Promise<void> {
+    if (!format || view.page.format === format) return;
+    try {
+      const page = await view.book.pagerFor(format).pageAt(view.place);
+      if (state.get().view === view) present({ ...view, page });
+    } catch {
+      if (state.get().view !== view) return;
+      update({ view: null });
+      await showQuietly(view.place);
+    }
+  }
+
+  /** Null where a guest may not read. */
+  async function viewAt(wanted: number | null, pageFormat: PageFormat): Promise<PageView | null> {
+    async function viewIn(book: OpenBook) {
+      const place = wanted ?? book.outline.storyStart;
+      if (isLocked(book.outline, place)) return null;
+      return { book, place, page: await book.pagerFor(pageFormat).pageAt(place) };
+    }
+    try {
+      return await viewIn(state.get().view?.book ?? (await open()));
+    } catch (error) {
+      if (!isStale(error)) throw error;
+      return viewIn(await open());
+    }
+  }
+
+  async function show(place: number | null, options: ShowOptions = {}): Promise<Outcome> {
+    if (!format) return 'ignored';
+    const request = (requests += 1);
+    const isLatest = () => request === requests;
+    const slow = setTimeout(() => isLatest() && update({ waiting: true }), WAITING_DELAY_MS);
+    const found = await viewAt(place, format).catch(problemOf);
+    clearTimeout(slow);
+    if (!isLatest()) return 'ignored';
+    if (found === null || typeof found === 'string') {
+      update({ waiting: false, problem: state.get().view ? null : found });
+      return found ?? 'needs-account';
+    }
+    const view = options.fromTop ? { ...found, place: found.page.start } : found;
+    present(view, { finished: options.finished ?? false, waiting: false, problem: null });
+    return 'shown';
+  }
+
+  /** Shows a place without the reader having moved, so that no position is written. */
+  async function showQuietly(place: number | null): Promise<void> {
+    openAt = place;
+    update({ problem: null });
+    if ((await show(place)) === 'needs-account') await show(null);
+  }
+
+  async function setFormat(next: PageFormat): Promise<void> {
+    const isFirst = !format;
+    const { view } = state.get();
+    format = next;
+    if (view) await reflow(view);
+    else if (isFirst) await showQuietly(openAt);
+  }
+
+  const retry = () => showQuietly(openAt);
+  return { state: state as Store<ReadingState>, show, showQuietly, setFormat, retry };
+}

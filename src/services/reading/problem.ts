@@ -1,0 +1,13 @@
+import { ApiError } from '@/api/client';
+
+export type Problem = 'offline' | 'not-in-your-country' | 'missing' | 'failed';
+
+export function problemOf(error: unknown): Problem {
+  if (!(error instanceof ApiError)) return 'failed';
+  if (error.code === 'offline' || error.code === 'not-in-your-country') return error.code;
+  return error.status === 404 ? 'missing' : 'failed';
+}
+
+export function isStale(error: unknown): boolean {
+  return error instanceof ApiError && error.code === 'stale-version';
+}

@@ -1,0 +1,41 @@
+import type { Unsubscribe } from '@/types/device';
+import type { RootParams } from '@/types/navigation';
+
+import type { Services } from '../compose';
+import { keepPosition, storedPlace } from './keep-position';
+import { createReadingSession } from './session';
+import { createWordTaps } from './word-taps';
+
+/** All that goes on while one book is open. Nothing is watched or written until `start`. */
+export function createReading(
+  { account, online }: Pick<Services, 'account' | 'online'>,
+  { bookId, place }: RootParams['Reader'],
+) {
+  const openAt = place ?? storedPlace(account.get(), bookId);
+  const session = createReadingSession({ bookId, account, openAt });
+  const taps = createWordTaps(bookId, account);
+
+  function closeBubbleWithItsPage(): Unsubscribe {
+    let { view } = session.state.get();
+    return session.state.subscribe(() => {
+      if (session.state.get().view !== view) taps.clear();
+      view = session.state.get().view;
+    });
+  }
+
+  function start(): Unsubscribe {
+    void account.get().translations.warm(bookId);
+    const stops = [
+      keepPosition(session, account, { atChosenPlace: place !== undefined }),
+      closeBubbleWithItsPage(),
+      online.subscribe(() => {
+        if (online.get() && session.state.get().problem === 'offline') void session.retry();
+      }),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }
+
+  return { session, taps, start };
+}
+
+export type Reading = ReturnType<typeof createReading>;
