@@ -5,6 +5,7 @@ import { Op } from 'sequelize';
 import { requireUser } from '../auth/identity';
 import type { ApiContext } from '../context';
 import { parseInput } from '../http/errors';
+import { deleteAccount } from './deletion';
 import { describeUser } from './user';
 
 async function changeAccount({ db, clock }: ApiContext, id: string, change: AccountChange) {
@@ -30,5 +31,10 @@ export function accountRoutes(router: IRouter, context: ApiContext): void {
     const user = await requireUser(request);
     await changeAccount(context, user.id, parseInput(accountChangeSchema, request.body));
     response.json(describeUser((await db.User.findByPk(user.id)) ?? user, clock));
+  });
+
+  router.delete('/account', async (request, response) => {
+    await deleteAccount(context, await requireUser(request));
+    response.sendStatus(204);
   });
 }

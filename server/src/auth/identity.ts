@@ -7,10 +7,13 @@ import { userOfToken } from './sessions';
 
 const lookups = new WeakMap<Request, () => Promise<UserColumns | null>>();
 
+export const tokenOf = (request: Request) =>
+  request.headers.authorization?.replace(/^Bearer /, '') ?? '';
+
 /** The session is read only when a route asks, so that word taps cost no query. */
 export function identifyUser(context: ApiContext): RequestHandler {
   return (request, _response, next) => {
-    const token = request.headers.authorization?.replace(/^Bearer /, '');
+    const token = tokenOf(request);
     let user: Promise<UserColumns | null> | undefined;
     if (token) lookups.set(request, () => (user ??= userOfToken(context, token)));
     next();

@@ -1,0 +1,77 @@
+import { SIGN_IN_PATH } from '@glosa/core/auth';
+import express, { type IRouter, type Request, type RequestHandler } from 'express';
+import { z } from 'zod';
+
+import type { ApiContext } from '../context';
+import { addressOfAttempt, type Client } from './attempts';
+import { addressPage, BAD_LINK_PAGE, codePage, FAULT_PAGE } from './pages/forms';
+import { sendPage, type Page } from './pages/page';
+import { PROBLEMS } from './pages/problems';
+import { checkCode, sendCode } from './sign-in';
+
+const CODE_PATH = '/auth/code';
+
+const linkSchema = z.object({
+  redirect_uri: z.string(),
+  state: z.string().regex(/^[ -~]{1,256}$/),
+  code_challenge: z.string().regex(/^[\w-]{43}$/),
+  code_challenge_method: z.literal('S256'),
+});
+
+type Visit = { request: Request; client: Client; state: string; query: URLSearchParams };
+type Step = (context: ApiContext, visit: Visit) => Promise<Page | { redirect: string }>;
+
+const textOf = (value: unknown) => (typeof value === 'string' ? value : '');
+
+const askForAddress: Step = async (context, { request, client, query }) => {
+  if (request.method !== 'POST') return addressPage({ query, email: '' });
+  const typed = textOf(request.body?.email);
+  const sent = await sendCode(context, client, { typed, ip: request.ip ?? '' });
+  // The redirect lets a phone reload the page, on return from its mail app, without a new code.
+  if ('key' in sent) return { redirect: `${CODE_PATH}?${query}&attempt=${sent.key}` };
+  return addressPage({ query, email: typed, ...sent });
+};
+
+const askForCode: Step = async (context, { request, client, state, query }) => {
+  const key = textOf(request.query.attempt);
+  const email = await addressOfAttempt(context, client, key);
+  if (!email) return addressPage({ query, email: '', problem: PROBLEMS.lostAttempt });
+  if (request.method !== 'POST') return codePage({ query, email });
+
+  const checked = await checkCode(context, { key, email }, textOf(request.body?.code));
+  if ('problem' in checked) return codePage({ query, email, ...checked });
+  return {
+    redirect: `${client.redirectUri}?${new URLSearchParams({ code: checked.grant, state })}`,
+  };
+};
+
+function serve(context: ApiContext, step: Step): RequestHandler {
+  const { SIGN_IN_REDIRECTS } = context.settings;
+
+  async function answer(request: Request) {
+    const { data: link } = linkSchema.safeParse(request.query);
+    if (!link || !SIGN_IN_REDIRECTS.includes(link.redirect_uri)) return BAD_LINK_PAGE;
+    const client = { codeChallenge: link.code_challenge, redirectUri: link.redirect_uri };
+    return step(context, { request, client, state: link.state, query: new URLSearchParams(link) });
+  }
+
+  return async (request, response) => {
+    const next = await answer(request).catch((error: unknown) => {
+      context.logger.error({ err: error }, 'A sign-in page failed');
+      return FAULT_PAGE;
+    });
+    if ('redirect' in next) response.redirect(303, next.redirect);
+    else sendPage(response, next, SIGN_IN_REDIRECTS);
+  };
+}
+
+export function signInPageRoutes(router: IRouter, context: ApiContext): void {
+  const readForm = express.urlencoded({ limit: '16kb' });
+  for (const [path, step] of Object.entries({
+    [SIGN_IN_PATH]: askForAddress,
+    [CODE_PATH]: askForCode,
+  })) {
+    router.get(path, serve(context, step));
+    router.post(path, readForm, serve(context, step));
+  }
+}
