@@ -1,7 +1,63 @@
+import {
+  AndroidImportance,
+  cancelScheduledNotificationAsync,
+  getPermissionsAsync,
+  requestPermissionsAsync,
+  SchedulableTriggerInputTypes,
+  scheduleNotificationAsync,
+  setNotificationChannelAsync,
+  setNotificationHandler,
+} from 'expo-notifications';
+import { Linking } from 'react-native';
+
+import { i18n } from '@/i18n';
 import type { Notifications } from '@/types/notifications';
+import { parseTimeOfDay } from '@/utils/time-of-day';
+
+const channelId = 'reading';
+const REMINDER_ID = 'daily-review';
+
+// Without a handler, a notification that arrives while Glosa is open is dropped.
+setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    // Android shows no banner for a silent one.
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
+});
+
+/** Android neither asks for permission nor notifies without a channel. iOS ignores this. */
+const createChannel = () =>
+  setNotificationChannelAsync(channelId, {
+    name: i18n.t('settings:reminder.channel'),
+    importance: AndroidImportance.DEFAULT,
+  });
 
 export const phoneNotifications: Notifications = {
-  requestPermission: async () => false,
-  show: async () => {},
-  setDailyReminder: async () => {},
+  isAllowed: async () => (await getPermissionsAsync()).granted,
+  openSettings: () => Linking.openSettings(),
+
+  async requestPermission() {
+    await createChannel();
+    const { granted, canAskAgain } = await getPermissionsAsync();
+    return granted || (canAskAgain && (await requestPermissionsAsync()).granted);
+  },
+
+  async show(content) {
+    await createChannel();
+    await scheduleNotificationAsync({ content, trigger: { channelId } });
+  },
+
+  async setDailyReminder(time, content) {
+    await cancelScheduledNotificationAsync(REMINDER_ID);
+    if (time === null) return;
+    await createChannel();
+    await scheduleNotificationAsync({
+      identifier: REMINDER_ID,
+      content,
+      trigger: { type: SchedulableTriggerInputTypes.DAILY, channelId, ...parseTimeOfDay(time) },
+    });
+  },
 };

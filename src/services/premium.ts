@@ -14,11 +14,15 @@ import { createTurns } from '@/utils/turns';
 import type { AccountContext } from './context';
 import { keepFresh } from './keep-fresh';
 
-const REFUSALS = ['proof-rejected', 'proof-taken'];
+/** After one of these, sending the proof again would change nothing. */
+const REFUSALS = ['proof-rejected', 'proof-taken'] as const;
 
-/** The server has judged the proof, so sending it again would change nothing. */
-export const isProofRefused = (error: unknown): error is ApiError =>
-  error instanceof ApiError && REFUSALS.includes(error.code);
+const refusalOf = (error: unknown) =>
+  REFUSALS.find((code) => error instanceof ApiError && error.code === code);
+
+/** "unconfirmed" is paid for, and waits for the server. */
+export type PurchaseOutcome =
+  'active' | 'cancelled' | 'nothing' | 'store-failed' | 'unconfirmed' | (typeof REFUSALS)[number];
 
 /** Follows the account, and turns false by itself when the paid time runs out. */
 function watchPremium({ device, user, onClose }: AccountContext, onLapse: () => void) {
@@ -62,7 +66,7 @@ export function createPremium(context: AccountContext) {
     try {
       await inTurn(async () => receive(await reportEntitlement(api, { proof })));
     } catch (error) {
-      if (isProofRefused(error)) await settle();
+      if (refusalOf(error)) await settle();
       throw error;
     }
     await settle();
@@ -76,21 +80,37 @@ export function createPremium(context: AccountContext) {
 
   const refresh = keepFresh(context, async () => {
     await report(await currentProof()).catch((error: unknown) => {
-      if (!isProofRefused(error)) throw error;
+      if (!refusalOf(error)) throw error;
       return report(null);
     });
   });
   const active: Store<boolean> = watchPremium(context, refresh);
 
+  async function claim({ proof }: Entitlement): Promise<PurchaseOutcome> {
+    await unreported.write(proof).catch(device.reportError);
+    try {
+      await report(proof);
+      return active.get() ? 'active' : 'nothing';
+    } catch (error) {
+      void refresh();
+      return refusalOf(error) ?? 'unconfirmed';
+    }
+  }
+
+  async function obtain(
+    fromStore: Promise<Entitlement | null> | undefined,
+    withNone: PurchaseOutcome,
+  ): Promise<PurchaseOutcome> {
+    const entitlement = await fromStore?.catch(() => undefined);
+    if (entitlement === undefined) return 'store-failed';
+    return entitlement ? claim(entitlement) : withNone;
+  }
+
   return {
     active,
     refresh,
-
-    /** Has the server verify a purchase. If it cannot be asked now, it is asked again later. */
-    async claim({ proof }: Entitlement): Promise<void> {
-      await unreported.write(proof).catch(device.reportError);
-      await report(proof);
-    },
+    purchase: (planId: string) => obtain(device.billing?.purchase(planId), 'cancelled'),
+    restore: () => obtain(device.billing?.restore(), 'nothing'),
 
     /** The server answered 402, which outranks what the phone believed. */
     async recheck(): Promise<void> {

@@ -17,19 +17,19 @@ function scheduleReminder({ device, user, onClose }: AccountContext): Store<bool
   const { notifications, reportError } = device;
   const blocked = createStore(false);
   const inTurn = createTurns();
-  let scheduled: string | null | undefined;
+  let wasOn = false;
 
   async function follow(): Promise<void> {
     const time = user.get()?.reminderTime ?? null;
-    if (time !== scheduled) {
-      if (time && !scheduled) await notifications.requestPermission();
-      await notifications.setDailyReminder(time, {
-        title: i18n.t('settings:reminder.noticeTitle'),
-        body: i18n.t('settings:reminder.noticeBody'),
-      });
-      scheduled = time;
-    }
-    blocked.set(time !== null && !(await notifications.isAllowed()));
+    // Android's question itself causes a resume, so only turning the reminder on asks it.
+    if (time && !wasOn) await notifications.requestPermission();
+    wasOn = time !== null;
+    const allowed = wasOn && (await notifications.isAllowed());
+    blocked.set(wasOn && !allowed);
+    await notifications.setDailyReminder(allowed ? time : null, {
+      title: i18n.t('settings:reminder.noticeTitle'),
+      body: i18n.t('settings:reminder.noticeBody'),
+    });
   }
 
   const update = () => void inTurn(follow).catch(reportError);

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/app-text';
+import { Button } from '@/components/ui/button';
 import { BackHeader } from '@/components/ui/headers';
 import type { IconName } from '@/components/ui/icon';
 import { Screen, ScreenBody } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
-import { SignInActions } from '@/components/welcome/sign-in-actions';
+import { SignInButton } from '@/components/welcome/sign-in-button';
 import { useCloseWhen } from '@/hooks/use-close-when';
 import { useAccount } from '@/hooks/use-services';
 import type { ScreenProps, SignInReason } from '@/types/navigation';
@@ -35,7 +36,12 @@ export function SignInPromptScreen({ route, navigation }: ScreenProps<'SignInPro
         <AppText variant="small" color="textSecondary" centered>
           {t('prompt.how')}
         </AppText>
-        <SignInActions declineLabel={t('prompt.decline')} onDecline={() => navigation.goBack()} />
+        <SignInButton />
+        <Button
+          variant="secondary"
+          label={t('prompt.decline')}
+          onPress={() => navigation.goBack()}
+        />
       </ScreenBody>
     </Screen>
   );

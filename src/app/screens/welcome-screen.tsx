@@ -2,9 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
+import { Button } from '@/components/ui/button';
 import { Screen, ScreenBody } from '@/components/ui/screen';
 import { SampleLine } from '@/components/welcome/sample-line';
-import { SignInActions } from '@/components/welcome/sign-in-actions';
+import { SignInButton } from '@/components/welcome/sign-in-button';
 import { Space } from '@/constants/theme';
 import { useServices } from '@/hooks/use-services';
 import { showFailure } from '@/services/failure';
@@ -30,9 +31,11 @@ export function WelcomeScreen() {
             </AppText>
             <SampleLine />
           </View>
-          <SignInActions
-            declineLabel={t('browse')}
-            onDecline={() => session.browseAsGuest().catch(showFailure)}
+          <SignInButton />
+          <Button
+            variant="secondary"
+            label={t('browse')}
+            onPress={() => session.browseAsGuest().catch(showFailure)}
           />
         </View>
       </ScreenBody>
@@ -41,8 +44,15 @@ export function WelcomeScreen() {
 }
 
 const styles = StyleSheet.create({
-  column: { flexGrow: 1, width: '100%', maxWidth: 440, alignSelf: 'center', padding: Space.sm },
-  pitch: { flexGrow: 1, justifyContent: 'center', paddingBottom: Space.xl },
+  column: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: 440,
+    alignSelf: 'center',
+    gap: Space.lg,
+    padding: Space.sm,
+  },
+  pitch: { flexGrow: 1, justifyContent: 'center' },
   name: { fontSize: 56, lineHeight: 76 },
   promise: { marginBottom: Space.xxl },
 });

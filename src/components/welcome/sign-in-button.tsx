@@ -1,18 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
-import { Space } from '@/constants/theme';
 import { useSignIn } from '@/hooks/use-sign-in';
 
-type SignInActionsProps = { declineLabel: string; onDecline(): void };
+type SignInButtonProps = { label?: string };
 
-export function SignInActions({ declineLabel, onDecline }: SignInActionsProps) {
+/** The button, under a banner when the last sign-in failed or ran out. */
+export function SignInButton({ label }: SignInButtonProps) {
   const { t } = useTranslation(['welcome', 'common']);
   const { status, start } = useSignIn();
   return (
-    <View style={styles.actions}>
+    <>
       {status !== 'idle' && status !== 'busy' && (
         <Banner
           tone="error"
@@ -20,10 +19,7 @@ export function SignInActions({ declineLabel, onDecline }: SignInActionsProps) {
           action={{ label: t('common:retry'), onPress: start }}
         />
       )}
-      <Button label={t('signIn')} busy={status === 'busy'} onPress={start} />
-      <Button variant="secondary" label={declineLabel} onPress={onDecline} />
-    </View>
+      <Button label={label ?? t('signIn')} busy={status === 'busy'} onPress={start} />
+    </>
   );
 }
-
-const styles = StyleSheet.create({ actions: { gap: Space.lg } });

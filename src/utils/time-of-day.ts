@@ -1,0 +1,24 @@
+/* A time of day is stored as "HH:mm". */
+
+export function parseTimeOfDay(time: string) {
+  return { hour: Number(time.slice(0, 2)), minute: Number(time.slice(3)) };
+}
+
+/** On a day in UTC, where no change of clocks can skip it. */
+function asDate(time: string, minutesLater = 0): Date {
+  const { hour, minute } = parseTimeOfDay(time);
+  return new Date(Date.UTC(2001, 0, 2, hour, minute + minutesLater));
+}
+
+/** Wraps around midnight. */
+export function shiftTimeOfDay(time: string, minutes: number): string {
+  return asDate(time, minutes).toISOString().slice(11, 16);
+}
+
+export function formatTimeOfDay(time: string): string {
+  return asDate(time).toLocaleTimeString(undefined, {
+    hour: 'numeric',
+    minute: '2-digit',
+    timeZone: 'UTC',
+  });
+}
