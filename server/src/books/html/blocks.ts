@@ -3,7 +3,7 @@ import { Parser } from 'htmlparser2';
 import { BlockWriter, type Run } from './block-writer';
 import type { Draft, HtmlBlock, Setting } from './draft';
 import { INITIAL, markOf } from './marks';
-import { checkNesting, localName } from './markup';
+import { checkNesting, localName, XHTML } from './markup';
 import { BLOCKS, CELLS, ITEMS, roleOf, type Attributes, type Role } from './roles';
 
 type Inherited = Setting & { isUnseen: boolean; keepsLines: boolean; isRaised: boolean };
@@ -43,12 +43,14 @@ class BlockReader {
     return this.open.at(-1) ?? DOCUMENT;
   }
 
-  onopentag(tag: string, attributes: Attributes): void {
+  onopentag(tag: string, attributes: Attributes, isImplied: boolean): void {
     const { writer, current: parent } = this;
     const name = localName(tag);
     const role = parent.isUnseen ? 'unseen' : roleOf(name, attributes);
     const interrupts = role === 'note' && parent.kind !== 'note' && writer.interrupt();
-    if (role !== 'unseen') this.begin(name, role, attributes);
+    // HTML takes the end tag of XHTML's <br></br> for a second break.
+    const isEcho = isImplied && name === 'br' && writer.draft.endsInLineBreak;
+    if (role !== 'unseen' && !isEcho) this.begin(name, role, attributes);
 
     const href =
       name === 'a' && !OTHER_SITE.test(attributes.href ?? '') ? attributes.href : undefined;
@@ -143,6 +145,6 @@ class BlockReader {
 /** Reads HTML or XHTML, however sloppy. Throws a NestingError past the limit on depth. */
 export function readBlocks(html: string): HtmlBlock[] {
   const reader = new BlockReader();
-  new Parser(reader, { recognizeSelfClosing: true, recognizeCDATA: true }).end(html);
+  new Parser(reader, XHTML).end(html);
   return reader.writer.finish();
 }

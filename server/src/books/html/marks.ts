@@ -27,7 +27,7 @@ export function markOf(inline: Inline): 'note-reference' | 'furniture' | null {
 
   const isDeclared = role === 'note-reference';
   if (before === null || !(isLink || isDeclared || isRaised)) return null;
-  if (NOTE_SIGN.test(text)) return 'note-reference';
+  if (NOTE_SIGN.test(text) || (isDeclared && text === '')) return 'note-reference';
   if ((isDeclared || (isLink && isRaised)) && NOTE_NUMBER.test(text)) return 'note-reference';
   // A figure that touches a word, though not a power such as m<sup>2</sup>.
   const touchesWord = /(?:\p{L}{3}|[.,;:!?»”…])$/u.test(before.slice(-3));

@@ -10,3 +10,6 @@ export function checkNesting(depth: number): void {
 export function localName(name: string): string {
   return name.slice(name.indexOf(':') + 1).toLowerCase();
 }
+
+/** HTML's leniency and entities, with XML's empty tags and CDATA. */
+export const XHTML = { recognizeSelfClosing: true, recognizeCDATA: true };

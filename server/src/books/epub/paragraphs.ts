@@ -1,0 +1,70 @@
+import { endsSentence, looksLikeVerse, startsInLowerCase } from '../html/lines';
+import type { SourceBlock } from '../source';
+import type { FlowBlock } from './flow';
+
+const FULL_LINE = 55;
+/** Analysis holds a whole block in memory, so a book without paragraphs is given some. */
+const LONGEST_BLOCK = 50_000;
+
+function runsOn(previous: FlowBlock, next: FlowBlock, isFromPdf: boolean): boolean {
+  const isProse = ({ kind, isItem, isLink }: FlowBlock) =>
+    kind === 'paragraph' && !isItem && !isLink;
+  if (!isProse(previous) || !isProse(next)) return false;
+  const [before, after] = [previous.text, next.text];
+  if (startsInLowerCase(after))
+    return !endsSentence(before) || (isFromPdf && !before.endsWith('.'));
+  if (/^(?:[,;]|\.(?!\.))/.test(after)) return true;
+  if (/^[—–-]/.test(after) && !/^.\p{Ll}/u.test(after)) return false;
+  if (/[,;]/.test(before.slice(-1)))
+    return isFromPdf || Math.max(before.length, after.length) < FULL_LINE;
+  return isFromPdf && before.length >= FULL_LINE && /\p{Ll}/u.test(before.slice(-1));
+}
+
+function joinRun(run: [FlowBlock, ...FlowBlock[]]): SourceBlock {
+  const [{ kind, text }] = run;
+  if (run.length === 1) return { kind, text };
+  const lines = run.map((block) => block.text);
+  return looksLikeVerse(lines)
+    ? { kind: 'verse', text: lines.join('\n') }
+    : { kind, text: lines.join(' ') };
+}
+
+/** Rejoins paragraphs that a page, a file or a note cut in mid-sentence. Notes follow the whole. */
+export function mendParagraphs(blocks: FlowBlock[], isFromPdf: boolean): SourceBlock[] {
+  const groups: { run: [FlowBlock, ...FlowBlock[]]; notes: SourceBlock[] }[] = [];
+  for (const [index, block] of blocks.entries()) {
+    const group = groups.at(-1);
+    const previous = group?.run.at(-1);
+    if (group && block.kind === 'note') {
+      group.notes.push({ kind: 'note', text: block.text });
+    } else if (!group || !previous || !runsOn(previous, block, isFromPdf)) {
+      groups.push({ run: [block], notes: [] });
+    } else if (blocks[index - 1] === previous && !/^[,;.]/.test(block.text)) {
+      group.run.push(block);
+    } else {
+      previous.text += block.text.replace(/^(?![,;.])/, ' ');
+    }
+  }
+  return groups.flatMap(({ run, notes }) => [joinRun(run)].concat(notes));
+}
+
+export function splitOverlong({ kind, text }: SourceBlock): SourceBlock[] {
+  const pieces: SourceBlock[] = [];
+  let start = 0;
+  while (text.length - start > LONGEST_BLOCK) {
+    const window = text.slice(start, start + LONGEST_BLOCK);
+    const length = window.lastIndexOf('. ') + 1 || window.lastIndexOf(' ') + 1 || LONGEST_BLOCK;
+    pieces.push({ kind, text: window.slice(0, length).trim().toWellFormed() });
+    start += length;
+  }
+  return [...pieces, { kind, text: text.slice(start).trim().toWellFormed() }];
+}
+
+/** Keeps a scene break only between two pieces of text. */
+export function trimBreaks(blocks: SourceBlock[]): SourceBlock[] {
+  const single = blocks.filter((block, index) => block.text || blocks[index + 1]?.text);
+  return single.filter((block, index) => {
+    const neighbours = [single[index - 1], single[index + 1]];
+    return block.text || neighbours.every((other) => other && other.kind !== 'heading');
+  });
+}
