@@ -1,6 +1,26 @@
-import type { WorkerContext } from '../context';
-import type { Jobs } from '../jobs/queue';
+import type { Transaction } from 'sequelize';
+import { z } from 'zod';
 
-export function importJobs(_context: WorkerContext): Jobs {
-  return { tasks: {} };
+import type { WorkerContext } from '../context';
+import type { Database } from '../db/database';
+import { enqueue, type Jobs } from '../jobs/queue';
+import { processImport } from './process';
+
+const TASK = 'import-book';
+const payloadSchema = z.object({ id: z.string() });
+
+export function enqueueImport(db: Database, id: string, transaction: Transaction): Promise<void> {
+  return enqueue(
+    db,
+    { task: TASK, key: `${TASK}:${id}`, priority: 0, payload: { id } },
+    transaction,
+  );
+}
+
+export function importJobs(context: WorkerContext): Jobs {
+  return {
+    // A short story need not wait for someone else's long novel.
+    concurrency: 2,
+    tasks: { [TASK]: (payload) => processImport(context, payloadSchema.parse(payload).id) },
+  };
 }

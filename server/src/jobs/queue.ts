@@ -5,6 +5,8 @@ import type { Database } from '../db/database';
 /** A feature's background work. */
 export type Jobs = {
   tasks: Record<string, (payload: unknown) => Promise<void>>;
+  /** How many of its jobs one worker runs at a time. The default is 1. */
+  concurrency?: number;
   /** Runs once when a worker starts. */
   onStart?(): Promise<void>;
 };
