@@ -1,5 +1,5 @@
 import { IMPORT_FILE_FIELD, type ImportQuery } from '@glosa/core/imports';
-import { libraryItemSchema, type LibraryItem } from '@glosa/core/library';
+import { libraryItemSchema, librarySchema, type LibraryItem } from '@glosa/core/library';
 
 import type { PickedDocument, UploadOptions } from '@/types/documents';
 
@@ -23,4 +23,8 @@ export async function uploadBook(
       throw new ApiError(null, code, 'The upload did not finish.');
     });
   return api.readAnswer(libraryItemSchema, status, body);
+}
+
+export async function fetchLibrary(api: ApiClient): Promise<LibraryItem[]> {
+  return (await api.request(librarySchema, { url: '/library' })).items;
 }

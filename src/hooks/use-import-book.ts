@@ -13,7 +13,7 @@ export function useSendUpload(): (id: string) => Promise<void> {
   return async (id) => {
     const { imports } = await currentAccount();
     if ((await imports.send(id)) === 'settled') return;
-    if (await gate.requirePremium('import')) await imports.send(id);
+    if (await gate.requirePremium('import', { refused: true })) await imports.send(id);
   };
 }
 

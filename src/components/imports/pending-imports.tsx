@@ -1,7 +1,18 @@
-import { AppText } from '@/components/ui/app-text';
 import { usePendingImports } from '@/hooks/use-pending-imports';
+
+import { UnreadyBookRow } from './unready-book-row';
+import { UploadRow } from './upload-row';
 
 export function PendingImports() {
   const { uploads, items } = usePendingImports();
-  return [...uploads, ...items].map(({ id, title }) => <AppText key={id}>{title}</AppText>);
+  return (
+    <>
+      {uploads.map((upload) => (
+        <UploadRow key={upload.id} upload={upload} />
+      ))}
+      {items.map((item) => (
+        <UnreadyBookRow key={item.id} item={item} />
+      ))}
+    </>
+  );
 }

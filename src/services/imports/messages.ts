@@ -19,5 +19,8 @@ export function noticeOfImport({ title, status, notice, failureReason }: Library
     };
   }
   const body = t('notification.readyBody', { title });
-  return { title: t('notification.ready'), body: notice ? `${body} ${t('notSpanish')}` : body };
+  return {
+    title: t('notification.ready'),
+    body: notice ? `${body} ${t(`notice.${notice}`)}` : body,
+  };
 }

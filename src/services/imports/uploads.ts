@@ -1,4 +1,4 @@
-import { checkImportFile, titleFromFileName } from '@glosa/core/imports';
+import { checkImportFile, importFailureSchema, titleFromFileName } from '@glosa/core/imports';
 import type { LibraryItem } from '@glosa/core/library';
 
 import { ApiError } from '@/api/client';
@@ -10,16 +10,24 @@ import type { AccountContext } from '../context';
 import { describeFailure } from '../failure';
 import { describeImportFailure } from './messages';
 
+type Stop = { status: 'interrupted' | 'refused'; message: string };
+
 /** A book on its way to the server. It is kept in memory only, so a restart leaves none stuck. */
 export type Upload = { id: string; title: string } & (
-  { status: 'uploading'; percent: number } | { status: 'interrupted' | 'refused'; message: string }
+  { status: 'uploading'; percent: number } | Stop
 );
 
-export type UploadOutcome = 'settled' | 'needs-premium';
+type UploadOutcome = 'settled' | 'needs-premium';
 
 type Transfer = { document: PickedDocument; abort: AbortController };
 
-const FILE_REFUSALS = [413, 415, 422];
+/** Sending a refused file again would not help. */
+function describeStop(error: unknown): Stop {
+  const fault = importFailureSchema.safeParse(error instanceof ApiError && error.code).data;
+  return fault
+    ? { status: 'refused', message: describeImportFailure(fault) }
+    : { status: 'interrupted', message: describeFailure(error) };
+}
 
 export function createUploads(
   { api, device, onClose }: AccountContext,
@@ -60,10 +68,8 @@ export function createUploads(
       discard(id);
       return 'settled';
     } catch (error) {
-      const answer = error instanceof ApiError ? error.status : null;
-      const status = FILE_REFUSALS.includes(answer ?? 0) ? 'refused' : 'interrupted';
-      show({ ...book, status, message: describeFailure(error) });
-      return answer === 402 ? 'needs-premium' : 'settled';
+      show({ ...book, ...describeStop(error) });
+      return error instanceof ApiError && error.status === 402 ? 'needs-premium' : 'settled';
     }
   }
 
