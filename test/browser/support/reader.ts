@@ -1,4 +1,4 @@
-import { expect } from '@playwright/test';
+import { button, expect } from './fixtures';
 
 export const pageLines = (page) => page.getByTestId('page-line');
 
@@ -67,4 +67,27 @@ export async function turnPage(page, direction = 1) {
   const before = await pageLines(page).allTextContents();
   await swipePage(page, direction);
   await expect.poll(() => pageLines(page).allTextContents()).not.toEqual(before);
+}
+
+async function stepTo(page, label, wanted) {
+  const value = page.getByRole('group', { name: label }).getByText(/\d/);
+  for (
+    let shown = await value.innerText();
+    Number(shown) !== wanted;
+    shown = await value.innerText()
+  ) {
+    const step = Number(shown) < wanted ? 'Increase' : 'Decrease';
+    await button(page, `${step} ${label.toLowerCase()}`).click();
+    await expect(value).not.toHaveText(shown);
+  }
+}
+
+/** Goes through the Appearance sheet. `choices` are the labels of fonts, margins and themes. */
+export async function setAppearance(page, { choices = [], size = undefined, spacing = undefined }) {
+  await button(page, 'Appearance').click();
+  for (const name of choices) await page.getByRole('radio', { name, exact: true }).click();
+  if (size) await stepTo(page, 'Text size', size);
+  if (spacing) await stepTo(page, 'Line spacing', spacing);
+  await button(page.getByRole('dialog'), 'Close').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 }

@@ -1,0 +1,235 @@
+import { placeOf } from '@glosa/core/book';
+import { describe, expect, test, vi } from 'vitest';
+
+import { ApiError } from '@/api/client';
+import { createStore } from '@/stores/store';
+
+import { paragraphs, sampleBook, sampleFormat } from '../../layout/__tests__/sample-book';
+import { wordsOn } from '../../layout/geometry';
+import { sentencesOn } from '../../layout/page';
+import { createReading } from '../reading';
+
+const BOOK = sampleBook([paragraphs(100), paragraphs(150)], 30);
+const SECOND_CHAPTER = BOOK.outline.chapters[1].place;
+const OFFLINE = new ApiError(null, 'offline', '');
+
+const placeOfSentence = (index) => placeOf(BOOK.sentences[index]);
+
+function createAccount({ mode = 'signed-in', atSentence = undefined } = {}) {
+  const all = createStore(new Map());
+  const store = (position) => all.set(new Map([['libro', position]]));
+  const pull = (index) => store({ sentenceId: BOOK.sentences[index].id, offset: 0 });
+  if (atSentence !== undefined) pull(atSentence);
+  return {
+    mode,
+    pull,
+    stored: () => all.get().get('libro'),
+    positions: { all, save: vi.fn(async (position) => store(position)) },
+    books: {
+      outline: vi.fn(async () => BOOK.outline),
+      chunk: vi.fn(async (_, index) => BOOK.chunks[index]),
+    },
+    translations: { warm() {}, peek: vi.fn(), gloss: vi.fn() },
+    catalog: { refresh() {}, listing: createStore({ books: [{ id: 'libro' }] }) },
+    library: { items: createStore([]), add: vi.fn() },
+    sync: { now: vi.fn() },
+  };
+}
+
+async function open(reader, { place = undefined, fontSize = 20 } = {}) {
+  const services = { account: createStore(reader), online: createStore(true) };
+  const { session, taps, start } = createReading(services, { bookId: 'libro', place });
+  start();
+  await session.setFormat(sampleFormat({ fontSize }));
+  const page = () => session.state.get().view.page;
+  const shows = (index) => sentencesOn(page()).includes(BOOK.sentences[index]);
+  return { ...services, session, taps, page, shows };
+}
+
+async function readOn(session) {
+  let outcome = 'shown';
+  while (outcome === 'shown') outcome = await session.turn(1);
+  return outcome;
+}
+
+describe('the position', () => {
+  test('is saved at each turn, and opens the same page again', async () => {
+    const reader = createAccount();
+    const { session, page } = await open(reader);
+    for (let turns = 1; turns <= 12; turns += 1) {
+      await session.turn(turns % 4 === 0 ? -1 : 1);
+      expect(reader.positions.save).toHaveBeenCalledTimes(turns);
+      expect((await open(reader)).page()).toMatchObject({ start: page().start, end: page().end });
+    }
+  });
+
+  test.each([12, 40])('stays at sentence %i through ten changes of size', async (index) => {
+    const reader = createAccount({ atSentence: index });
+    const { session, page, shows } = await open(reader);
+    for (const fontSize of Array(10).fill([16, 30]).flat()) {
+      await session.setFormat(sampleFormat({ fontSize }));
+      expect([page().format.body.fontSize, shows(index)]).toEqual([fontSize, true]);
+    }
+    expect(reader.positions.save).not.toHaveBeenCalled();
+  });
+
+  test('is restored in the saved font size', async () => {
+    const reader = createAccount();
+    const { session, shows } = await open(reader, { fontSize: 32 });
+    while (!shows(90)) await session.turn(1);
+    expect((await open(reader, { fontSize: 32 })).shows(90)).toBe(true);
+  });
+
+  test('reaches the last word and 100% after the font grows in the last chapter', async () => {
+    const reader = createAccount({ atSentence: 240 });
+    const { session, page } = await open(reader, { fontSize: 14 });
+    await session.setFormat(sampleFormat({ fontSize: 32 }));
+    while (page().pagesLeft.count > 0) await session.turn(1);
+    const { to, block } = page().lines.at(-1);
+    expect(block.place + to).toBe(BOOK.outline.length);
+    expect(reader.stored()).toMatchObject({ chapterIndex: 1, percent: 100 });
+
+    await session.turn(1);
+    expect(session.state.get().finished).toBe(true);
+    await session.turn(-1);
+    expect([session.state.get().finished, page().pagesLeft.count]).toEqual([false, 0]);
+  });
+
+  test("follows another phone's until a page is turned, and opening writes none", async () => {
+    const reader = createAccount({ atSentence: 20 });
+    const { session, page, shows } = await open(reader);
+    reader.pull(200);
+    await expect.poll(() => shows(200)).toBe(true);
+    expect(reader.positions.save).not.toHaveBeenCalled();
+
+    await session.turn(1);
+    const { end } = page();
+    reader.pull(20);
+    await session.turn(1);
+    expect(page().start).toBe(end);
+  });
+
+  test('starts after the front matter', async () => {
+    const reader = createAccount({ mode: 'guest' });
+    reader.books.outline.mockResolvedValue({ ...BOOK.outline, storyStart: SECOND_CHAPTER });
+    expect((await open(reader)).page().start).toBe(SECOND_CHAPTER);
+  });
+});
+
+describe('jumping', () => {
+  test('several times still leads back to the page that was being read', async () => {
+    const reader = createAccount({ atSentence: 50 });
+    const { session, page } = await open(reader);
+    const { start } = page();
+    await session.jumpTo(placeOfSentence(200));
+    await session.jumpTo(SECOND_CHAPTER);
+    expect(reader.stored()).toMatchObject({ sentenceId: String(SECOND_CHAPTER), offset: 0 });
+    await session.jumpBack();
+    expect([page().start, session.returnPlace.get()]).toEqual([start, null]);
+  });
+
+  test('is forgotten after a few pages', async () => {
+    const { session } = await open(createAccount());
+    await session.jumpTo(SECOND_CHAPTER);
+    await session.turn(1);
+    expect(session.returnPlace.get()).toBe(0);
+    await readOn(session);
+    expect(session.returnPlace.get()).toBeNull();
+  });
+
+  test('in by a link writes nothing, and offers the stored position', async () => {
+    const reader = createAccount({ atSentence: 200 });
+    const { session, shows } = await open(reader, { place: placeOfSentence(40) });
+    expect([shows(40), session.returnPlace.get()]).toEqual([true, placeOfSentence(200)]);
+    expect(reader.positions.save).not.toHaveBeenCalled();
+  });
+
+  test('somewhere slow is overtaken by a later move', async () => {
+    const reader = createAccount();
+    const { session, page } = await open(reader);
+    let arrive;
+    reader.books.chunk.mockReturnValueOnce(new Promise((resolve) => (arrive = resolve)));
+    const jump = session.jumpTo(SECOND_CHAPTER);
+    await expect.poll(() => session.state.get().waiting).toBe(true);
+    await session.turn(1);
+    arrive(BOOK.chunks[4]);
+    expect([await jump, page().chapter, session.state.get().waiting]).toEqual([
+      'ignored',
+      0,
+      false,
+    ]);
+  });
+});
+
+describe('a guest', () => {
+  test('stops after the first chapter, and brings the book and place to the account', async () => {
+    const guest = createAccount({ mode: 'guest' });
+    const { session, account, page } = await open(guest);
+    expect([await readOn(session), page().end]).toEqual(['needs-account', SECOND_CHAPTER]);
+
+    const reader = createAccount();
+    account.set(reader);
+    expect(await session.turn(1)).toBe('shown');
+    await expect.poll(() => reader.library.add).toHaveBeenCalledWith({ id: 'libro' });
+    expect(reader.stored().sentenceId).toBe(String(SECOND_CHAPTER));
+  });
+
+  test('who signs in can return to where the account had read to', async () => {
+    const { session, account } = await open(createAccount({ mode: 'guest' }));
+    const reader = createAccount();
+    reader.sync.now.mockImplementation(async () => reader.pull(200));
+    account.set(reader);
+    await expect.poll(session.returnPlace.get).toBe(placeOfSentence(200));
+  });
+});
+
+describe('loading', () => {
+  test('fetches the neighbouring chunks ahead of need', async () => {
+    const reader = createAccount({ atSentence: 40 });
+    await open(reader);
+    const fetched = () => reader.books.chunk.mock.calls.map(([, index]) => index);
+    await expect.poll(fetched).toEqual([1, 2, 0]);
+  });
+
+  test('says why a book cannot open, and opens it when the network returns', async () => {
+    const reader = createAccount();
+    reader.books.outline.mockRejectedValueOnce(OFFLINE);
+    const { session, online } = await open(reader);
+    expect(session.state.get()).toMatchObject({ view: null, problem: 'offline' });
+    [false, true].forEach(online.set);
+    await expect.poll(session.state.get).toMatchObject({ view: { place: 0 }, problem: null });
+  });
+
+  test('keeps the page and the position when the next text is out of reach', async () => {
+    const reader = createAccount();
+    const { session, page } = await open(reader);
+    reader.books.chunk.mockRejectedValueOnce(OFFLINE);
+    expect([await session.jumpTo(SECOND_CHAPTER), page().start]).toEqual(['offline', 0]);
+    expect(reader.positions.save).not.toHaveBeenCalled();
+    expect(await session.jumpTo(SECOND_CHAPTER)).toBe('shown');
+  });
+
+  test('changes to a new version of the book unnoticed', async () => {
+    const reader = createAccount();
+    const { session } = await open(reader);
+    reader.books.chunk.mockRejectedValueOnce(new ApiError(409, 'stale-version', ''));
+    reader.books.outline.mockResolvedValue({ ...BOOK.outline, contentVersion: 2 });
+    expect(await session.jumpTo(SECOND_CHAPTER)).toBe('shown');
+    expect(session.state.get().view.book.outline.contentVersion).toBe(2);
+  });
+});
+
+test('a late answer never lands on another word, and a turn closes the bubble', async () => {
+  const reader = createAccount();
+  const { session, taps, page } = await open(reader);
+  const [slow, cached] = wordsOn(page().lines[0]);
+  reader.translations.gloss.mockResolvedValue({ kind: 'offline' });
+  const slowTap = taps.tap(slow);
+  expect(taps.gloss.get()).toBeNull();
+
+  reader.translations.peek.mockReturnValue({ kind: 'name' });
+  await Promise.all([taps.tap(cached), slowTap]);
+  expect([taps.tapped.get(), taps.gloss.get()]).toEqual([cached, { kind: 'name' }]);
+  await session.turn(1);
+  expect(taps.tapped.get()).toBeNull();
+});
