@@ -53,7 +53,8 @@ export function daysUntilDue({ dueAt }: { dueAt: string }, now: number): number 
   return Math.round((startOfDay(dueAt) - startOfDay(now)) / DAY_MS);
 }
 
-/** A word graded last night can be reviewed this morning. */
-export function isDue(word: { dueAt: string }, now: number): boolean {
-  return daysUntilDue(word, now) <= 0;
+/** Tests whether a word is due by the end of the day, so one graded last night is due this morning. */
+export function dueBy(now: number): (word: { dueAt: string }) => boolean {
+  const midnight = new Date(new Date(now).setHours(24, 0, 0, 0)).toISOString();
+  return ({ dueAt }) => dueAt < midnight;
 }
