@@ -7,7 +7,7 @@ import { useListing } from '@/hooks/use-catalog';
 export function BookNotices({ item }: { item: LibraryItem }) {
   const { t } = useTranslation('library');
   const listing = useListing();
-  if (item.notice === 'not-spanish') return <Badge tone="notice" label={t('notSpanish')} />;
+  if (item.notice) return <Badge tone="notice" label={t(`notices.${item.notice}`)} />;
 
   const withdrawn =
     item.source === 'catalog' &&

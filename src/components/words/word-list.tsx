@@ -1,0 +1,66 @@
+import type { SavedWord } from '@glosa/core/words';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { CardList } from '@/components/books/card-list';
+import { ListSearch } from '@/components/books/list-search';
+import { Choice } from '@/components/ui/choice';
+import { EmptyState } from '@/components/ui/states';
+import { Space } from '@/constants/theme';
+import { useFocusedStore } from '@/hooks/use-focused-store';
+import { useAccount } from '@/hooks/use-services';
+import { useToday } from '@/hooks/use-today';
+import { searchWords, sortWords, WORD_ORDERS, type WordOrder } from '@/utils/word-lists';
+
+import { WordRow } from './word-row';
+import { WordsOverview } from './words-overview';
+
+/** A hook of its own, so that the compiler keeps its result while the reader types a search. */
+function useSortedWords(all: ReadonlyMap<string, SavedWord>) {
+  const [order, setOrder] = useState<WordOrder>('added');
+  return { order, setOrder, sorted: sortWords(all.values(), order) };
+}
+
+export function WordList({ all }: { all: ReadonlyMap<string, SavedWord> }) {
+  const { t } = useTranslation('words');
+  const { words, sync } = useAccount();
+  const readOnly = useFocusedStore(words.readOnly);
+  const today = useToday();
+  const { order, setOrder, sorted } = useSortedWords(all);
+  const [query, setQuery] = useState('');
+  return (
+    <>
+      <ListSearch label={t('search')} value={query} onChangeText={setQuery} />
+      <CardList
+        data={searchWords(sorted, query)}
+        keyExtractor={(word) => word.lemma}
+        renderItem={({ item }) => (
+          <WordRow word={item} readOnly={readOnly.has(item.lemma)} today={today} />
+        )}
+        view={`${order} ${query}`}
+        onPull={sync.now}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {query === '' && <WordsOverview today={today} />}
+            <Choice
+              label={t('sort')}
+              options={WORD_ORDERS.map((value) => ({ value, label: t(`orders.${value}`) }))}
+              value={order}
+              onChange={setOrder}
+            />
+          </View>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon="magnify"
+            title={t('noMatches.title')}
+            message={t('noMatches.message')}
+          />
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ header: { gap: Space.md, paddingBottom: Space.md } });
