@@ -27,7 +27,10 @@ const wordRequestSchema = requestSchema.extend({
 const sentenceRequestSchema = requestSchema.extend({
   kind: z.literal('sentence'),
   /** The IANA zone whose midnight starts a free reader's day. */
-  timeZone: z.string().max(100).optional(),
+  timeZone: z
+    .string()
+    .regex(/^[\w/:+-]{1,100}$/)
+    .optional(),
   /** Where the sentence stands, which decides who may share its translation. */
   source: z.object({ bookId: bookIdSchema, place: z.int32().nonnegative() }).optional(),
   /** The neighbouring sentences. They are used only for a fragment. */

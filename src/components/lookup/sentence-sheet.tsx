@@ -27,6 +27,7 @@ export function SentenceSheet({ bookId, word, before, after, onClose }: Sentence
   const { sentence } = word;
   const { outcome, retry, upgrade } = useSentenceTranslation({ bookId, sentence, before, after });
   const line = useWordLine(bookId, word);
+  const isLiteral = outcome?.kind === 'translated' && outcome.engine === 'apertium';
 
   function retryAll() {
     retry();
@@ -38,7 +39,7 @@ export function SentenceSheet({ bookId, word, before, after, onClose }: Sentence
       <Row>
         <Fill>
           <AppText role="heading" variant="small" color="textSecondary">
-            {t('sentence.heading')}
+            {t(isLiteral ? 'sentence.literalHeading' : 'sentence.heading')}
           </AppText>
         </Fill>
         <SpeakButton text={sentence.text} />

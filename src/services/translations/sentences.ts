@@ -16,7 +16,11 @@ import { openTranslationCache } from '@/db/translation-cache';
 
 import type { AccountContext } from '../context';
 
-const translationSchema = sentenceAnswerSchema.pick({ translated: true, truncated: true });
+const translationSchema = sentenceAnswerSchema.pick({
+  translated: true,
+  truncated: true,
+  engine: true,
+});
 
 /** `before` and `after` are the texts of its neighbours. */
 export type HeldSentence = { bookId: string; sentence: Sentence; before?: string; after?: string };
@@ -59,14 +63,14 @@ export function createSentenceTranslator({ api, device, storage, user }: Account
     if (cached) return { kind: 'translated', ...cached, left };
     if (left === 0) return { kind: 'limit' };
 
-    const { translated, truncated, allowance } = await fetchSentence(api, {
+    const { translated, truncated, engine, allowance } = await fetchSentence(api, {
       ...passage,
       source: { bookId: held.bookId, place: placeOf(held.sentence) },
       timeZone: device.timeZone(),
     });
-    void cache.set(key, { translated, truncated });
+    void cache.set(key, { translated, truncated, engine });
     if (allowance) await allowanceRecord.write(allowance).catch(() => {});
-    return { kind: 'translated', translated, truncated, left: allowance?.left ?? null };
+    return { kind: 'translated', translated, truncated, engine, left: allowance?.left ?? null };
   }
 
   /** Never rejects. Holding a sentence again while it is being translated counts once. */

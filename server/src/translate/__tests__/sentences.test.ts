@@ -1,0 +1,210 @@
+import { DAY_MS, HOUR_MS } from '@glosa/core/time';
+import {
+  afterAll,
+  afterEach,
+  beforeAll,
+  beforeEach,
+  describe,
+  expect,
+  onTestFinished,
+  test,
+  vi,
+} from 'vitest';
+
+import { addTestBook } from '../../../../test/support/books';
+import { createCaller, startTestApi } from '../../../../test/support/test-api';
+import { startApi } from '../../api';
+import { openDatabase } from '../../db/database';
+import { MAX_WAITING_SENTENCES } from '../sentences';
+
+let api;
+let engine;
+let user;
+beforeAll(async () => {
+  api = await startTestApi();
+  engine = api.sentenceEngine;
+});
+beforeEach(async () => {
+  Object.assign(engine, { name: 'canned', timesOut: false, asked: [] });
+  user = await api.signUp();
+});
+afterEach(() => vi.restoreAllMocks());
+afterAll(() => api.stop());
+
+const HOUSE = { text: 'La casa es grande.', kind: 'sentence', from: 'es', to: 'en' };
+const translate = ({ call }, fields = {}) => call('POST', '/translate', { ...HOUSE, ...fields });
+const times = (count, task) =>
+  Promise.all(Array.from({ length: count }, (_, index) => task(index)));
+const countOf = (answers, wanted) => answers.filter(({ status }) => status === wanted).length;
+
+/** Holds the engine's answers back until the returned function is called. */
+function stallEngine() {
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  vi.spyOn(engine, 'translate').mockImplementation((text) => released.then(() => text));
+  return release;
+}
+
+describe('a sentence', () => {
+  test('is translated for a signed-in reader only', async () => {
+    expect((await translate(user)).body).toMatchObject({
+      translated: 'The house is big.',
+      alternatives: [],
+      truncated: false,
+      allowance: { left: 9 },
+    });
+    expect((await translate({ call: api.guest })).status).toBe(401);
+  });
+
+  test('is modernised first', async () => {
+    await translate(user, { text: 'Díjole que fué á casa.' });
+    expect(engine.asked).toEqual(['Le dijo que fue a casa.']);
+  });
+
+  test('is cut only past 500 characters', async () => {
+    const text = `${Array.from({ length: 80 }, (_, index) => `casa ${index}`)
+      .join(' ')
+      .slice(0, 499)}.`;
+    expect((await translate(user, { text })).body).toMatchObject({
+      translated: `English for: ${text}`,
+      truncated: false,
+    });
+    expect((await translate(user, { text: `${text} Y más.` })).body).toMatchObject({
+      translated: `English for: ${text.slice(0, -1).trim()}…`,
+      truncated: true,
+    });
+  });
+
+  test('is refused at once when the queue is full', async () => {
+    const release = stallEngine();
+    const premium = await api.signUp({ premium: true });
+    const answers = Array.from({ length: MAX_WAITING_SENTENCES + 2 }, (_, index) =>
+      translate(premium, { text: `Frase ${index}.` }),
+    );
+    expect((await Promise.race(answers)).status).toBe(503);
+    release();
+    expect(countOf(await Promise.all(answers), 200)).toBe(MAX_WAITING_SENTENCES + 1);
+  });
+});
+
+describe('the daily limit', () => {
+  const advanceTo = (time) => api.clock.advance(Date.parse(time) - api.clock.now());
+
+  test('lets exactly ten through, from two servers at once', async () => {
+    const second = await startApi({ ...api.context, db: await openDatabase(api.settings) });
+    onTestFinished(second.stop);
+    const callers = [user, { call: createCaller(`http://127.0.0.1:${second.port}`, user.token) }];
+    const answers = await times(24, (index) =>
+      translate(callers[index % 2], { text: `Frase ${index}.` }),
+    );
+    expect([countOf(answers, 200), countOf(answers, 402)]).toEqual([10, 14]);
+  });
+
+  test('does not apply to a premium reader', async () => {
+    const premium = await api.signUp({ premium: true });
+    const answers = await times(12, () => translate(premium));
+    expect(answers.map(({ body }) => body.allowance)).toEqual(Array(12).fill(null));
+  });
+
+  test('counts neither a failure nor a request while no engine is ready', async () => {
+    engine.timesOut = true;
+    expect(await translate(user)).toMatchObject({ status: 503, body: { code: 'not-translated' } });
+    Object.assign(engine, { timesOut: false, name: null });
+    expect(await translate(user)).toMatchObject({ status: 503, body: { code: 'no-engine' } });
+    engine.name = 'canned';
+    expect((await translate(user)).body.allowance.left).toBe(9);
+  });
+
+  test('does not count a request whose connection was lost', async () => {
+    const release = stallEngine();
+    const connection = new AbortController();
+    const lost = fetch(`${api.url}/translate`, {
+      method: 'POST',
+      headers: { authorization: `Bearer ${user.token}`, 'content-type': 'application/json' },
+      body: JSON.stringify(HOUSE),
+      signal: connection.signal,
+    });
+    await vi.waitFor(() => expect(engine.translate).toHaveBeenCalledOnce(), 10_000);
+    connection.abort();
+    await expect(lost).rejects.toThrow();
+
+    const next = translate(user);
+    await vi.waitFor(() => expect(engine.translate).toHaveBeenCalledTimes(2), 10_000);
+    release();
+    expect((await next).body.allowance.left).toBe(9);
+  });
+
+  test("starts again at the reader's midnight", async () => {
+    const madrid = { timeZone: 'Europe/Madrid' };
+    api.clock.advance(DAY_MS - (api.clock.now() % DAY_MS));
+    const [{ body }] = await times(10, () => translate(user, madrid));
+    expect(new Date(body.allowance.resetsAt).toLocaleTimeString('en-GB', madrid)).toBe('00:00:00');
+
+    advanceTo(body.allowance.resetsAt);
+    api.clock.advance(-HOUR_MS / 2);
+    expect((await translate(user, madrid)).status).toBe(402);
+    api.clock.advance(HOUR_MS);
+    expect((await translate(user, madrid)).body.allowance.left).toBe(9);
+  });
+
+  test('gives no extra day for a change of zone', async () => {
+    api.clock.advance(DAY_MS - (api.clock.now() % DAY_MS));
+    const [{ body }] = await times(10, () => translate(user, { timeZone: 'Asia/Tokyo' }));
+    const { resetsAt } = body.allowance;
+    advanceTo(resetsAt);
+    api.clock.advance(-HOUR_MS);
+    expect((await translate(user, { timeZone: 'Pacific/Auckland' })).status).toBe(402);
+
+    advanceTo(resetsAt);
+    const { allowance } = (await translate(user, { timeZone: 'Asia/Shanghai' })).body;
+    expect(Date.parse(allowance.resetsAt) - Date.parse(resetsAt)).toBe(DAY_MS + HOUR_MS);
+  });
+
+  test('refuses a zone that is no name', async () => {
+    expect((await translate(user, { timeZone: 'a\u0000' })).status).toBe(400);
+  });
+});
+
+describe('the cache', () => {
+  const from = ({ id }) => ({ source: { bookId: id, place: 0 } });
+  const rowsOf = (where) => api.db.SentenceTranslation.count({ where });
+
+  async function engineCallsForTwoReaders(fields) {
+    for (const reader of [user, user, await api.signUp()]) await translate(reader, fields);
+    return engine.asked.splice(0).length;
+  }
+
+  test('is shared only for text that stands in a catalog book', async () => {
+    const book = await addTestBook(api);
+    expect(await engineCallsForTwoReaders(from(book))).toBe(1);
+    expect(await engineCallsForTwoReaders({ ...from(book), text: 'Mi diario.' })).toBe(2);
+    expect(await engineCallsForTwoReaders({})).toBe(2);
+  });
+
+  test('is keyed on the engine and on any context used', async () => {
+    await translate(user, { text: 'Vino.' });
+    await translate(user, { text: 'Vino.', before: 'Llovía.' });
+    expect(await rowsOf({ ownerId: user.id })).toBe(1);
+    await translate(user, { text: 'Vino.', before: '¿Qué bebes?' });
+    engine.name = 'another';
+    await translate(user, { text: 'Vino.' });
+    expect(await rowsOf({ ownerId: user.id })).toBe(3);
+  });
+
+  test("keeps an import's sentences for its owner, and only as long as the book", async () => {
+    const book = await addTestBook(api, { ownerId: user.id });
+    expect(await engineCallsForTwoReaders(from(book))).toBe(2);
+    expect(await rowsOf({ bookId: book.id, ownerId: user.id })).toBe(1);
+
+    await api.db.Book.destroy({ where: { id: book.id } });
+    expect((await translate(user, from(book))).status).toBe(200);
+    expect(await rowsOf({ ownerId: user.id })).toBe(0);
+  });
+
+  test('goes with the account', async () => {
+    await translate(user);
+    await user.call('DELETE', '/account');
+    expect(await rowsOf({ ownerId: user.id })).toBe(0);
+    expect(await api.db.UsageCounter.findByPk(user.id)).toBeNull();
+  });
+});
