@@ -32,8 +32,8 @@ export function contentContext(environment = {}) {
 }
 
 /** A chapter is a paragraph, a list of blocks or `{ title, blocks }`. A block may be plain text. */
-export function testSource(chapters, { title = 'Libro de prueba', author = 'Anónimo' } = {}) {
-  return { title, author, chapters: chapters.map(toChapter), firstStoryChapter: 0 };
+export function testSource(chapters) {
+  return { title: 'Prueba', author: null, chapters: chapters.map(toChapter), firstStoryChapter: 0 };
 }
 
 /**
@@ -49,10 +49,12 @@ export async function addTestBook(
     chapters = ['La casa es grande. El gato duerme.', 'La mesa cojea.'],
     countries = undefined,
     ownerId = null,
+    firstStoryChapter = 0,
     ...entry
   } = {},
 ) {
-  const prepared = await prepareBook(testSource(chapters, { title, author }), await spanish);
+  const source = { ...testSource(chapters), title, author, firstStoryChapter };
+  const prepared = await prepareBook(source, await spanish);
   const outline = await saveBook(db, { id, ownerId }, prepared);
   if (ownerId === null) {
     await db.CatalogEntry.upsert({

@@ -7,7 +7,7 @@ markup:
   encoding: iso-8859-1
   strip: span.pagenum, span.linenum, a.fnanchor, .footnotes
   hardWrapped: true
-  headings: p.cap, p.cap2, p.cap3
+  headings: p.cap, p.cap2, h3:contains(XIII) + p
   corrections:
     (?<=que se dirigía|«Vuestra)\s*<span.*\s*.*</p>\s*<p>: ' '
 works:

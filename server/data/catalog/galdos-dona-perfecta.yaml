@@ -7,7 +7,7 @@ markup:
   encoding: iso-8859-1
   strip: span.pagenum, span.linenum, sup
   hardWrapped: true
-  headings: p:has(> b:contains(cinco minutos)), h3 + p:contains(Donde se ve)
+  headings: p:has(> b:contains(Cinco minutos)), h3 + p:contains(Donde se ve)
   corrections:
     '>(\d+)</span>\1\b': '>$1</span>'
     '<p>\[Nota 1: ([^\]]+)\]': <p class="footnote">$1

@@ -8,7 +8,7 @@ import { enqueue, type Jobs } from '../jobs/queue';
 import { loadWork, withdrawOtherWorks } from './loading';
 import { readWorks, type ListedWork } from './works';
 
-// Both wait behind readers' imports, which have priority 0.
+// Readers' imports have priority 0, and lower runs sooner.
 const LOAD = { task: 'load-catalog', key: 'load-catalog', priority: 10 };
 const REANALYZE = { task: 'reanalyze-book', priority: 20 };
 
@@ -19,7 +19,7 @@ function isWanted({ settings }: WorkerContext, { entry }: Work): boolean {
   return entry.edition === 'retelling' || (settings.CATALOG_BOOKS?.includes(entry.id) ?? true);
 }
 
-/** Loads one book and queues the rest, so that an import never waits for more than one. */
+/** Loads one book and queues the rest, so that the worker can stop between any two. */
 async function loadNext(
   context: WorkerContext,
   works: ListedWork[],

@@ -1,28 +1,40 @@
-import type { Level } from '@glosa/core/catalog';
+import type { CatalogBook, Level } from '@glosa/core/catalog';
 import { bandOfRank } from '@glosa/core/frequency';
 
 import type { BookColumns } from '../db/models/books';
 
-type Counts = Pick<BookColumns, 'wordCount' | 'sentenceCount' | 'bandCounts'>;
+type Facts = Pick<BookColumns, 'wordCount' | 'sentenceCount' | 'bandCounts'> &
+  Pick<CatalogBook, 'edition' | 'firstPublished'>;
 
 const LAST_COMMON_BAND = bandOfRank(3200);
-const POINTS_PER_SENTENCE_WORD = 0.5;
+const SENTENCE_WORDS_PER_POINT = 3;
+const BOOK_WORDS_PER_POINT = 100_000;
+const GOLDEN_AGE_END = 1700;
+const AGE_POINTS = { today: 0, classic: 3, goldenAge: 11 };
 
 const LEVEL_CEILINGS: [Level, number][] = [
-  ['A2', 12],
-  ['B1', 20],
-  ['B2', 26],
+  ['A2', 9],
+  ['B1', 17],
+  ['B2', 22.5],
 ];
 
 const sum = (counts: number[]) => counts.reduce((total, count) => total + count, 0);
 
-/** The percentage of uncommon words, plus points for the length of the mean sentence. */
-export function difficultyOf({ wordCount, sentenceCount, bandCounts }: Counts): number {
-  const uncommon = sum(bandCounts.slice(LAST_COMMON_BAND + 1)) / Math.max(1, sum(bandCounts));
-  return 100 * uncommon + (POINTS_PER_SENTENCE_WORD * wordCount) / Math.max(1, sentenceCount);
+/** Bands count lemmas, so they miss the old forms and meanings of common words. */
+function agePoints({ edition, firstPublished }: Facts): number {
+  if (edition === 'retelling') return AGE_POINTS.today;
+  const isGoldenAge = firstPublished !== null && firstPublished < GOLDEN_AGE_END;
+  return isGoldenAge ? AGE_POINTS.goldenAge : AGE_POINTS.classic;
 }
 
-export function levelOf(counts: Counts): Level {
-  const difficulty = difficultyOf(counts);
-  return LEVEL_CEILINGS.find(([, ceiling]) => difficulty < ceiling)?.[0] ?? 'C1';
+/** docs/catalog.md gives the method. */
+export function levelOf(facts: Facts): Level {
+  const { wordCount, sentenceCount, bandCounts } = facts;
+  const uncommonShare = sum(bandCounts.slice(LAST_COMMON_BAND + 1)) / Math.max(1, sum(bandCounts));
+  const points =
+    100 * uncommonShare +
+    wordCount / Math.max(1, sentenceCount) / SENTENCE_WORDS_PER_POINT +
+    wordCount / BOOK_WORDS_PER_POINT +
+    agePoints(facts);
+  return LEVEL_CEILINGS.find(([, ceiling]) => points < ceiling)?.[0] ?? 'C1';
 }

@@ -24,7 +24,7 @@ export async function listCatalog(
     if (!book || !isFreeIn(freeFrom, country, year)) return [];
     return {
       ...entry,
-      level: levelOf(book),
+      level: levelOf({ ...book, ...entry }),
       wordCount: book.wordCount,
       chapterCount: book.chapterCount,
       bandCounts: book.bandCounts,

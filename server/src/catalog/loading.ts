@@ -21,7 +21,7 @@ export async function loadWork(
   context: WorkerContext,
   work: Work,
   position: number,
-): Promise<'current' | 'loaded' | 'missing'> {
+): Promise<'current' | 'loaded' | 'missing' | 'unreadable'> {
   const { db } = context;
   const entry = { ...work.entry, position };
   const { id, fingerprint } = entry;
@@ -39,8 +39,12 @@ export async function loadWork(
     !spanish.hasReference && (await db.Book.count({ where: { id, hasReference: true } })) > 0;
   if (listed && wouldDowngrade) return 'current';
 
-  const source = await work.readSource(context);
-  if (!source) return 'missing';
+  // One wrong entry in the manifest must not hold up the books after it.
+  const source = await work.readSource(context).catch((error: unknown) => {
+    context.logger.error({ err: error }, `Could not read ${entry.title}`);
+    return 'unreadable' as const;
+  });
+  if (source === null || source === 'unreadable') return source ?? 'missing';
   const prepared = await prepareBook(source, spanish);
 
   return db.sequelize.transaction(async (transaction) => {

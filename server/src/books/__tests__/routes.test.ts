@@ -88,6 +88,23 @@ describe('who may read', () => {
     expect(textOf(await reader.call('GET', path))).toEqual(['Dos.']);
   });
 
+  it("counts a guest's chapter from the start of the story, after a preface", async () => {
+    const chapters = ['Prólogo.', 'Uno.', 'Dos.'];
+    const { id } = await addTestBook(api, { chapters, firstStoryChapter: 1 });
+    const answers = chapters.map((_, index) => api.guest('GET', `/books/${id}/chunks/${index}`));
+    expect((await Promise.all(answers)).map(({ status }) => status)).toEqual([200, 200, 403]);
+  });
+
+  it('keeps a book in the library readable in a country that does not offer it', async () => {
+    const { id } = await addTestBook(api, { countries: ['US'] });
+    const { call } = await api.signUp({ country: 'ES' });
+    const item = { id, updatedAt: new Date().toISOString() };
+
+    expect((await call('POST', '/library', item)).status).toBe(451);
+    await call('POST', '/library?country=US', item);
+    expect((await call('GET', `/books/${id}/chunks/1?country=ES`)).status).toBe(200);
+  });
+
   it('shows an import to its owner alone', async () => {
     const [owner, other] = [await api.signUp(), await api.signUp()];
     const { id } = await addTestBook(api, { ownerId: owner.id });

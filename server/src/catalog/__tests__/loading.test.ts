@@ -28,8 +28,10 @@ function work(changes = {}, text = 'Hola.') {
 
 describe('a worker with no network and no mirror', () => {
   it('loads the starter stories, and says in one line what is missing', async () => {
+    const isFilling = async () => (await api.guest('GET', '/catalog')).body.filling;
+    expect(await isFilling()).toBe(true);
     await api.startWorker();
-    await expect.poll(() => warnings, { timeout: 30_000 }).not.toEqual([]);
+    await expect.poll(isFilling, { timeout: 30_000 }).toBe(false);
 
     const classics = (await readWorks()).length - stories.length;
     expect(warnings).toEqual([
@@ -62,6 +64,12 @@ describe('loadWork', () => {
     expect(await catalog()).toMatchObject([{ wordCount: 1, contentVersion: 1 }]);
     expect(await loadWork(api, changed, 0)).toBe('loaded');
     expect(await catalog()).toMatchObject([{ wordCount: 2, contentVersion: 2 }]);
+  });
+
+  it('logs a work that does not fit its file, rather than failing', async () => {
+    const readSource = () => Promise.reject(new Error('No such marker.'));
+    expect(await loadWork(api, { ...work({ title: 'Roto' }), readSource }, 0)).toBe('unreadable');
+    expect(warnings).toEqual(['Could not read Roto']);
   });
 
   it('stores a book once when two workers load it together', async () => {

@@ -12,7 +12,7 @@ function correct(text: string, [pattern, replacement]: [string, string]): string
   return corrected;
 }
 
-export function readEdition(bytes: Uint8Array, { file, markup }: Edition): SourceBlock[] {
+function readEdition(bytes: Uint8Array, { file, markup }: Edition): SourceBlock[] {
   const printed = new TextDecoder(markup.encoding).decode(bytes);
   const text = Object.entries(markup.corrections).reduce(correct, printed);
   return file.endsWith('.txt') ? readPlainText(text) : readHtml(text, markup);

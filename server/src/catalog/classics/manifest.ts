@@ -13,7 +13,7 @@ const markerSchema = z.union([
 ]);
 export type Marker = z.infer<typeof markerSchema>;
 
-const markupSchema = z.strictObject({
+export const markupSchema = z.strictObject({
   encoding: z.string().default('utf-8'),
   hardWrapped: z.boolean().optional(),
   strip: z.string().optional(),
@@ -26,7 +26,7 @@ const markupSchema = z.strictObject({
 });
 export type Markup = z.infer<typeof markupSchema>;
 
-const layoutSchema = z.strictObject({
+export const layoutSchema = z.strictObject({
   from: markerSchema,
   to: markerSchema,
   skip: z.array(z.strictObject({ from: markerSchema, to: markerSchema })).default([]),
