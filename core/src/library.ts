@@ -12,7 +12,7 @@ export const libraryItemSchema = z.object({
   author: z.string().nullable(),
   status: z.enum(['uploading', 'processing', 'ready', 'failed']),
   failureReason: z.string().nullable(),
-  notice: z.enum(['not-spanish']).nullable(),
+  notice: z.enum(['not-spanish', 'incomplete']).nullable(),
   /** The API path of an import's own cover. Other books get a drawn one. */
   coverUrl: z.string().nullable(),
   fileSizeBytes: z.int().nullable(),
