@@ -2,11 +2,12 @@ import { forgetAddress } from '../auth/rate-limits';
 import type { ApiContext } from '../context';
 import type { UserColumns } from '../db/models/accounts';
 
-// A job's key is its task and the id of its book.
+// A job's key is its task and the id of its book or upload.
 const REMOVE_JOBS = `
-  SELECT graphile_worker.remove_job(jobs.key)
-  FROM graphile_worker.jobs JOIN books ON split_part(jobs.key, ':', 2) = books.id::text
-  WHERE books.owner_id = $1`;
+  SELECT graphile_worker.remove_job(key) FROM graphile_worker.jobs
+  WHERE split_part(key, ':', 2) IN (
+    SELECT id FROM books WHERE owner_id = $1 UNION SELECT id FROM imports WHERE user_id = $1
+  )`;
 
 /** Rows that name the user go by cascade. The rest know only the address, or a book. */
 export async function deleteAccount({ db }: ApiContext, user: UserColumns): Promise<void> {

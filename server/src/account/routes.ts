@@ -14,9 +14,10 @@ async function changeAccount({ db, clock }: ApiContext, id: string, change: Acco
   if (!reminder) return;
   // A phone whose clock runs ahead must not win for ever.
   const changedAt = new Date(Math.min(Date.parse(reminder.updatedAt), clock.now()));
+  const isOlder = [{ reminderUpdatedAt: null }, { reminderUpdatedAt: { [Op.lte]: changedAt } }];
   await db.User.update(
     { reminderTime: reminder.time, reminderUpdatedAt: changedAt },
-    { where: { id, reminderUpdatedAt: { [Op.or]: { [Op.is]: null, [Op.lte]: changedAt } } } },
+    { where: { id, [Op.or]: isOlder } },
   );
 }
 
