@@ -53,7 +53,12 @@ runMain(async () => {
   await requireFreePort(HOST, APP_PORT);
 
   const hosts = ownHostnames().map((name) => `${name}:${APP_PORT}`);
-  const tools = await startTools({ host: HOST, port: PORT + 1, print: console.log });
+  const tools = await startTools({
+    host: HOST,
+    port: PORT + 1,
+    print: console.log,
+    storeFile: '.cache/dev-store.json',
+  });
   const backend = await startBackend(
     {
       DATABASE_URL: LOCAL_DATABASE_URL,
