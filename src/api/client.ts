@@ -1,8 +1,11 @@
 import { apiErrorSchema } from '@glosa/core/api-error';
 import { create, isAxiosError, isCancel, type AxiosRequestConfig } from 'axios';
-import type { z } from 'zod';
+import { z } from 'zod';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
+
+/** The body of a 204. */
+export const noContentSchema = z.literal('');
 
 /** `status` is null when no answer came, and `code` is then "offline" or "cancelled". */
 export class ApiError extends Error {
