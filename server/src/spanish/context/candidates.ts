@@ -6,7 +6,7 @@ import { createEntry, hasCue } from '../dictionary/entry';
 import { isFigure } from '../morphology/figures';
 import { inflection } from '../morphology/inflection';
 import type { Parse, ParseWord } from '../morphology/word-parser';
-import { stripAccents } from '../text/accents';
+import { hasAccent, stripAccents } from '../text/accents';
 import { isCapitalized } from '../text/tokens';
 import { roleAheadOf, roleOf } from './roles';
 import type { Candidate, Word } from './word';
@@ -19,20 +19,52 @@ export type FindCandidates = (surface: string) => Candidates;
 const CACHED_WORDS = 40_000;
 /** On the scale of a parse's weight: a listed name is as likely as a common noun. */
 const KNOWN_NAME_WEIGHT = 5.5;
-const OTHER_NAME_WEIGHT = -1.5;
+const OTHER_NAME_WEIGHT = -0.5;
+const COMMON_WORD_LEAD = 3.5;
 const ROMAN_NUMERAL_WEIGHT = 8;
 
-function toCandidate(parse: Parse): Candidate {
+/** Written out field by field: a spread gives objects of many shapes, which slows the tagger. */
+export function toCandidate(parse: Parse): Candidate {
+  const { entry, standard, share, tense, person, plural, suffix, pronouns, form, band, weight } =
+    parse;
   // El cura and la cura are one entry, so either article agrees with it.
-  const hasBothGenders =
-    parse.entry.pos === 'noun' &&
-    parse.entry.senses.some((sense) => hasCue(sense, 'm') || hasCue(sense, 'f'));
+  const hasBothGenders = entry.senses.some((sense) => hasCue(sense, 'm') || hasCue(sense, 'f'));
   const gender = hasBothGenders ? null : parse.gender;
-  return { ...parse, gender, role: roleOf(parse), roleAhead: roleAheadOf(parse) };
+  const needsCue =
+    entry.isOwn && !hasBothGenders && entry.senses.every(({ cues }) => cues.length > 0);
+  const [role, roleAhead] = [roleOf(parse), roleAheadOf(parse)];
+  return {
+    entry,
+    standard,
+    share,
+    tense,
+    person,
+    gender,
+    plural,
+    suffix,
+    pronouns,
+    form,
+    band,
+    weight,
+    role,
+    roleAhead,
+    needsCue,
+  };
 }
 
 function withoutEntry(lemma: string, pos: 'name' | 'unknown', key: string, weight: number): Parse {
   return { ...inflection(createEntry(lemma, pos), key), form: '', band: bandOfRank(null), weight };
+}
+
+/** However rare its form, a word that is plainly Spanish (Dímelo) is likelier than a new name. */
+function unlistedNameWeight(key: string, parses: Parse[]): number {
+  const plain = parses.find(({ entry, standard, suffix, pronouns }) => {
+    const isSpelledSo = standard === key || (pronouns.length > 0 && hasAccent(key));
+    return (
+      isSpelledSo && !suffix && (entry.isOwn || entry.pos === 'verb' || entry.pos === 'adverb')
+    );
+  });
+  return Math.min(OTHER_NAME_WEIGHT, (plain?.weight ?? Infinity) - COMMON_WORD_LEAD);
 }
 
 function capitalizedParses(
@@ -42,7 +74,7 @@ function capitalizedParses(
   isListed: boolean,
 ): Parse[] {
   const translated = parses.find(({ entry }) => entry.pos === 'name');
-  const weight = isListed || translated ? KNOWN_NAME_WEIGHT : OTHER_NAME_WEIGHT;
+  const weight = isListed || translated ? KNOWN_NAME_WEIGHT : unlistedNameWeight(key, parses);
   const lemma = surface.replace(/\p{Cf}/gu, '').normalize('NFC');
   const name = translated ? { ...translated, weight } : withoutEntry(lemma, 'name', key, weight);
   const common = parses.flatMap((parse) => {

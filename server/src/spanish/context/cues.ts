@@ -1,5 +1,6 @@
 import type { Cue, EntrySense } from '../dictionary/entry';
 import { CONTRACTIONS } from '../text/contractions';
+import { wordSet } from '../text/word-set';
 import { agree } from './affinities';
 import type { Role } from './roles';
 import { hasIndirectObject, hasObjectPronoun, isReflexive } from './verb-pronouns';
@@ -7,6 +8,9 @@ import { isAside, wordAfter, wordBefore, type Candidate, type Word } from './wor
 
 /** A reading of the words from `first` to `last`, which are one word outside an expression. */
 export type Site = { words: Word[]; first: number; last: number; reading: Candidate };
+
+/** The forms, lemmas or classes that one step of a cue accepts. */
+type Names = ReadonlySet<string>;
 
 /** When several senses fit, the one whose cues add up to most is chosen. */
 const STRENGTHS: Record<Cue['kind'], number> = {
@@ -52,24 +56,27 @@ const CLASS_NAMES: Partial<Record<Role, string[]>> = {
   all: ['det'],
 };
 
-function isNamed({ chosen }: Word, names: string[]): boolean {
-  return names.includes(chosen.standard) || names.includes(chosen.entry.lemma);
+const DETERMINERS = wordSet('det num');
+const MODIFIERS = wordSet('det num adj');
+
+function isNamed({ chosen }: Word, names: Names): boolean {
+  return names.has(chosen.standard) || names.has(chosen.entry.lemma);
 }
 
 /** `side` is 0 for the word's first part and 1 for its last, which differ in al and del. */
-function matches(word: Word, names: string[], side: 0 | 1): boolean {
+function matches(word: Word, names: Names, side: 0 | 1): boolean {
   const { role, standard, person } = word.chosen;
-  if (person && names.includes(person)) return true;
-  if (isNamed(word, names) || names.includes(CONTRACTIONS.get(standard)?.[side] ?? '')) return true;
-  return CLASS_NAMES[role]?.some((name) => names.includes(name)) ?? false;
+  if (person && names.has(person)) return true;
+  if (isNamed(word, names) || names.has(CONTRACTIONS.get(standard)?.[side] ?? '')) return true;
+  return CLASS_NAMES[role]?.some((name) => names.has(name)) ?? false;
 }
 
 function isDeterminer(word: Word | undefined): boolean {
-  return word !== undefined && matches(word, ['det', 'num'], 0);
+  return word !== undefined && matches(word, DETERMINERS, 0);
 }
 
 /** Follows a cue's steps outwards from a word, passing over asides. */
-function adjoins(words: Word[], from: number, steps: string[][], direction: 1 | -1): boolean {
+function adjoins(words: Word[], from: number, steps: Names[], direction: 1 | -1): boolean {
   let at = from;
   let asides = 0;
   for (const names of steps) {
@@ -93,7 +100,7 @@ function adjoins(words: Word[], from: number, steps: string[][], direction: 1 | 
 }
 
 /** 1 for a telling word close by, less for one further off, and 0 for none. */
-function nearness({ words, first, last, reading }: Site, names: string[]): number {
+function nearness({ words, first, last, reading }: Site, names: Names): number {
   const { pos } = reading.entry;
   const reach = pos === 'noun' ? NOUN_REACH : pos === 'verb' ? VERB_REACH : ADJECTIVE_REACH;
   for (let distance = 1; distance <= reach; distance += 1) {
@@ -106,7 +113,7 @@ function nearness({ words, first, last, reading }: Site, names: string[]): numbe
   return 0;
 }
 
-function comesEarlier({ words, first }: Site, names: string[]): boolean {
+function comesEarlier({ words, first }: Site, names: Names): boolean {
   for (let at = first; at > first - CLAUSE_REACH; at -= 1) {
     const word = wordBefore(words, at);
     if (!word || word.chosen.standard === 'que') return false;
@@ -121,7 +128,7 @@ function shownGender({ words, first, last }: Site): string | null {
     const before = wordBefore(words, at);
     if (!before) break;
     if (CONTRACTIONS.has(before.chosen.standard)) return 'm';
-    if (!matches(before, ['det', 'adj', 'num'], 1)) break;
+    if (!matches(before, MODIFIERS, 1)) break;
     if (before.chosen.gender) return before.chosen.gender;
   }
   const after = wordAfter(words, last)?.chosen;
@@ -165,11 +172,11 @@ function holds({ kind, steps }: Cue, site: Site): boolean | number {
     case '+':
       return adjoins(words, last, steps, 1);
     case '-':
-      return adjoins(words, first, steps.toReversed(), -1);
+      return adjoins(words, first, steps, -1);
     case '<':
-      return comesEarlier(site, steps[0] ?? []);
+      return steps.some((names) => comesEarlier(site, names));
     case '~':
-      return nearness(site, steps[0] ?? []);
+      return steps[0] ? nearness(site, steps[0]) : 0;
   }
 }
 

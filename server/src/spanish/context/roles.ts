@@ -61,7 +61,7 @@ const SPECIAL_ROLES: [PartOfSpeech, ReadonlySet<string>, Role][] = [
   ['determiner', wordSet('otro mucho poco tanto tal demás varios cuanto'), 'quantifier'],
   ['pronoun', wordSet('yo tú él ella usted vos nosotros vosotros ellos ellas'), 'subject'],
   ['pronoun', wordSet('me te se nos os le les lo la los las'), 'clitic'],
-  ['pronoun', wordSet('que cual'), 'relative'],
+  ['pronoun', wordSet('que cual quien'), 'relative'],
   ['noun', wordSet('doña fray sor'), 'title'],
   [
     'adverb',

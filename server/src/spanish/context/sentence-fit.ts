@@ -3,6 +3,7 @@ import { wordSet } from '../text/word-set';
 import { REFLEXIVE_PRONOUNS, sharesFirstAndThird, type Person } from '../verbs/tenses';
 import { agree } from './affinities';
 import { cueStrength } from './cues';
+import type { Role } from './roles';
 import { wordAfter, wordBefore, type Candidate, type Word } from './word';
 
 const SUBJECT_PERSONS = new Map<string, Person[]>([
@@ -22,6 +23,9 @@ const SUBJUNCTIVE_TRIGGERS = wordSet(
   'que cuando aunque ojalá quizá quizás acaso mientras donde quien como cuanto apenas',
 );
 const TRIGGER_REACH = 8;
+const CLAUSE_REACH = 12;
+const CLAUSE_OPENERS = new Set<Role>(['and', 'conjunction', 'relative']);
+const SUBJECT_ENDS = new Set<Role>(['noun', 'name', 'adjective', 'subject']);
 const MAX_CUE_SCORE = 3.5;
 
 function subjectScore(subject: Word | undefined, verb: Candidate): number {
@@ -39,6 +43,30 @@ function moodScore(words: Word[], start: number, index: number): number {
   return words.slice(start, index).some(({ chosen }) => chosen.standard === 'no') ? 0.5 : -3;
 }
 
+/** Looks one way from a word: does its clause have a verb there, and does the sentence end first? */
+function scanClause(words: Word[], index: number, direction: 1 | -1): 'verb' | 'edge' | 'clause' {
+  for (let at = index; Math.abs(at - index) < CLAUSE_REACH; at += direction) {
+    const word = direction === 1 ? wordAfter(words, at) : wordBefore(words, at);
+    if (!word) return at === 0 || at === words.length - 1 ? 'edge' : 'clause';
+    if (word.chosen.person) return 'verb';
+    if (CLAUSE_OPENERS.has(word.chosen.role)) break;
+  }
+  return 'clause';
+}
+
+/** A clause has one finite verb. In el pez nada contra la corriente, only nada can be it. */
+function clauseScore(words: Word[], index: number, verb: Candidate): number {
+  const [behind, ahead] = [scanClause(words, index, -1), scanClause(words, index, 1)];
+  if (behind === 'verb') return -2;
+  if (ahead === 'verb') return -1.5;
+  const subject = wordBefore(words, index)?.chosen;
+  const isSubject =
+    subject && SUBJECT_ENDS.has(subject.role) && verb.person === (subject.plural ? '3p' : '3s');
+  if (!isSubject || behind !== 'edge') return 0.5;
+  const others = words.slice(index + 1, index + CLAUSE_REACH);
+  return others.some(({ chosen }) => chosen.person) ? 3 : 7;
+}
+
 function finiteVerbScore(words: Word[], index: number, verb: Candidate, person: Person): number {
   let start = index;
   while (start > index - 4 && BEFORE_THE_VERB.has(wordBefore(words, start)?.chosen.standard ?? ''))
@@ -50,6 +78,7 @@ function finiteVerbScore(words: Word[], index: number, verb: Candidate, person: 
     (isGoverned ? 0 : subjectScore(wordBefore(words, start), verb)) +
     Math.max(0, subjectScore(wordAfter(words, index), verb)) +
     (verb.tense === 'subj' ? moodScore(words, start, index) : 0) +
+    clauseScore(words, index, verb) +
     (pronoun === 'se' && !isOwnPronoun ? -4 : 0)
   );
 }
@@ -65,22 +94,33 @@ function parallelScore(words: Word[], index: number, candidate: Candidate): numb
   return isAlike ? (isJoined ? 1.2 : 0.5) : 0;
 }
 
-/** A reading is likelier when the cues of one of its senses hold: fue a is ir, not ser. */
+/** An adjective with no noun to lean on is likelier a noun itself: la política, a mi amigo. */
+function strandedScore(words: Word[], index: number, adjective: Candidate): number {
+  const before = wordBefore(words, index)?.chosen.entry.pos;
+  const next = wordAfter(words, index)?.candidates ?? [];
+  if (next.some((noun) => (noun.role === 'noun' || noun.role === 'name') && agree(adjective, noun)))
+    return 0;
+  if (!before) return -0.5;
+  return before === 'determiner' || before === 'preposition' || before === 'numeral' ? -2.5 : 0;
+}
+
+/** A reading gains when its cues hold (fue a is ir), and loses when it has no sense without them. */
 function cueScore(words: Word[], index: number, reading: Candidate): number {
+  const site = { words, first: index, last: index, reading };
   let best = 0;
-  for (const sense of reading.entry.senses) {
-    if (sense.cues.length === 0) continue;
-    best = Math.max(best, cueStrength(sense, { words, first: index, last: index, reading }));
-  }
+  for (const sense of reading.entry.senses) best = Math.max(best, cueStrength(sense, site));
+  if (best === 0 && reading.needsCue) return -6;
   return best < 1 ? 0 : Math.min(MAX_CUE_SCORE, best * (reading.tense ? 1.2 : 0.5));
 }
 
 /** What the sentence says for a reading, beyond the classes of its two neighbours. */
 export function sentenceFit(words: Word[], index: number, candidate: Candidate): number {
-  if (!isContentWord(candidate.entry)) return 0;
+  if (!isContentWord(candidate.entry) && !candidate.needsCue) return 0;
+  const { person, role } = candidate;
   return (
-    (candidate.person ? finiteVerbScore(words, index, candidate, candidate.person) : 0) +
+    (person ? finiteVerbScore(words, index, candidate, person) : 0) +
+    (role === 'adjective' || role === 'participle' ? strandedScore(words, index, candidate) : 0) +
     parallelScore(words, index, candidate) +
-    (candidate.entry.isOwn ? cueScore(words, index, candidate) : 0)
+    cueScore(words, index, candidate)
   );
 }

@@ -14,7 +14,8 @@ function extend(paths: Path[], word: Word, candidate: Candidate, fit: number): P
   let previous: Path | null = null;
   let best = paths.length === 0 ? affinity('opening', candidate.role) : -Infinity;
   for (const path of paths) {
-    const score = path.score + stepScore(path.candidate, word, candidate);
+    const isForced = paths.length === 1 && word.candidates.length === 1;
+    const score = isForced ? 0 : path.score + stepScore(path.candidate, word, candidate);
     if (score > best) {
       best = score;
       previous = path;

@@ -3,7 +3,12 @@ import type { WrittenWord } from '../text/tokens';
 import type { Role } from './roles';
 
 /** A reading with the part that it plays towards the words on each side. */
-export type Candidate = Parse & { role: Role; roleAhead: Role };
+export type Candidate = Parse & {
+  role: Role;
+  roleAhead: Role;
+  /** Every sense of its entry has cues. */
+  needsCue: boolean;
+};
 
 /** A word of a sentence that is being analysed. */
 export type Word = WrittenWord & {

@@ -30,7 +30,7 @@ export function parseCue(written: string): Cue {
   const kind = WORD_CUES.find((sign) => text.startsWith(sign));
   if (!kind) throw new Error(`The dictionary has an unknown cue: ${written}`);
   const steps = text.slice(1).split(kind);
-  return { kind, steps: steps.map((step) => step.split('/')), negated };
+  return { kind, steps: steps.map((step) => new Set(step.split('/'))), negated };
 }
 
 function parseSense(text: string): EntrySense {

@@ -17,7 +17,7 @@ export const FLAG_CUES = [
 export type Cue = {
   kind: (typeof FLAG_CUES)[number] | '+' | '-' | '~' | '<';
   /** The words that the cue looks for, in order, each with its alternatives. */
-  steps: string[][];
+  steps: ReadonlySet<string>[];
   negated: boolean;
 };
 
@@ -44,17 +44,18 @@ export type Entry = {
   isOwn: boolean;
 };
 
-export function createEntry(lemma: string, pos: PartOfSpeech, rest: Partial<Entry> = {}): Entry {
-  return {
-    lemma,
-    pos,
-    gender: null,
-    hasFeminine: false,
-    isPronominal: false,
-    senses: [],
-    isOwn: false,
-    ...rest,
-  };
+export function createEntry(
+  lemma: string,
+  pos: PartOfSpeech,
+  {
+    gender = null,
+    hasFeminine = false,
+    isPronominal = false,
+    senses = [],
+    isOwn = false,
+  }: Partial<Entry> = {},
+): Entry {
+  return { lemma, pos, gender, hasFeminine, isPronominal, senses, isOwn };
 }
 
 export function createSense(id: string, english: string, cues: Cue[] = []): EntrySense {

@@ -1,6 +1,5 @@
 import { bandOfRank } from '@glosa/core/frequency';
 import type { PartOfSpeech } from '@glosa/core/translation';
-import { LRUCache } from 'lru-cache';
 
 import { stripAccents } from '../text/accents';
 import { isContentWord, type Entry, type EntrySense } from './entry';
@@ -14,6 +13,8 @@ export type FindEntries = (plain: string) => readonly Entry[];
 /** The learner's dictionary with Wiktionary behind it. */
 export type Lexicon = {
   find: FindEntries;
+  /** Takes an infinitive without its last two letters. */
+  findVerbs: FindEntries;
   /** Wiktionary's senses for one of our own entries. */
   furtherSenses(entry: Entry): EntrySense[];
   /** About how often the catalog uses the entry. Never zero. */
@@ -21,7 +22,8 @@ export type Lexicon = {
   band(lemma: string): number;
 };
 
-const CACHED_REFERENCE_LEMMAS = 20_000;
+const NO_ENTRIES: readonly Entry[] = [];
+const INFINITIVE_ENDINGS = ['ar', 'er', 'ir'];
 /** Speech counts for less than the catalog, but makes teléfono a common word. */
 const MODERN_RANK_FACTOR = 2;
 
@@ -40,6 +42,17 @@ function rankLemmas(frequencies: string[][], modernRanking: string[]): Map<strin
   return ranks;
 }
 
+/** Most look-ups are guesses that miss, so a miss costs one probe. The keys bound the memory. */
+function lazyIndex(keys: Iterable<string>, read: (key: string) => Entry[]): FindEntries {
+  const index = new Map<string, Entry[] | null>();
+  for (const key of keys) index.set(key, null);
+  return (key) => {
+    let entries = index.get(key);
+    if (entries === null) index.set(key, (entries = read(key)));
+    return entries ?? NO_ENTRIES;
+  };
+}
+
 export function createLexicon(dictionary: LearnerDictionary, reference: Reference | null): Lexicon {
   const own = new Multimap<Entry>();
   for (const entry of dictionary.words) own.add(stripAccents(entry.lemma.toLowerCase()), entry);
@@ -47,22 +60,28 @@ export function createLexicon(dictionary: LearnerDictionary, reference: Referenc
     dictionary.frequencies.map(([lemma, pos, count]) => [`${lemma} ${pos}`, Number(count)]),
   );
   const ranks = rankLemmas(dictionary.frequencies, reference?.modernRanking ?? []);
-  const found = new LRUCache<string, Entry[]>({ max: CACHED_REFERENCE_LEMMAS });
 
   const ownEntry = (lemma: string, pos: PartOfSpeech) =>
     own.get(stripAccents(lemma)).find((entry) => entry.lemma === lemma && entry.pos === pos);
   const findInReference = (plain: string) =>
     reference?.find(plain, (lemma, pos) => ownEntry(lemma, pos)?.senses[0]?.english) ?? [];
 
+  const lemmas = [...own.keys(), ...(reference?.lemmas ?? [])];
+  const find = lazyIndex(lemmas, (plain) => [
+    ...own.get(plain),
+    ...findInReference(plain).filter(({ lemma, pos }) => !ownEntry(lemma, pos)),
+  ]);
+  const verbStems = lemmas
+    .filter((lemma) => /[aei]r$/.test(lemma))
+    .map((verb) => verb.slice(0, -2));
+
   return {
-    find(plain) {
-      const cached = found.get(plain);
-      if (cached) return cached;
-      const added = findInReference(plain).filter(({ lemma, pos }) => !ownEntry(lemma, pos));
-      const entries = [...own.get(plain), ...added];
-      if (entries.length > 0) found.set(plain, entries);
-      return entries;
-    },
+    find,
+    findVerbs: lazyIndex(verbStems, (stem) =>
+      INFINITIVE_ENDINGS.flatMap((ending) => find(stem + ending)).filter(
+        ({ pos }) => pos === 'verb',
+      ),
+    ),
     furtherSenses: ({ lemma, pos }) =>
       findInReference(stripAccents(lemma)).find((each) => each.lemma === lemma && each.pos === pos)
         ?.senses ?? [],

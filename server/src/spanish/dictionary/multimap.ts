@@ -10,6 +10,10 @@ export class Multimap<T> {
     else this.lists.set(key, [value]);
   }
 
+  keys(): Iterable<string> {
+    return this.lists.keys();
+  }
+
   get(key: string): readonly T[] {
     return this.lists.get(key) ?? NOTHING;
   }

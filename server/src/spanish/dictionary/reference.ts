@@ -3,7 +3,7 @@ import { gunzip } from 'node:zlib';
 
 import type { PartOfSpeech } from '@glosa/core/translation';
 
-import manifest from '../../../data/reference-files.json';
+import manifest from '../../../data/reference-files.json' with { type: 'json' };
 import { pinnedFileSchema, readPinnedFile, type ContentContext } from '../../content/pinned-files';
 import { stripAccents } from '../text/accents';
 import { createEntry, type Entry } from './entry';
@@ -15,6 +15,8 @@ type MeaningOf = (lemma: string, pos: PartOfSpeech) => string | undefined;
 
 /** The downloaded dictionaries that stand behind our own. */
 export type Reference = {
+  /** Without accents. */
+  lemmas: string[];
   /** Takes a lemma without accents. `ownMeaning` resolves "synonym of" and the like. */
   find(plain: string, ownMeaning: MeaningOf): Entry[];
   /** Lemmas of modern spoken Spanish, commonest first. */
@@ -47,16 +49,18 @@ function withPronominal(source: DefinitionSource, lemma: string): Definition[] {
   ];
 }
 
-function createFinder(
+function indexSources(
   sources: DefinitionSource[],
   genders: Map<string, string>,
-): Reference['find'] {
+): Omit<Reference, 'modernRanking'> {
+  const lemmas: string[] = [];
   const accented = new Multimap<string>();
   for (const { headwords } of sources) {
     for (const headword of headwords) {
-      const plain = stripAccents(headword);
-      if (plain !== headword)
-        accented.add(plain.replace(/rse$/, 'r'), headword.replace(/rse$/, 'r'));
+      const lemma = headword.replace(/(?<=[aeií]r)se$/, '');
+      const plain = stripAccents(lemma);
+      lemmas.push(plain);
+      if (plain !== lemma) accented.add(plain, lemma);
     }
   }
 
@@ -78,13 +82,17 @@ function createFinder(
     return [];
   }
 
-  return (plain, ownMeaning) => {
-    const meaningOf: MeaningOf = (lemma, pos) =>
-      ownMeaning(lemma, pos) ??
-      entriesOf(lemma, ownMeaning).find((entry) => entry.pos === pos)?.senses[0]?.english;
-    return [...new Set([plain, ...accented.get(plain)])].flatMap((lemma) =>
-      entriesOf(lemma, meaningOf),
-    );
+  return {
+    lemmas,
+    find: (plain, ownMeaning) =>
+      [...new Set([plain, ...accented.get(plain)])].flatMap((lemma) =>
+        entriesOf(
+          lemma,
+          (target, pos) =>
+            ownMeaning(target, pos) ??
+            entriesOf(target, ownMeaning).find((entry) => entry.pos === pos)?.senses[0]?.english,
+        ),
+      ),
   };
 }
 
@@ -104,7 +112,7 @@ export async function loadReference(context: ContentContext): Promise<Reference 
     openSenseList(senseList.toString()),
   ];
   return {
-    find: createFinder(sources, readGenders(nouns.toString())),
+    ...indexSources(sources, readGenders(nouns.toString())),
     modernRanking: Array.from(
       frequencies.toString().matchAll(/^\d+,([^,]+)/gm),
       ([, lemma = '']) => lemma,

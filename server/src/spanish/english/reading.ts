@@ -16,8 +16,8 @@ const GOVERNED_WORDS = wordSet('a de en con por para sin sobre contra que');
 /** The Spanish that a verb's sense needs, where that is more than the verb: "acordarse de". */
 function construction({ lemma, isPronominal }: Entry, sense: EntrySense): string {
   if (lemma.includes(' ')) return '';
-  const next =
-    sense.cues.find(({ kind, negated }) => kind === '+' && !negated)?.steps[0]?.[0] ?? '';
+  const [next = ''] =
+    sense.cues.find(({ kind, negated }) => kind === '+' && !negated)?.steps[0] ?? [];
   const verb = isPronominal || hasCue(sense, 'se') ? `${lemma}se` : lemma;
   const whole = GOVERNED_WORDS.has(next) ? `${verb} ${next}` : verb;
   return whole === lemma ? '' : whole;

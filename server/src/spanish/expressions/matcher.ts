@@ -1,5 +1,6 @@
 import type { EntrySense } from '../dictionary/entry';
 import { agree } from '../context/affinities';
+import { toCandidate } from '../context/candidates';
 import { fittingSense } from '../context/cues';
 import { isReflexive } from '../context/verb-pronouns';
 import { isAside, wordAfter, type Candidate, type Word } from '../context/word';
@@ -39,7 +40,6 @@ function match(
     tokens.push(at);
   }
   const last = second + parts.length - 2;
-  if (entry.isPronominal && !isReflexive(words, first, { ...head, entry })) return null;
   if (entry.pos === 'adverb' && runsOn(words, last)) return null;
 
   const parse = parseOf(
@@ -47,7 +47,9 @@ function match(
     entry.pos === 'verb' ? head : null,
     tokens.flatMap((at) => words[at]?.chosen ?? []),
   );
-  const sense = fittingSense({ words, first, last, reading: { ...head, ...parse } });
+  const reading = toCandidate(parse);
+  if (entry.isPronominal && !isReflexive(words, first, reading)) return null;
+  const sense = fittingSense({ words, first, last, reading });
   return sense ? { tokens, parse, sense } : null;
 }
 

@@ -41,16 +41,16 @@ function splits(word: string, groups = PRONOUN_ORDER, after: string[] = []): Spl
 }
 
 /** Vamos loses its s before nos, and sentad its d before os. */
-function clippedForms({ verb, pronouns: [first] }: Split, find: FindEntries): Inflection[] {
+function clippedForms({ verb, pronouns: [first] }: Split, findVerbs: FindEntries): Inflection[] {
   if (verb.endsWith('mo') && (first === 'nos' || first === 'se')) {
-    return verbForms(`${verb}s`, find).map((form) => ({
+    return verbForms(`${verb}s`, findVerbs).map((form) => ({
       ...form,
       standard: form.standard.slice(0, -1),
     }));
   }
   if (first !== 'os' || verb.length < 3) return [];
   const standard = accentAt(verb, verb.length - 1);
-  return verbForms(`${verb}d`, find).map((form) => ({ ...form, standard }));
+  return verbForms(`${verb}d`, findVerbs).map((form) => ({ ...form, standard }));
 }
 
 /** A command to tú cannot be reflexive with se, so hállase is a statement. */
@@ -62,10 +62,10 @@ function canCarry({ tense, person }: Inflection, [first, second]: string[]): boo
 }
 
 /** Reads dárselo, vámonos and díjole. Takes a word without accents. */
-export function formsWithPronouns(plain: string, find: FindEntries): Inflection[] {
+export function formsWithPronouns(plain: string, findVerbs: FindEntries): Inflection[] {
   if (!/(?:[mts]e|os|l[aeo]s?)$/.test(plain)) return [];
   return splits(plain).flatMap((split) =>
-    [...verbForms(split.verb, find), ...clippedForms(split, find)].flatMap((form) => {
+    [...verbForms(split.verb, findVerbs), ...clippedForms(split, findVerbs)].flatMap((form) => {
       const { pronouns } = split;
       const share = form.tense && ATTACHING_SHARES[form.tense];
       if (!share || !canCarry(form, pronouns)) return [];

@@ -2,7 +2,7 @@ import type { Entry } from '../dictionary/entry';
 import type { FindEntries } from '../dictionary/lexicon';
 import { Multimap } from '../dictionary/multimap';
 import { addSyllables, isMonosyllable, stripAccents } from '../text/accents';
-import { inflection, type Inflection } from './inflection';
+import { inflection, rarer, type Inflection } from './inflection';
 
 /** Reads any word but a verb. Takes it without accents. */
 export type FindNominalForms = (plain: string) => Inflection[];
@@ -112,6 +112,10 @@ export function createNominalForms(
         forms.push(...regularForms(entry).filter((form) => stripAccents(form.standard) === plain));
       }
     }
-    return forms;
+    // La política is seldom a woman in politics.
+    const hasOwnEntry = forms.some(({ entry }) => entry.isOwn && entry.gender === 'f');
+    return hasOwnEntry
+      ? forms.map((form) => (form.entry.hasFeminine ? rarer(form, 0.05) : form))
+      : forms;
   };
 }

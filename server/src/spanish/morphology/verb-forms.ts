@@ -48,25 +48,25 @@ const COMMAND_SHARES: Record<Person, number> = {
 };
 const AGREEING_PARTICIPLE_SHARE = 0.02;
 
-/** What an ending may be: a tense of verbs whose infinitive ends in `replacement` instead. */
-type Ending = { replacement: string; tense: Tense; isRegular: boolean };
+/** What an ending may be: a tense of regular verbs of a class, or of an irregular root. */
+type Ending = { tense: Tense; verbClass: string; rootStem: string | null };
 
 function indexEndings(): Multimap<Ending> {
   const endings = new Multimap<Ending>();
   const add = (forms: string[], ending: Ending) =>
     new Set(forms.map(stripAccents)).forEach((form) => endings.add(form, ending));
   for (const tense of TENSES) {
-    for (const replacement of ['ar', 'er', 'ir']) {
-      const lead = tense === 'fut' || tense === 'cond' ? replacement : '';
-      const forms = endingsOf(replacement, tense).map((ending) => lead + ending);
+    for (const verbClass of ['ar', 'er', 'ir', 'ír']) {
+      const lead = tense === 'fut' || tense === 'cond' ? verbClass : '';
+      const forms = endingsOf(verbClass, tense).map((ending) => lead + ending);
       const afterVowel = forms.filter((form) => /^i[eéó]/.test(form)).map((form) => form.slice(1));
-      add([...forms, ...afterVowel], { replacement, tense, isRegular: true });
+      add([...forms, ...afterVowel], { tense, verbClass, rootStem: null });
     }
     for (const root of IRREGULAR_ROOTS.keys()) {
       add(conjugateTense(root, tense), {
-        replacement: stripAccents(root),
         tense,
-        isRegular: false,
+        verbClass: root.slice(-2),
+        rootStem: root.slice(0, -2),
       });
     }
   }
@@ -117,30 +117,31 @@ function formsInTense(entry: Entry, tense: Tense, plain: string): Inflection[] {
 }
 
 /** Guesses infinitives from each possible ending, and keeps those that conjugate to the word. */
-function conjugatedForms(plain: string, find: FindEntries): Inflection[] {
+function conjugatedForms(plain: string, findVerbs: FindEntries): Inflection[] {
   const found: Inflection[] = [];
   for (let cut = 0; cut < plain.length; cut += 1) {
     const endings = ENDINGS.get(plain.slice(cut));
     if (endings.length === 0) continue;
-    const written = [plain.slice(0, cut)];
-    const stems = undo(undo(written, SPELLING_CHANGES), VOWEL_CHANGES);
-    for (const { replacement, tense, isRegular } of endings) {
-      for (const stem of isRegular ? stems : written) {
-        for (const entry of find(stem + replacement)) {
-          if (entry.pos !== 'verb') continue;
-          if (found.some((form) => form.entry === entry && form.tense === tense)) continue;
-          found.push(...formsInTense(entry, tense, plain));
-        }
+    const stem = plain.slice(0, cut);
+    const regular: Entry[] = [];
+    for (const original of undo(undo([stem], SPELLING_CHANGES), VOWEL_CHANGES)) {
+      regular.push(...findVerbs(original));
+    }
+    for (const { tense, verbClass, rootStem } of endings) {
+      for (const entry of rootStem === null ? regular : findVerbs(stem + rootStem)) {
+        if (!entry.lemma.endsWith(verbClass)) continue;
+        if (found.some((form) => form.entry === entry && form.tense === tense)) continue;
+        found.push(...formsInTense(entry, tense, plain));
       }
     }
   }
   return found;
 }
 
-function agreeingParticiples(plain: string, find: FindEntries): Inflection[] {
+function agreeingParticiples(plain: string, findVerbs: FindEntries): Inflection[] {
   const ending = /(?<=[dths])(?:a|as|os)$/.exec(plain)?.[0];
   if (!ending) return [];
-  return conjugatedForms(`${plain.slice(0, -ending.length)}o`, find)
+  return conjugatedForms(`${plain.slice(0, -ending.length)}o`, findVerbs)
     .filter(({ tense }) => tense === 'part')
     .map((form) => ({
       ...form,
@@ -152,8 +153,8 @@ function agreeingParticiples(plain: string, find: FindEntries): Inflection[] {
 }
 
 /** Takes a word without accents. */
-export function verbForms(plain: string, find: FindEntries): Inflection[] {
+export function verbForms(plain: string, findVerbs: FindEntries): Inflection[] {
   if (plain === 'hay')
-    return conjugatedForms('ha', find).map((form) => ({ ...form, standard: plain }));
-  return [...conjugatedForms(plain, find), ...agreeingParticiples(plain, find)];
+    return conjugatedForms('ha', findVerbs).map((form) => ({ ...form, standard: plain }));
+  return [...conjugatedForms(plain, findVerbs), ...agreeingParticiples(plain, findVerbs)];
 }

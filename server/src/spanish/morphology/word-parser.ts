@@ -36,9 +36,9 @@ function isDistinct({ tense, person, pronouns }: Inflection): boolean {
 }
 
 export function createWordParser(dictionary: LearnerDictionary, lexicon: Lexicon): ParseWord {
-  const { find } = lexicon;
+  const { find, findVerbs } = lexicon;
   const nominalForms = createNominalForms(find, dictionary.irregularForms);
-  const simpleForms = (plain: string) => [...nominalForms(plain), ...verbForms(plain, find)];
+  const simpleForms = (plain: string) => [...nominalForms(plain), ...verbForms(plain, findVerbs)];
   const withSuffixes = (plain: string) => [
     ...simpleForms(plain),
     ...suffixedForms(plain, simpleForms),
@@ -47,7 +47,9 @@ export function createWordParser(dictionary: LearnerDictionary, lexicon: Lexicon
   /** Other accents and suffixes are tried only when our dictionary lacks the word as written. */
   function standardForms(word: string): Inflection[] {
     const plain = stripAccents(word);
-    const forms = [...simpleForms(plain), ...formsWithPronouns(plain, find)].filter(isDistinct);
+    const forms = [...simpleForms(plain), ...formsWithPronouns(plain, findVerbs)].filter(
+      isDistinct,
+    );
     const exact = forms.filter(({ standard }) => standard === word);
     if (exact.some((form) => isOwn(form) && form.person !== 'vos')) return exact;
     const misaccented = forms.filter((form) => form.standard !== word && form.person !== 'vos');
@@ -88,7 +90,7 @@ export function createWordParser(dictionary: LearnerDictionary, lexicon: Lexicon
 
   function toParse(form: Inflection): Parse {
     const weight = Math.log(lexicon.frequency(form.entry) * form.share);
-    return { ...form, form: formCode(form), band: lexicon.band(form.entry.lemma), weight };
+    return { form: formCode(form), band: lexicon.band(form.entry.lemma), weight, ...form };
   }
 
   return (key) => {

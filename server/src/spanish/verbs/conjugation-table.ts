@@ -10,11 +10,13 @@ export function conjugationTable(lemma: string): Conjugation {
     lemma,
     gerund: conjugateTense(lemma, 'ger').join(),
     participle: conjugateTense(lemma, 'part').join(),
-    tenses: TENSES.filter(isFiniteTense).map((tense) => ({
-      name: TENSE_NAMES[tense],
-      forms: conjugateTense(lemma, tense)
-        .slice(0, PERSONS_SHOWN)
-        .map((form) => (form === NO_FORM ? null : form)),
-    })),
+    tenses: TENSES.filter(isFiniteTense)
+      .map((tense) => ({
+        name: TENSE_NAMES[tense],
+        forms: conjugateTense(lemma, tense)
+          .slice(0, PERSONS_SHOWN)
+          .map((form) => (form === NO_FORM ? null : form)),
+      }))
+      .filter(({ forms }) => forms.some(Boolean)),
   };
 }

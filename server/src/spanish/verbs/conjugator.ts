@@ -11,8 +11,8 @@ function beforeE(stem: string): string {
 }
 
 function beforeAOrO(verb: string, stem: string): string {
-  if (/[aeiou]c$/.test(stem) && !/cocer$|^(?:re)?mecer$/.test(verb))
-    return `${stem.slice(0, -1)}zc`;
+  if (/[aeious]c$/.test(stem) && !/cocer$|^(?:re)?mecer$/.test(verb))
+    return stem.replace(/s?c$/, 'zc');
   return stem.replace(/c$/, 'z').replace(/g$/, 'j').replace(/gu$/, 'g').replace(/qu$/, 'c');
 }
 

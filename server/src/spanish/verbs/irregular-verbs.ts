@@ -14,6 +14,7 @@ export type Irregularity = {
   prefixes?: string[];
 };
 
+const NO_FORMS = '- - - - - -';
 const FUI = 'fui fuiste fue fuimos fuisteis fueron';
 
 export const IRREGULAR_ROOTS = new Map<string, Irregularity>(
@@ -51,8 +52,7 @@ export const IRREGULAR_ROOTS = new Map<string, Irregularity>(
       yo: 'hay',
       preterite: 'hub',
       future: 'habr',
-      command: '-',
-      rows: { pres: 'he has ha hemos habéis han' },
+      rows: { pres: 'he has ha hemos habéis han', imp: NO_FORMS },
     },
     dar: {
       prefixes: [],
@@ -72,6 +72,10 @@ export const IRREGULAR_ROOTS = new Map<string, Irregularity>(
       preterite: 'sup',
       future: 'sabr',
       rows: { pres: 'sé sabes sabe sabemos sabéis saben sabés' },
+    },
+    soler: {
+      prefixes: [],
+      rows: { fut: NO_FORMS, cond: NO_FORMS, subjre: NO_FORMS, imp: NO_FORMS },
     },
     andar: { prefixes: ['des'], preterite: 'anduv' },
     caber: { yo: 'quep', preterite: 'cup', future: 'cabr' },

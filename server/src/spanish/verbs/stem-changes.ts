@@ -4,30 +4,30 @@ import { wordSet } from '../text/word-set';
 /** Verbs whose stressed e becomes ie, or o becomes ue, beyond the families below. */
 const DIPHTHONG_VERBS = wordSet(`
   acrecentar alentar desalentar apacentar apretar desapretar arrendar subarrendar asentar sentar
-  aserrar serrar atravesar aventar reventar calentar recalentar cegar cerrar encerrar entrecerrar
+  aserrar serrar atravesar aventar reventar cegar cerrar encerrar entrecerrar
   cimentar confesar dentar desdentar desmembrar despertar desterrar enterrar desenterrar soterrar
   emparentar empedrar desempedrar empezar comenzar recomenzar tropezar ensangrentar errar herrar
-  desherrar escarmentar fregar refregar estregar restregar gobernar desgobernar helar deshelar
-  incensar invernar manifestar mentar merendar negar abnegar denegar renegar nevar pensar repensar
-  plegar desplegar replegar regar segar sosegar desasosegar tentar temblar retemblar despernar
+  desherrar escarmentar fregar refregar estregar restregar helar deshelar
+  incensar manifestar mentar merendar negar abnegar denegar renegar nevar pensar repensar
+  plegar desplegar replegar regar segar sosegar desasosegar tentar temblar retemblar despernar trasegar reasentar salpimentar
   tender atender desatender contender distender entender desentender sobrentender sobreentender
-  malentender extender defender hender heder perder querer tener cerner verter reverter
+  malentender extender hender heder perder querer tener cerner verter reverter
   acordar concordar discordar recordar acostar costar recostar agorar almorzar amolar apostar asolar
   desolar consolar desconsolar avergonzar desvergonzar colar contar descontar recontar degollar
   denostar descollar desollar hollar resollar encontrar reencontrar forzar esforzar reforzar holgar
-  colgar descolgar poblar despoblar repoblar amoblar renovar rodar rogar soldar soltar sonar resonar
+  colgar descolgar amoblar renovar rodar rogar soldar soltar sonar resonar
   disonar consonar soñar ensoñar tostar retostar trocar trastrocar tronar atronar retronar volar
-  revolar sobrevolar volcar revolcar emporcar descornar desaforar
+  revolar sobrevolar volcar revolcar emporcar descornar desaforar regoldar encordar
   cocer escocer recocer doler condoler moler demoler llover oler poder soler dormir adormir morir`);
 const DIPHTHONG_FAMILIES =
-  /(?:certar|mendar|quebrar|sembrar|cender|probar|mostrar|olver|mover|morder|torcer|e(?:nt|r|rt|rv|rn)ir|venir|hendir)$/;
+  /(?:certar|calentar|gobernar|poblar|defender|mendar|quebrar|sembrar|cender|probar|mostrar|olver|mover|morder|torcer|e(?:nt|r|rt)ir|cernir|hervir|venir|hendir)$/;
 
 /** Verbs whose i or u takes the stress and an accent, beyond the families below. */
 const HIATUS_VERBS = wordSet(`
   aliar amnistiar ampliar ansiar arriar ataviar averiar aviar chirriar ciar confiar contrariar criar
   desafiar descarriar desconfiar desliar desvariar desviar enfriar enviar espiar esquiar estriar
   expiar extasiar extraviar fiar guiar hastiar inventariar liar malcriar piar porfiar recriar
-  reenviar resfriar rociar vaciar variar gloriar vigiar agriar cariar expatriar repatriar
+  reenviar resfriar rociar vaciar variar gloriar vigiar agriar expatriar repatriar
   aislar airar aullar maullar aunar aupar reunir embaular descafeinar traillar atraillar`);
 const HIATUS_FAMILIES = /(?:[^cg]uar|grafiar|[ae]izar|[aeo]h[iu][^aeiou]*[aei]r)$/;
 
@@ -66,5 +66,6 @@ export function stressedStem(infinitive: string): string {
   if (HIATUS_VERBS.has(infinitive) || HIATUS_FAMILIES.test(infinitive)) {
     return accentAt(stem, stem.search(LAST_VOWEL));
   }
-  return raisedStem(infinitive);
+  const raised = raisedStem(infinitive);
+  return infinitive.endsWith('eír') ? accentAt(raised, raised.length - 1) : raised;
 }
