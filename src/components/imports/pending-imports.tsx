@@ -1,3 +1,4 @@
+import { SwipeToRemove } from '@/components/library/swipe-to-remove';
 import { usePendingImports } from '@/hooks/use-pending-imports';
 
 import { UnreadyBookRow } from './unready-book-row';
@@ -11,7 +12,9 @@ export function PendingImports() {
         <UploadRow key={upload.id} upload={upload} />
       ))}
       {items.map((item) => (
-        <UnreadyBookRow key={item.id} item={item} />
+        <SwipeToRemove key={item.id} item={item}>
+          <UnreadyBookRow item={item} />
+        </SwipeToRemove>
       ))}
     </>
   );

@@ -6,8 +6,7 @@ import { BookRow } from '@/components/books/book-row';
 import { AppText } from '@/components/ui/app-text';
 import { Fill, Row } from '@/components/ui/row';
 import { usePalette } from '@/hooks/use-palette';
-import { useAccount } from '@/hooks/use-services';
-import { showFailure } from '@/services/failure';
+import { useRemoveBook } from '@/hooks/use-remove-book';
 import { describeImportFailure } from '@/services/imports/messages';
 import { showToast } from '@/stores/toast-store';
 
@@ -17,7 +16,7 @@ type UnreadyBookRowProps = { item: LibraryItem };
 
 export function UnreadyBookRow({ item }: UnreadyBookRowProps) {
   const { t } = useTranslation('imports');
-  const { library } = useAccount();
+  const remove = useRemoveBook(item);
   const palette = usePalette();
 
   if (item.status === 'failed') {
@@ -26,7 +25,7 @@ export function UnreadyBookRow({ item }: UnreadyBookRowProps) {
         <FailureDetails
           title={item.title}
           message={describeImportFailure(item.failureReason)}
-          onDelete={() => void library.remove(item.id).catch(showFailure)}
+          onDelete={remove}
         />
       </BookRow>
     );
@@ -35,6 +34,8 @@ export function UnreadyBookRow({ item }: UnreadyBookRowProps) {
     <BookRow
       book={item}
       subtitle={item.author ?? t('imported')}
+      accessibilityActions={[{ name: 'delete', label: t('deleteBook', { title: item.title }) }]}
+      onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'delete' && remove()}
       onPress={() => showToast(t('preparingNotice'))}>
       <Row>
         <ActivityIndicator aria-hidden color={palette.accent} />

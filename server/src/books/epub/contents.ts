@@ -2,7 +2,7 @@ import type { Element, ParentNode } from 'domhandler';
 
 import { targetOf, type Archive, type ArchiveFile } from './archive';
 import type { Package } from './package';
-import { shorten } from './titles';
+import { PLACEHOLDER, shorten } from './titles';
 import { all, childrenOf, lists, readTree, textOf } from './xml';
 
 /** A part that has no page of its own has no target. */
@@ -38,7 +38,7 @@ function entriesOf(root: ParentNode, dialect: Dialect, archive: Archive, file: A
     if (element.name === dialect.item) {
       const { label, href } = dialect.read(element);
       entry = {
-        title: shorten(textOf(label)),
+        title: shorten(textOf(label)).replace(PLACEHOLDER, ''),
         target: href && targetOf(archive, href, file),
         parent,
       };

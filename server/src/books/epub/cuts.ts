@@ -4,10 +4,15 @@ import { indexAnchors, type FlowBlock } from './flow';
 import { LONGEST_PLAIN_HEADING } from './headings';
 import type { Epub } from './open';
 import { startsPage } from './pdf-pages';
-import { isBareNumber, keyOf, namesChapter } from './titles';
+import { isBareNumber, keyOf, namesChapter, namesPart } from './titles';
 
 /** What is known of a chapter at the block where it begins. */
-export type Cut = { entry?: ContentsEntry; isBoilerplate?: boolean };
+export type Cut = {
+  entry?: ContentsEntry;
+  /** The title of the part that begins with this chapter. */
+  opens?: string;
+  isBoilerplate?: boolean;
+};
 type Cuts = Map<number, Cut>;
 
 const GUTENBERG_START = /\*{3} ?START OF TH\w+ PROJECT GUTENBERG/;
@@ -35,9 +40,12 @@ function listedCuts(flow: FlowBlock[], entries: ContentsEntry[], isFromPdf: bool
     if (found === undefined) continue;
     const index = isFromPdf ? findOnPage(flow, found, entry.title) : found;
     const rival = cuts.get(index)?.entry;
-    // A rival from another file named a page without text, such as the cover.
-    if (!rival || rival === entry.parent || fileOf(rival) !== fileOf(entry))
+    if (rival && (rival === entry.parent || namesPart(rival.title))) {
+      cuts.set(index, { entry, opens: rival.title });
+    } else if (!rival || fileOf(rival) !== fileOf(entry)) {
+      // A rival from another file named a page without text, such as the cover.
       cuts.set(index, { entry });
+    }
   }
   return cuts;
 }

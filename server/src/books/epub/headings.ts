@@ -49,7 +49,8 @@ export function markHeading(blocks: FlowBlock[], title: string, isFromPdf: boole
 
 /** The title that a chapter prints: its first heading, with the next when that is only a number. */
 export function printedTitle(blocks: FlowBlock[]): string {
-  const [first, second] = blocks.filter((block) => block.text);
+  // A lone letter is all that some conversions leave of a heading in small capitals.
+  const [first, second] = blocks.filter(({ text }) => text.length > 1 || isBareNumber(text));
   if (first?.kind !== 'heading') return first && !first.isLink && second?.isLink ? first.text : '';
   const hasName = isBareNumber(first.text) && second?.kind === 'heading';
   return hasName ? `${first.text.replace(/\.$/, '')}. ${second.text}` : first.text;

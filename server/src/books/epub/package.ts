@@ -2,7 +2,7 @@ import type { Element } from 'domhandler';
 
 import { targetOf, type Archive, type ArchiveFile } from './archive';
 import { EpubFault } from './fault';
-import { shorten } from './titles';
+import { PLACEHOLDER, shorten } from './titles';
 import { all, lists, readTree, textOf } from './xml';
 
 export type SpineItem = { file: ArchiveFile; isLinear: boolean };
@@ -22,8 +22,6 @@ export type Package = {
   start: string | undefined;
 };
 
-/** What converters write when they know no title or author. */
-const PLACEHOLDER = /^(?:unknown|desconocido|untitled|sin título|\[.*(?:here|aquí|no data)\])$/i;
 const IMAGE_NAME = /\.(?:jpe?g|png|gif|webp)$/i;
 
 /** META-INF lies deeper than the root when the book's folder was zipped, and not its contents. */

@@ -3,25 +3,27 @@ import type { BookSource } from '../source';
 import { findCuts } from './cuts';
 import { EpubFault } from './fault';
 import { readFlow } from './flow';
+import { splitFrontMatter } from './front-matter';
 import { createHyphenMender } from './hyphens';
 import { placeNotes } from './notes';
 import type { Epub } from './open';
 import { mendParagraphs, splitOverlong, trimBreaks } from './paragraphs';
 import { dropRunningHeads, isPdfConversion } from './pdf-pages';
 import { createNamer, divide } from './sections';
-import { findStoryStart } from './story-start';
 
 type Options = { title: string; spanish: Pick<Spanish, 'readings'> };
 
 export async function readEpub(epub: Epub, { title, spanish }: Options): Promise<BookSource> {
   const isFromPdf = isPdfConversion(epub);
   const printed = await readFlow(epub);
-  const flow = placeNotes(isFromPdf ? dropRunningHeads(printed) : printed);
+  const flow = placeNotes(isFromPdf ? dropRunningHeads(printed) : printed, epub.contents.entries);
   if (!flow.some((block) => /\p{L}/u.test(block.text))) {
     throw new EpubFault(epub.isIncomplete ? 'invalid' : 'no-text');
   }
 
-  const sections = divide(flow, findCuts(flow, epub, isFromPdf), isFromPdf);
+  const cuts = findCuts(flow, epub, isFromPdf);
+  const { front, story } = splitFrontMatter(divide(flow, cuts, isFromPdf), epub);
+  const sections = front.concat(story);
   const nameOf = createNamer(sections, title);
   const mendHyphens = createHyphenMender(
     flow,
@@ -38,6 +40,6 @@ export async function readEpub(epub: Epub, { title, spanish }: Options): Promise
     title,
     author: epub.author,
     chapters,
-    firstStoryChapter: findStoryStart(sections, epub),
+    firstStoryChapter: front.length,
   };
 }

@@ -5,12 +5,7 @@ import { markHeading, printedTitle } from './headings';
 import { isBareNumber, keyOf, namesPart, shorten, trimOrnaments } from './titles';
 
 /** A chapter in the making. `title` is "" when the book gives none. */
-export type Section = Cut & {
-  title: string;
-  /** The title of the part whose opening page this chapter took in. */
-  opens?: string;
-  blocks: FlowBlock[];
-};
+export type Section = Cut & { title: string; blocks: FlowBlock[] };
 
 /** A part's opening page may hold a dedication or a motto. */
 const LONGEST_PART_PAGE = 200;
@@ -84,7 +79,8 @@ export function createNamer(sections: Section[], bookTitle: string) {
       (numbersRestart && isBareNumber(title)) ||
       (isUnlinked(entry?.parent) && entry?.parent !== sections[index - 1]?.entry?.parent);
     const part = opens ?? (needsPart ? entry?.parent?.title : undefined);
-    const addsNothing = !part || [bookTitle, title].some((other) => keyOf(other) === keyOf(part));
+    const addsNothing =
+      !part || keyOf(part) === keyOf(title) || `${keyOf(part)} `.startsWith(`${keyOf(bookTitle)} `);
     return addsNothing ? title : `${part} · ${title}`;
   };
 }

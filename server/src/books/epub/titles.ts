@@ -12,6 +12,10 @@ const BARE_NUMBER = new RegExp(`^(?:${CHAPTER_WORD} )?${NUMBER}$`);
 const FIRST_CHAPTER = new RegExp(String.raw`^(?:${CHAPTER_WORD} ${FIRST}\b|0?1\b|i\b|uno$)`);
 const PART = new RegExp(String.raw`^(?:${PART_WORD} (?:${NUMBER}\b|\w+$)|\w+ parte\b)`);
 
+/** What converters write when they know no title or author. */
+export const PLACEHOLDER =
+  /^(?:unknown|desconocido|start|(?:untitled|sin título)[ -]?\d*|section0\d+|\[.*(?:here|aquí|no data)\])$/i;
+
 /** Titles are compared without case, accents and punctuation. */
 export function keyOf(title: string): string {
   return foldText(normalizeWord(title.slice(0, MAX_TITLE_LENGTH)));
@@ -30,5 +34,5 @@ export function shorten(text: string, length = MAX_TITLE_LENGTH): string {
 
 /** "—IV—" gives "IV", and "Al lector," gives "Al lector". */
 export function trimOrnaments(title: string): string {
-  return title.replace(/^[—–*-] ?(.+?) ?[—–*-]$/, '$1').replace(/[,;:]$/, '');
+  return title.replace(/^[—–*-] ?([^—–*-]+?) ?[—–*-]$/, '$1').replace(/[,;:]$/, '');
 }

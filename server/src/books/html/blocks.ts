@@ -74,7 +74,8 @@ class BlockReader {
 
   ontext(text: string): void {
     const { writer, current } = this;
-    if (current.isUnseen) return;
+    const endsDoctype = this.open.length === 0 && text.trim() === ']>';
+    if (current.isUnseen || endsDoctype) return;
     // A paragraph of one no-break space is how word processors part stanzas.
     if (text === '\u00a0' && this.open.at(-1)?.name === 'p' && !writer.draft.setting)
       writer.endRun();

@@ -36,7 +36,7 @@ const LABELS: [Role, RegExp][] = [
   ['note', anyWord('(?:id|sd|mso)?(?:foot|end|rear|side)note(?:s|text)?|nota[-_]?(?:al)?[-_]?pie')],
   ['counter', anyWord('page-?(?:break|no|num|number)|l(?:ine)?-?num(?:ber)?|num-?verso')],
   ['drop-cap', anyWord('drop-?caps?|capitular|capital|first-?letter|initial')],
-  ['verse', anyWord('poem|poema|poetry|poesia|stanza|estrofa|verses?|versos?|linegroup|lg|song')],
+  ['verse', anyWord('poem|poema|poetry|poesia|stanza|estrofa|verses?|versos?|linegroup|song')],
   ['line', anyWord('line|i\\d+')],
 ];
 
@@ -46,5 +46,7 @@ export function roleOf(name: string, attributes: Attributes): Role {
   const label = [attributes.class, attributes['epub:type'], attributes.role].join(' ');
   if (name === 'nav' && /page-list|landmarks/.test(label)) return 'unseen';
   const role = LABELS.find(([, pattern]) => pattern.test(label))?.[0] ?? 'plain';
+  // A paragraph styled to start a page may hold a chapter's number.
+  if (role === 'counter' && name === 'p' && /break/i.test(attributes.class ?? '')) return 'plain';
   return role === 'note' && (name === 'a' || name === 'sup') ? 'note-reference' : role;
 }

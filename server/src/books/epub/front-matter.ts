@@ -19,28 +19,34 @@ const IMPRINT = /©|\bISBN\b|derechos reservados|rights reserved|dominio públic
 
 /** In characters. */
 const SHORT_PAGE = 2000;
-const MOST_FRONT_MATTER = 0.2;
+const MOST_FRONT_MATTER = 0.3;
 
-function isFrontPage(section: Section, { title, author }: Epub): boolean {
+function isFrontPage(section: Section, { title, author, contents }: Epub): boolean {
   const body = bodyOf(section);
   const length = lengthOf(body);
   const key = keyOf(section.title);
-  if (section.isBoilerplate || lengthOf(body.filter((block) => block.isLink)) * 2 >= length)
-    return true;
-  if (FRONT_TITLE.test(key)) return true;
+  const isContentsPage = lengthOf(body.filter((block) => block.isLink)) * 2 >= length;
+  if (section.isBoilerplate || isContentsPage || FRONT_TITLE.test(key)) return true;
   if (length > SHORT_PAGE || namesFirstChapter(section.title)) return false;
-  if (section.blocks[0]?.anchors.findLast((anchor) => !anchor.includes('#'))?.match(FRONT_FILE))
-    return true;
-  if (body.some((block) => IMPRINT.test(block.text))) return true;
+
+  const file = section.blocks[0]?.anchors.findLast((anchor) => !anchor.includes('#')) ?? '';
+  const text = body.map((block) => block.text).join(' ');
+  if (FRONT_FILE.test(file) || IMPRINT.test(text) || text === text.toUpperCase()) return true;
+  if (!section.entry && contents.entries.length > 1) return true;
   const isUnnamed = !section.entry || [title, author].some((name) => name && keyOf(name) === key);
   return isUnnamed && !body.some((block) => endsSentence(block.text));
+}
+
+function isPreface({ title, entry }: Section): boolean {
+  return [title, entry?.parent?.title ?? ''].some((name) => PREFACE_TITLE.test(keyOf(name)));
 }
 
 /** A chapter numbered one, soon after the front pages, shows that all before it is preliminary. */
 function findFirstChapter(sections: Section[], from: number): number {
   const index = sections.findIndex((section, at) => at >= from && namesFirstChapter(section.title));
   const lengthUpTo = (end: number) => lengthOf(sections.slice(from, end).flatMap(bodyOf));
-  if (index === -1 || lengthUpTo(index) > lengthUpTo(Infinity) * MOST_FRONT_MATTER) return from;
+  const mostToSkip = Math.max(SHORT_PAGE, lengthUpTo(Infinity) * MOST_FRONT_MATTER);
+  if (index === -1 || lengthUpTo(index) > mostToSkip) return from;
 
   // In a collection, it may only be the first chapter of a later story.
   const { entry, opens = entry?.parent?.title } = sections[index] ?? {};
@@ -48,18 +54,29 @@ function findFirstChapter(sections: Section[], from: number): number {
   return !opens || sharesPart || namesPart(opens) ? index : from;
 }
 
-/** The index of the chapter where a new reader starts. */
-export function findStoryStart(sections: Section[], epub: Epub): number {
-  const isText = sections.map((section) => !isFrontPage(section, epub));
-  const { start = '' } = epub.contents;
+function findStoryStart(sections: Section[], isText: boolean[], declaredStart = ''): number {
   const declared = sections.findIndex(({ blocks }) =>
-    blocks.some(({ anchors }) => anchors.includes(start)),
+    blocks.some(({ anchors }) => anchors.includes(declaredStart)),
   );
   // Many tools declare the first page, whatever it holds.
   if (declared > 0 && isText[declared]) return declared;
 
-  const first = sections.findIndex(
-    ({ title }, at) => isText[at] && !PREFACE_TITLE.test(keyOf(title)),
-  );
+  const first = sections.findIndex((section, at) => isText[at] && !isPreface(section));
   return first === -1 ? Math.max(0, isText.indexOf(true)) : findFirstChapter(sections, first);
+}
+
+/** Finds where a new reader starts. Scraps of title and contents pages before it become one. */
+export function splitFrontMatter(sections: Section[], epub: Epub) {
+  const isText = sections.map((section) => !isFrontPage(section, epub));
+  const start = findStoryStart(sections, isText, epub.contents.start);
+  const front: Section[] = [];
+  let scraps: Section | undefined;
+  for (const [index, section] of sections.slice(0, start).entries()) {
+    const isScrap =
+      !isText[index] && !section.isBoilerplate && !FRONT_TITLE.test(keyOf(section.title));
+    if (isScrap && scraps) for (const block of section.blocks) scraps.blocks.push(block);
+    else front.push(section);
+    scraps = isScrap ? (scraps ?? section) : undefined;
+  }
+  return { front, story: sections.slice(start) };
 }
