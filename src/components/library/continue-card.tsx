@@ -10,47 +10,47 @@ import { ProgressBar } from '@/components/ui/progress-bar';
 import { Fill, Row } from '@/components/ui/row';
 import { Touchable } from '@/components/ui/touchable';
 import { Space } from '@/constants/theme';
-import { useBookPress } from '@/hooks/use-book-press';
 import { formatReadingTime } from '@/i18n/reading-time';
 import type { ShelvedBook } from '@/utils/shelf';
 
+import { BookGestures } from './book-gestures';
 import { BookNotices } from './book-notices';
-import { SwipeToRemove } from './swipe-to-remove';
 
 type ContinueCardProps = ShelvedBook & { onMenu(): void };
 
 export function ContinueCard({ item, percent, onMenu }: ContinueCardProps) {
   const { t } = useTranslation('library');
-  const press = useBookPress(item, onMenu);
   const read = percent ?? 0;
   const time = formatReadingTime(item.wordCount * (1 - read / 100));
   return (
-    <SwipeToRemove key={item.id} item={item}>
-      <Card style={styles.card}>
-        <Pressable accessible={false} tabIndex={-1} onPress={press.onPress}>
-          <BookCover book={item} size="medium" />
-        </Pressable>
-        <Fill style={styles.details}>
-          <Touchable style={styles.summary} {...press}>
-            <AppText variant="small" color="textSecondary">
-              {t('continueReading')}
-            </AppText>
-            <AppText variant="heading" numberOfLines={2}>
-              {item.title}
-            </AppText>
-            <ProgressBar percent={read} label={t('progress')} />
-            <AppText variant="small" color="textSecondary">
-              {t('timeLeft', { percent: Math.floor(read), time })}
-            </AppText>
-            <BookNotices item={item} />
-          </Touchable>
-          <Row>
-            <Button label={t('read')} onPress={press.onPress} style={styles.read} />
-            <DownloadButton item={item} onPress={onMenu} />
-          </Row>
-        </Fill>
-      </Card>
-    </SwipeToRemove>
+    <BookGestures key={item.id} item={item} onMenu={onMenu}>
+      {(press) => (
+        <Card style={styles.card}>
+          <Pressable accessible={false} tabIndex={-1} onPress={press.onPress}>
+            <BookCover book={item} size="medium" />
+          </Pressable>
+          <Fill style={styles.details}>
+            <Touchable style={styles.summary} {...press}>
+              <AppText variant="small" color="textSecondary">
+                {t('continueReading')}
+              </AppText>
+              <AppText variant="heading" numberOfLines={2}>
+                {item.title}
+              </AppText>
+              <ProgressBar percent={read} label={t('progress')} />
+              <AppText variant="small" color="textSecondary">
+                {t('timeLeft', { percent: Math.floor(read), time })}
+              </AppText>
+              <BookNotices item={item} />
+            </Touchable>
+            <Row>
+              <Button label={t('read')} onPress={press.onPress} style={styles.read} />
+              <DownloadButton item={item} onPress={onMenu} />
+            </Row>
+          </Fill>
+        </Card>
+      )}
+    </BookGestures>
   );
 }
 

@@ -6,34 +6,38 @@ import { DownloadButton } from '@/components/downloads/download-button';
 import { AppText } from '@/components/ui/app-text';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Row } from '@/components/ui/row';
-import { useBookPress } from '@/hooks/use-book-press';
 import type { ShelvedBook } from '@/utils/shelf';
 
+import { BookGestures } from './book-gestures';
 import { BookNotices } from './book-notices';
-import { SwipeToRemove } from './swipe-to-remove';
 
 type LibraryRowProps = ShelvedBook & { onMenu(): void };
 
 export function LibraryRow({ item, percent, onMenu }: LibraryRowProps) {
   const { t } = useTranslation('library');
-  const press = useBookPress(item, onMenu);
   const stage = percent === null ? 'unread' : percent === 100 ? 'finished' : 'reading';
   return (
     // The list reuses rows, and one book's swipe must not pass to the next.
-    <SwipeToRemove key={item.id} item={item}>
-      <Row>
-        <BookRow book={item} subtitle={item.author ?? t('imported')} style={styles.book} {...press}>
-          <ProgressBar percent={percent ?? 0} label={t('progress')} />
-          <Row wrap>
-            <AppText variant="small" color="textSecondary">
-              {t(`stages.${stage}`, { percent: Math.floor(percent ?? 0) })}
-            </AppText>
-            <BookNotices item={item} />
-          </Row>
-        </BookRow>
-        <DownloadButton item={item} onPress={onMenu} />
-      </Row>
-    </SwipeToRemove>
+    <BookGestures key={item.id} item={item} onMenu={onMenu}>
+      {(press) => (
+        <Row>
+          <BookRow
+            book={item}
+            subtitle={item.author ?? t('imported')}
+            style={styles.book}
+            {...press}>
+            <ProgressBar percent={percent ?? 0} label={t('progress')} />
+            <Row wrap>
+              <AppText variant="small" color="textSecondary">
+                {t(`stages.${stage}`, { percent: Math.floor(percent ?? 0) })}
+              </AppText>
+              <BookNotices item={item} />
+            </Row>
+          </BookRow>
+          <DownloadButton item={item} onPress={onMenu} />
+        </Row>
+      )}
+    </BookGestures>
   );
 }
 

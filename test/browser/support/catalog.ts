@@ -22,3 +22,7 @@ export async function openBook(page, title) {
   await start.click();
   await expect(start).toBeHidden();
 }
+
+/** The square button beside a book in the Library. Its name ends with the download's status. */
+export const downloadButton = (page, title) =>
+  page.getByRole('button', { name: `Downloads for ${title}:` });

@@ -6,21 +6,30 @@ import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
-import { Touchable } from '@/components/ui/touchable';
+import { Touchable, type TouchableProps } from '@/components/ui/touchable';
 import { Radius, Space } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 import { useRemoveBook } from '@/hooks/use-remove-book';
+import { useRootNavigation } from '@/hooks/use-root-navigation';
 
-type SwipeToRemoveProps = { item: LibraryItem; children: ReactNode };
+type BookGesturesProps = {
+  item: LibraryItem;
+  onMenu(): void;
+  /** `press` goes on the part of the book that is a button. */
+  children(press: Omit<TouchableProps, 'children'>): ReactNode;
+};
 
-export function SwipeToRemove({ item, children }: SwipeToRemoveProps) {
+/** A tap opens a library book, a hold opens its menu, and a swipe offers to remove it. */
+export function BookGestures({ item, onMenu, children }: BookGesturesProps) {
   const { t } = useTranslation('library');
+  const navigation = useRootNavigation();
   const palette = usePalette();
   const remove = useRemoveBook(item);
   const [swiped, setSwiped] = useState(false);
   return (
     <Swipeable
       overshootRight={false}
+      childrenContainerStyle={{ backgroundColor: palette.background }}
       onSwipeableOpenStartDrag={() => setSwiped(true)}
       onSwipeableClose={() => setSwiped(false)}
       renderRightActions={() => (
@@ -37,10 +46,13 @@ export function SwipeToRemove({ item, children }: SwipeToRemoveProps) {
           )}
         </View>
       )}>
-      {/* The end of a swipe must not count as a tap on the book. */}
-      <View style={[{ backgroundColor: palette.background }, swiped && styles.inert]}>
-        {children}
-      </View>
+      {children({
+        // The end of a swipe must not count as a press.
+        onPress: () => swiped || navigation.navigate('Reader', { bookId: item.id }),
+        onLongPress: () => swiped || onMenu(),
+        accessibilityActions: [{ name: 'remove', label: t('removeFromLibrary') }],
+        onAccessibilityAction: ({ nativeEvent }) => nativeEvent.actionName === 'remove' && remove(),
+      })}
     </Swipeable>
   );
 }
@@ -48,5 +60,4 @@ export function SwipeToRemove({ item, children }: SwipeToRemoveProps) {
 const styles = StyleSheet.create({
   behind: { width: 100, paddingLeft: Space.sm },
   remove: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: Radius.card },
-  inert: { pointerEvents: 'none' },
 });
