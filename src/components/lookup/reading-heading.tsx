@@ -2,6 +2,7 @@ import { bandOfRank } from '@glosa/core/frequency';
 import type { Reading } from '@glosa/core/translation';
 import { useTranslation } from 'react-i18next';
 
+import { formatWordClass } from '@/i18n/word-class';
 import { headword } from '@/utils/headword';
 
 import { WordHeading } from './word-heading';
@@ -14,16 +15,15 @@ const FREQUENCIES = [
 
 export function ReadingHeading({ reading }: { reading: Reading }) {
   const { t } = useTranslation('lookup');
-  const { lemma, pos, gender, band } = reading;
-  if (lemma.includes(' ')) return <WordHeading spanish={lemma} detail={t('expression')} />;
-
-  const frequency =
-    FREQUENCIES.find(({ lastRank }) => band <= bandOfRank(lastRank))?.name ?? 'rare';
-  const kind = [t(`pos.${pos}`), pos === 'noun' && gender && t(`gender.${gender}`)].filter(Boolean);
+  const frequency = FREQUENCIES.find(({ lastRank }) => reading.band <= bandOfRank(lastRank));
+  // Expressions are not ranked.
+  const howCommon = reading.lemma.includes(' ')
+    ? []
+    : [t(`frequency.${frequency?.name ?? 'rare'}`)];
   return (
     <WordHeading
       spanish={headword(reading)}
-      detail={`${kind.join(', ')} · ${t(`frequency.${frequency}`)}`}
+      detail={[formatWordClass(reading), ...howCommon].join(' · ')}
     />
   );
 }

@@ -1,4 +1,5 @@
 import type { Sense } from '@glosa/core/translation';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,6 +8,11 @@ import { Icon } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
 import { Space } from '@/constants/theme';
 
+import { LinkRow } from './link-row';
+
+/** More would push Save off the screen. */
+const SENSES_AT_FIRST = 3;
+
 const isFromWiktionary = (sense: Sense) => sense.id.startsWith('w');
 
 type SenseListProps = { senses: Sense[]; chosen: Sense; onChoose(sense: Sense): void };
@@ -14,10 +20,14 @@ type SenseListProps = { senses: Sense[]; chosen: Sense; onChoose(sense: Sense): 
 /** The chosen sense is the one that gets saved. It starts as the one that fits the sentence. */
 export function SenseList({ senses, chosen, onChoose }: SenseListProps) {
   const { t } = useTranslation('lookup');
+  const [expanded, setExpanded] = useState(
+    senses.findIndex(({ id }) => id === chosen.id) >= SENSES_AT_FIRST,
+  );
+  const listed = expanded ? senses : senses.slice(0, SENSES_AT_FIRST);
   return (
     <>
       <View role="radiogroup" aria-label={t('card.senses')} style={styles.list}>
-        {senses.map((sense, index) => {
+        {listed.map((sense, index) => {
           const isChosen = sense.id === chosen.id;
           return (
             <Touchable
@@ -41,10 +51,17 @@ export function SenseList({ senses, chosen, onChoose }: SenseListProps) {
           );
         })}
       </View>
-      {senses.some(isFromWiktionary) && (
+      {listed.some(isFromWiktionary) && (
         <AppText variant="caption" color="textSecondary">
           {t('card.credit')}
         </AppText>
+      )}
+      {listed.length < senses.length && (
+        <LinkRow
+          label={t('card.moreSenses')}
+          icon="chevron-down"
+          onPress={() => setExpanded(true)}
+        />
       )}
     </>
   );

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { termOf } from '@/services/translations/term';
 import type { FoundGloss } from '@/types/gloss';
 
-import { ConjugationPanel } from './conjugation-panel';
+import { ConjugationSheet } from './conjugation-sheet';
 import { FormNote } from './form-note';
 import { LinkRow } from './link-row';
 import { OtherReadings } from './other-readings';
@@ -24,11 +24,6 @@ export function WordCard({ bookId, word, gloss, link }: WordCardProps) {
   const { reading, sense } = chosen;
   const { key, surface } = termOf(word);
 
-  if (conjugating) {
-    return (
-      <ConjugationPanel lemma={reading.lemma} met={key} onBack={() => setConjugating(false)} />
-    );
-  }
   return (
     <>
       <ReadingHeading reading={reading} />
@@ -47,6 +42,9 @@ export function WordCard({ bookId, word, gloss, link }: WordCardProps) {
         <LinkRow label={t('card.conjugation')} onPress={() => setConjugating(true)} />
       )}
       <SaveWord bookId={bookId} word={word} reading={reading} sense={sense} />
+      {conjugating && (
+        <ConjugationSheet lemma={reading.lemma} met={key} onClose={() => setConjugating(false)} />
+      )}
     </>
   );
 }

@@ -4,6 +4,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Banner } from '@/components/ui/banner';
 import { IconButton } from '@/components/ui/icon-button';
 import { Fill, Row } from '@/components/ui/row';
+import { Sheet } from '@/components/ui/sheet';
 import { LoadingState } from '@/components/ui/states';
 import { useLoaded } from '@/hooks/use-loaded';
 import { useAccount } from '@/hooks/use-services';
@@ -13,9 +14,9 @@ import { TenseTable } from './tense-table';
 import { WordHeading } from './word-heading';
 
 /** `met` is the form that stands in the book. */
-type ConjugationPanelProps = { lemma: string; met: string; onBack(): void };
+type ConjugationSheetProps = { lemma: string; met: string; onClose(): void };
 
-export function ConjugationPanel({ lemma, met, onBack }: ConjugationPanelProps) {
+export function ConjugationSheet({ lemma, met, onClose }: ConjugationSheetProps) {
   const { t } = useTranslation(['lookup', 'common']);
   const { translations } = useAccount();
   const { value, reload } = useLoaded(lemma, () =>
@@ -23,9 +24,9 @@ export function ConjugationPanel({ lemma, met, onBack }: ConjugationPanelProps) 
   );
 
   return (
-    <>
+    <Sheet label={t('card.conjugation')} onClose={onClose}>
       <Row>
-        <IconButton icon="arrow-left" label={t('conjugation.back')} onPress={onBack} />
+        <IconButton icon="arrow-left" label={t('conjugation.back')} onPress={onClose} />
         <Fill>
           <WordHeading spanish={lemma} />
         </Fill>
@@ -46,10 +47,10 @@ export function ConjugationPanel({ lemma, met, onBack }: ConjugationPanelProps) 
             {t('conjugation.participle')} <AppText variant="spanish">{value.participle}</AppText>
           </AppText>
           {value.tenses.map((tense) => (
-            <TenseTable key={tense.forms.join()} tense={tense} met={met} />
+            <TenseTable key={tense.name} tense={tense} met={met} />
           ))}
         </>
       )}
-    </>
+    </Sheet>
   );
 }
