@@ -8,12 +8,13 @@ type Pattern = [cut: number, suffix: string, pos: PartOfSpeech, form: string, se
 
 /**
  * `spans` has a length for each token, preceded by `-1 - gap` when the gap before it is not one.
+ * It is 0 when the tokens are the sentence's plain words, as they nearly always are.
  * `codes` has 0 for a token analysed as the same word last was, or else pattern and band, each + 1.
  */
 type PackedSentence = [
   start: number,
   length: number,
-  spans: number[],
+  spans: number[] | 0,
   codes: number[],
   expressions?: PackedExpression[],
 ];
@@ -35,6 +36,34 @@ export type PackedChunk = {
   blocks: PackedBlock[];
 };
 
+/** Part of the format. It avoids Unicode classes, whose tables differ between engines. */
+const PLAIN_WORD = /[0-9A-Za-zÀ-ÿ]+/g;
+
+function spansOf(words: { start: number; end: number }[]): number[] {
+  const spans: number[] = [];
+  let end = -1;
+  for (const word of words) {
+    if (word.start - end !== 1) spans.push(end - word.start - 1);
+    spans.push(word.end - word.start);
+    end = word.end;
+  }
+  return spans;
+}
+
+function plainSpans(text: string): number[] {
+  const words = [];
+  for (let word = PLAIN_WORD.exec(text); word; word = PLAIN_WORD.exec(text)) {
+    words.push({ start: word.index, end: PLAIN_WORD.lastIndex });
+  }
+  return spansOf(words);
+}
+
+function packSpans({ text, tokens }: Sentence): number[] | 0 {
+  const [spans, plain] = [spansOf(tokens), plainSpans(text)];
+  const isPlain = spans.length === plain.length && spans.every((span, at) => span === plain[at]);
+  return isPlain ? 0 : spans;
+}
+
 function patternOf(word: string, { lemma, pos, form, sense }: Analysis): Pattern {
   let shared = 0;
   while (shared < word.length && word[shared] === lemma[shared]) shared += 1;
@@ -54,14 +83,8 @@ export function packChunk(blocks: Block[]): PackedChunk {
   }
 
   function packSentence(sentence: Sentence, block: Block): PackedSentence {
-    const spans: number[] = [];
     const codes: number[] = [];
-    let end = -1;
     for (const token of sentence.tokens) {
-      if (token.start - end !== 1) spans.push(end - token.start - 1);
-      spans.push(token.end - token.start);
-      end = token.end;
-
       const word = token.surface.toLowerCase();
       const code = codeOf(patternOf(word, token));
       const band = (token.band ?? -1) + 1;
@@ -76,7 +99,7 @@ export function packChunk(blocks: Block[]): PackedChunk {
     const packed: PackedSentence = [
       placeOf(sentence) - block.place,
       sentence.text.length,
-      spans,
+      packSpans(sentence),
       codes,
     ];
     if (sentence.expressions.length > 0) {
@@ -132,7 +155,7 @@ export function unpackChunk(chunk: PackedChunk): Block[] {
     let end = -1;
     let gap = 1;
     let next = 0;
-    for (const span of spans) {
+    for (const span of spans || plainSpans(sentence.text)) {
       if (span < 0) {
         gap = -1 - span;
         continue;
