@@ -1,14 +1,23 @@
 import type { CatalogBook } from '@glosa/core/catalog';
+import { LRUCache } from 'lru-cache';
 
+import { gzipJson } from '../books/gzip-json';
 import type { WorkerContext } from '../context';
+import type { Database } from '../db/database';
 import { countriesWhereFree, isFreeIn, yearOf } from './copyright';
+import { isCatalogFilling } from './jobs';
 import { levelOf } from './level';
 
-export async function listCatalog(
-  { db, clock }: Pick<WorkerContext, 'db' | 'clock'>,
+/** PostgreSQL gives a row a new xmin with each write, so this changes whenever the catalog does. */
+const REVISION = `
+  SELECT md5(string_agg(concat(id, ' ', entry.xmin, ' ', books.xmin), ' ' ORDER BY id))
+  FROM catalog_entries entry JOIN books USING (id)`;
+
+async function listBooks(
+  db: Database,
   country: string | null,
+  year: number,
 ): Promise<CatalogBook[]> {
-  const year = yearOf(clock);
   const [entries, books] = await Promise.all([
     db.CatalogEntry.findAll({
       attributes: { exclude: ['position', 'fingerprint'] },
@@ -33,4 +42,21 @@ export async function listCatalog(
       coverUrl: `/covers/${book.id}.svg`,
     };
   });
+}
+
+/** Gives a country's catalog as gzipped JSON, which is built again only after a change. */
+export function createListing({ db, clock }: Pick<WorkerContext, 'db' | 'clock'>) {
+  const answers = new LRUCache<string, Buffer>({ max: 100 });
+
+  return async (country: string | null): Promise<Buffer> => {
+    // Asked first, so that a list that is said to be whole was read after its last book came.
+    const filling = await isCatalogFilling(db);
+    const revision = await db.sequelize.query(REVISION, { plain: true });
+    const year = yearOf(clock);
+    const key = JSON.stringify([revision, filling, year, country]);
+    const answer =
+      answers.get(key) ?? (await gzipJson({ books: await listBooks(db, country, year), filling }));
+    answers.set(key, answer);
+    return answer;
+  };
 }
