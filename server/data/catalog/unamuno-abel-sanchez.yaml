@@ -13,7 +13,7 @@ works:
     published: 1917
     description: >-
       Joaquín, a doctor, has envied his easygoing friend Abel since they were children. The story
-      of Cain, told from the inside.
+      of Cain, told from the inside. This edition omits most opening ¿ and ¡ marks.
     layout:
       from: { text: ABEL SÁNCHEZ UNA HISTORIA DE PASIÓN, occurrence: 2 }
       to: OBRAS DEL MISMO AUTOR

@@ -15,7 +15,7 @@ const REANALYZE = { task: 'reanalyze-book', priority: 20 };
 const progressSchema = z.object({ next: z.int(), missing: z.int() });
 type Progress = z.infer<typeof progressSchema>;
 
-function isWanted({ settings }: WorkerContext, { entry }: Work): boolean {
+function isWanted({ settings }: WorkerContext, { entry }: ListedWork): boolean {
   return entry.edition === 'retelling' || (settings.CATALOG_BOOKS?.includes(entry.id) ?? true);
 }
 

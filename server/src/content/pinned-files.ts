@@ -22,6 +22,13 @@ function matches(bytes: Buffer, pinned: PinnedFile): boolean {
   return createHash('sha256').update(bytes).digest('hex') === pinned.sha256;
 }
 
+async function writeWhole(target: string, bytes: Buffer): Promise<void> {
+  const partial = `${target}.${randomUUID()}`;
+  await mkdir(path.dirname(target), { recursive: true });
+  await writeFile(partial, bytes);
+  await rename(partial, target);
+}
+
 async function downloadToCache(
   pinned: PinnedFile,
   { settings, logger }: ContentContext,
@@ -29,11 +36,9 @@ async function downloadToCache(
   const bytes = await download(pinned.url, pinned.file, logger);
   if (!matches(bytes, pinned)) throw new Error(`${pinned.url} does not have its pinned sha256`);
 
-  const target = path.join(settings.CONTENT_CACHE, pinned.file);
-  const partial = `${target}.${randomUUID()}`;
-  await mkdir(path.dirname(target), { recursive: true });
-  await writeFile(partial, bytes);
-  await rename(partial, target);
+  await writeWhole(path.join(settings.CONTENT_CACHE, pinned.file), bytes).catch((err: unknown) => {
+    logger.warn({ err }, `Could not keep ${pinned.file}: make CONTENT_CACHE a writable folder.`);
+  });
   return bytes;
 }
 

@@ -13,7 +13,7 @@ const FIRST_LETTER = /^(?![ivxl]+$)[¡¿«(]*\p{L}/u;
 
 /** In prose, a hyphen that does not join two words stands for a dash. */
 function withDashes(text: string, kind: BlockKind): string {
-  const dashed = text.replace(/[—-]{2,}|^-/g, '—');
+  const dashed = text.replace(/^[—-]+ ?|[—-]{2,}/g, '—');
   return kind === 'paragraph' ? dashed.replace(/(?<=[ ,.?!])-|-(?=[ ,.;:]|$)/g, '—') : dashed;
 }
 

@@ -47,6 +47,12 @@ it('downloads a file once, and again if its cached copy is damaged', async () =>
   expect(await readdir(folder)).toEqual([pinned.file]);
 });
 
+it('uses a download that it cannot keep', async () => {
+  const notAFolder = path.join(folder, 'file');
+  await writeFile(notAFolder, '');
+  expect(await read({ CONTENT_CACHE: notAFolder })).toBe(TEXT);
+});
+
 it('asks no host when the mirror has the file or downloads are off', async () => {
   expect(await read({ CONTENT_DOWNLOADS: 'false' })).toBeUndefined();
   await writeFile(path.join(folder, pinned.file), TEXT);
