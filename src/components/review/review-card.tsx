@@ -1,6 +1,7 @@
 import type { SavedWord } from '@glosa/core/words';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
 
 import { SpeakButton } from '@/components/lookup/speak-button';
 import { AppText } from '@/components/ui/app-text';
@@ -37,6 +38,9 @@ type ReviewCardProps = { word: SavedWord; revealed: boolean; onReveal(): void };
 export function ReviewCard({ word, revealed, onReveal }: ReviewCardProps) {
   const { t } = useTranslation('review');
   const palette = usePalette();
+  const spanish = headword(word);
+  const news = revealed ? word.translation : spanish;
+  useEffect(() => AccessibilityInfo.announceForAccessibility(news), [news]);
   return (
     // Screen readers reach what is inside, and reveal with the button below the card.
     <Pressable
@@ -52,9 +56,9 @@ export function ReviewCard({ word, revealed, onReveal }: ReviewCardProps) {
           centered
           maxFontSizeMultiplier={1.3}
           style={word.lemma.length <= SHORT_WORD ? styles.shortWord : styles.longWord}>
-          {headword(word)}
+          {spanish}
         </AppText>
-        <SpeakButton text={headword(word)} />
+        <SpeakButton text={spanish} />
         <ContextSentence
           word={word}
           reach={CONTEXT_REACH}
@@ -63,7 +67,7 @@ export function ReviewCard({ word, revealed, onReveal }: ReviewCardProps) {
           style={styles.sentence}
         />
       </View>
-      <View aria-live="polite" style={[styles.back, { borderColor: palette.border }]}>
+      <View style={[styles.back, { borderColor: palette.border }]}>
         {revealed ? (
           <CardBack word={word} />
         ) : (

@@ -1,5 +1,6 @@
 import type { SavedWord } from '@glosa/core/words';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { WordHeading } from '@/components/lookup/word-heading';
 import { Banner } from '@/components/ui/banner';
@@ -7,6 +8,7 @@ import { Button } from '@/components/ui/button';
 import { BackHeader } from '@/components/ui/headers';
 import { ScreenBody } from '@/components/ui/screen';
 import { TextField } from '@/components/ui/text-field';
+import { Space } from '@/constants/theme';
 import { useFocusedStore } from '@/hooks/use-focused-store';
 import { useAccount } from '@/hooks/use-services';
 import { useToday } from '@/hooks/use-today';
@@ -27,12 +29,16 @@ export function WordForm({ word }: { word: SavedWord }) {
   const due = formatDue(word, useToday());
   return (
     <>
-      {/* Up here, the keyboard never covers Save. */}
+      {/* Up here, the keyboard covers neither Save nor its failure. */}
       <BackHeader title={t('edit.title')}>
         {!readOnly && <Button compact label={t('edit.save')} onPress={form.save} />}
       </BackHeader>
+      {form.failure !== null && (
+        <View style={styles.failure}>
+          <Banner tone="error" message={form.failure} />
+        </View>
+      )}
       <ScreenBody>
-        {form.failure !== null && <Banner tone="error" message={form.failure} />}
         <WordHeading spanish={headword(word)} detail={`${formatWordClass(word)} · ${due}`} />
         {readOnly && <ReadOnlyNotice subject={t('readOnly.this')} waiting={Number(waiting)} />}
         <TextField
@@ -53,3 +59,7 @@ export function WordForm({ word }: { word: SavedWord }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  failure: { paddingHorizontal: Space.lg, paddingBottom: Space.sm },
+});

@@ -5,30 +5,25 @@ import { StyleSheet, View } from 'react-native';
 
 import { CardList } from '@/components/books/card-list';
 import { ListSearch } from '@/components/books/list-search';
-import { Choice } from '@/components/ui/choice';
 import { EmptyState } from '@/components/ui/states';
 import { Space } from '@/constants/theme';
 import { useFocusedStore } from '@/hooks/use-focused-store';
 import { useAccount } from '@/hooks/use-services';
 import { useToday } from '@/hooks/use-today';
-import { searchWords, sortWords, WORD_ORDERS, type WordOrder } from '@/utils/word-lists';
+import { searchWords, sortWords, type WordOrder } from '@/utils/word-lists';
 
+import { WordOrderChoice } from './word-order-choice';
 import { WordRow } from './word-row';
 import { WordsOverview } from './words-overview';
-
-/** A hook of its own, so that the compiler keeps its result while the reader types a search. */
-function useSortedWords(all: ReadonlyMap<string, SavedWord>) {
-  const [order, setOrder] = useState<WordOrder>('added');
-  return { order, setOrder, sorted: sortWords(all.values(), order) };
-}
 
 export function WordList({ all }: { all: ReadonlyMap<string, SavedWord> }) {
   const { t } = useTranslation('words');
   const { words, sync } = useAccount();
   const readOnly = useFocusedStore(words.readOnly);
   const today = useToday();
-  const { order, setOrder, sorted } = useSortedWords(all);
   const [query, setQuery] = useState('');
+  const [order, setOrder] = useState<WordOrder>('added');
+  const sorted = sortWords(all.values(), order);
   return (
     <>
       <ListSearch label={t('search')} value={query} onChangeText={setQuery} />
@@ -43,12 +38,7 @@ export function WordList({ all }: { all: ReadonlyMap<string, SavedWord> }) {
         ListHeaderComponent={
           <View style={styles.header}>
             {query === '' && <WordsOverview today={today} />}
-            <Choice
-              label={t('sort')}
-              options={WORD_ORDERS.map((value) => ({ value, label: t(`orders.${value}`) }))}
-              value={order}
-              onChange={setOrder}
-            />
+            <WordOrderChoice value={order} onChange={setOrder} />
           </View>
         }
         ListEmptyComponent={

@@ -76,7 +76,7 @@ export function createBooks({ api, device, files: fileStorage }: AccountContext)
   async function outline(id: string): Promise<BookOutline> {
     const copy = await copies.get(id);
     if (copy && refusedVersions.get(id) !== copy.outline.contentVersion) {
-      // Looks for a newer version behind the reader's back. Offline, the next opening does.
+      // Looks for a newer version in the background. Offline, the next opening does.
       if (copy.bytes && !latestVersions.has(id)) latestOutline(id).catch(() => {});
       return copy.outline;
     }

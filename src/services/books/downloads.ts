@@ -11,7 +11,7 @@ import { createDownloadQueue } from './download-queue';
 
 /** A removed book's files outlast the offer to undo. */
 const CLEAN_UP_DELAY_MS = 15_000;
-/** The average over the catalog, for an estimate before the download. */
+/** Typical of catalog books. It gives an estimate before the download. */
 const TEXT_BYTES_PER_WORD = 19;
 const DEFAULT_CHOICE: DownloadChoice = { text: true, translations: false };
 
@@ -46,7 +46,8 @@ export function createDownloads({ storage, device, onClose }: AccountContext, pa
     () => new Map<string, DownloadChoice>(),
   );
   const saveChoices = async () => record.write([...(await loadedChoices)]);
-  const isInLibrary = (id: string) => library.items.get().some((item) => item.id === id);
+  let libraryIds = new Set<string>();
+  const isInLibrary = (id: string) => libraryIds.has(id);
   let cleanUpTimer: ReturnType<typeof setTimeout> | undefined;
 
   async function ensure(id: string, part: DownloadPart): Promise<void> {
@@ -60,9 +61,7 @@ export function createDownloads({ storage, device, onClose }: AccountContext, pa
     if (queues.translations.state(id).get().status === 'stored') await ensure(id, 'translations');
   }
 
-  async function resume(): Promise<void> {
-    await Promise.all([...(await loadedChoices).keys()].filter(isInLibrary).map(keepUp));
-  }
+  const resume = () => libraryIds.forEach((id) => void keepUp(id));
 
   async function cleanUp(): Promise<void> {
     const choices = await loadedChoices;
@@ -79,20 +78,24 @@ export function createDownloads({ storage, device, onClose }: AccountContext, pa
     await books.trimSamples(isInLibrary);
   }
 
-  async function followLibrary(): Promise<void> {
-    clearTimeout(cleanUpTimer);
-    cleanUpTimer = setTimeout(() => cleanUp().catch(device.reportError), CLEAN_UP_DELAY_MS);
+  async function welcome(items: LibraryItem[]): Promise<void> {
     const choices = await loadedChoices;
-    const added = library.items
-      .get()
-      .filter(({ id, status }) => status === 'ready' && !choices.has(id));
-    for (const { id, coverUrl } of added) {
+    const unseen = items.filter(({ id }) => !choices.has(id));
+    for (const { id, coverUrl } of unseen) {
       choices.set(id, DEFAULT_CHOICE);
-      void keepUp(id);
       if (coverUrl) void books.covers.load(id, coverUrl);
     }
+    for (const { id } of items) void keepUp(id);
     // The download itself reports a full phone.
-    if (added.length > 0) await saveChoices().catch(() => {});
+    if (unseen.length > 0) await saveChoices().catch(() => {});
+  }
+
+  function followLibrary(): void {
+    const ready = library.items.get().filter(({ status }) => status === 'ready');
+    void welcome(ready.filter(({ id }) => !isInLibrary(id)));
+    libraryIds = new Set(ready.map(({ id }) => id));
+    clearTimeout(cleanUpTimer);
+    cleanUpTimer = setTimeout(() => cleanUp().catch(device.reportError), CLEAN_UP_DELAY_MS);
   }
 
   async function choose(id: string, part: DownloadPart, wanted: boolean): Promise<void> {
@@ -105,8 +108,7 @@ export function createDownloads({ storage, device, onClose }: AccountContext, pa
     await removal;
   }
 
-  void resume();
-  void followLibrary();
+  followLibrary();
   onClose(library.items.subscribe(followLibrary));
   onClose(books.flaws.subscribe(resume));
   onClose(device.onResume(resume));
