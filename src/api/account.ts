@@ -3,9 +3,9 @@ import { newSessionSchema, type SignInGrant } from '@glosa/core/auth';
 import { premiumStatusSchema, type EntitlementReport } from '@glosa/core/premium';
 import { z } from 'zod';
 
-import type { ApiClient } from './client';
+import { noContentSchema, type ApiClient } from './client';
 
-const noContentSchema = z.literal('');
+export const reachServer = (api: ApiClient) => api.request(z.object({}), { url: '/health' });
 
 export const openSession = (api: ApiClient, data: SignInGrant) =>
   api.request(newSessionSchema, { method: 'POST', url: '/auth/session', data });

@@ -1,7 +1,7 @@
 import type { User } from '@glosa/core/account';
 import { SIGN_IN_PATH } from '@glosa/core/auth';
 
-import { openSession, revokeSession } from '@/api/account';
+import { openSession, reachServer, revokeSession } from '@/api/account';
 import { ApiError, createApiClient } from '@/api/client';
 import { storedSession, type SessionState } from '@/db/session';
 import { createStore, type Store } from '@/stores/store';
@@ -19,6 +19,8 @@ export type Session = {
   signOut(): Promise<void>;
   /** The server refused this token. */
   expire(token: string): Promise<void>;
+  /** Ignored unless this token is still signed in. */
+  updateUser(token: string, changes: Partial<User>): Promise<void>;
   /** Ignored unless it is the signed-in account. */
   receiveUser(user: User): Promise<void>;
 };
@@ -48,7 +50,7 @@ export async function restoreSession(device: Device): Promise<Session> {
 
   async function enter(next: SessionState): Promise<void> {
     // A full phone must not keep anyone in or out, so the change stands even when it isn't saved.
-    await inTurn(() => stored.write(next).finally(() => state.set(next)));
+    await stored.write(next).finally(() => state.set(next));
     revokeSoon();
   }
 
@@ -59,18 +61,30 @@ export async function restoreSession(device: Device): Promise<Session> {
 
   return {
     state,
-    browseAsGuest: () => enter({ mode: 'guest' }),
-    signOut: () => enter({ mode: 'signed-out', expired: false }),
+    browseAsGuest: () => inTurn(() => enter({ mode: 'guest' })),
+    signOut: () => inTurn(() => enter({ mode: 'signed-out', expired: false })),
 
     async signIn() {
       const grant = await device.signInBrowser.authorize(device.apiUrl + SIGN_IN_PATH);
-      if (!grant) return;
-      const opened = await openSession(createApiClient({ baseUrl: device.apiUrl }), grant);
-      await enter({ mode: 'signed-in', ...opened });
+      const api = createApiClient({ baseUrl: device.apiUrl });
+      // The reader also closes a page that could not load, and that is a failure to explain.
+      if (!grant) return void (await reachServer(api));
+      const opened = await openSession(api, grant);
+      await inTurn(() => enter({ mode: 'signed-in', ...opened }));
     },
 
-    async expire(token) {
-      if (signedIn()?.token === token) await enter({ mode: 'signed-out', expired: true });
+    expire: (token) =>
+      inTurn(async () => {
+        if (signedIn()?.token === token) await enter({ mode: 'signed-out', expired: true });
+      }),
+
+    async updateUser(token, changes) {
+      const current = signedIn();
+      if (current?.token !== token) return;
+      const user = { ...current.user, ...changes };
+      if (JSON.stringify(user) === JSON.stringify(current.user)) return;
+      state.set({ ...current, user });
+      await inTurn(async () => signedIn()?.user === user && stored.writeUser(user));
     },
 
     async receiveUser(user) {

@@ -15,10 +15,9 @@ export function shiftTimeOfDay(time: string, minutes: number): string {
   return asDate(time, minutes).toISOString().slice(11, 16);
 }
 
-export function formatTimeOfDay(time: string): string {
-  return asDate(time).toLocaleTimeString(undefined, {
-    hour: 'numeric',
-    minute: '2-digit',
-    timeZone: 'UTC',
-  });
-}
+const HOUR = { hour: 'numeric', timeZone: 'UTC' } as const;
+
+export const formatHour = (time: string) => asDate(time).toLocaleTimeString(undefined, HOUR);
+
+export const formatTimeOfDay = (time: string) =>
+  asDate(time).toLocaleTimeString(undefined, { ...HOUR, minute: '2-digit' });

@@ -27,16 +27,18 @@ const askForAddress: Step = async (context, { request, client, query }) => {
   if (request.method !== 'POST') return addressPage({ query, email: '' });
   const typed = textOf(request.body?.email);
   const sent = await sendCode(context, client, { typed, ip: request.ip ?? '' });
+  if ('problem' in sent) return addressPage({ query, email: typed, ...sent });
+  const resent = request.body.resent ? '&resent' : '';
   // The redirect lets a phone reload the page, on return from its mail app, without a new code.
-  if ('key' in sent) return { redirect: `${CODE_PATH}?${query}&attempt=${sent.key}` };
-  return addressPage({ query, email: typed, ...sent });
+  return { redirect: `${CODE_PATH}?${query}&attempt=${sent.key}${resent}` };
 };
 
 const askForCode: Step = async (context, { request, client, state, query }) => {
   const key = textOf(request.query.attempt);
   const email = await addressOfAttempt(context, client, key);
   if (!email) return addressPage({ query, email: '', problem: PROBLEMS.lostAttempt });
-  if (request.method !== 'POST') return codePage({ query, email });
+  if (request.method !== 'POST')
+    return codePage({ query, email, resent: 'resent' in request.query });
 
   const checked = await checkCode(context, { key, email }, textOf(request.body?.code));
   if ('problem' in checked) return codePage({ query, email, ...checked });

@@ -13,8 +13,8 @@ export function CountryRow() {
   return (
     <ListRow
       icon="earth"
-      label={t('label')}
-      detail={code ? t('detail', { name: NAMES[code] ?? code }) : t('unknown')}
+      label={t('label', { name: code ? (NAMES[code] ?? code) : t('none') })}
+      detail={t(code ? 'detail' : 'unknown')}
     />
   );
 }

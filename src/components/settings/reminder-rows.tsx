@@ -4,14 +4,17 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { Banner } from '@/components/ui/banner';
 import { SwitchRow } from '@/components/ui/list-row';
-import { Row } from '@/components/ui/row';
+import { Fill, Row } from '@/components/ui/row';
 import { Stepper } from '@/components/ui/stepper';
-import { Space } from '@/constants/theme';
 import { useReminder } from '@/hooks/use-reminder';
-import { formatTimeOfDay, shiftTimeOfDay } from '@/utils/time-of-day';
+import { formatHour, formatTimeOfDay, shiftTimeOfDay } from '@/utils/time-of-day';
 
 const FIRST_TIME = '19:00';
-const MINUTE_STEP = 5;
+
+const HANDS = [
+  { name: 'hour', stepMinutes: 60, format: formatHour },
+  { name: 'minute', stepMinutes: 5, format: (time: string) => time.slice(3) },
+] as const;
 
 export function ReminderRows() {
   const { t } = useTranslation('settings', { keyPrefix: 'reminder' });
@@ -32,27 +35,23 @@ export function ReminderRows() {
           action={{ label: t('openSettings'), onPress: openSettings }}
         />
       )}
-      {time !== null && (
-        <Row wrap style={styles.clock}>
-          <Stepper
-            label={t('hour')}
-            value={time.slice(0, 2)}
-            onStep={(direction) => change(() => shiftTimeOfDay(time, direction * 60))}
-          />
-          <AppText aria-hidden variant="strong">
-            :
-          </AppText>
-          <Stepper
-            label={t('minute')}
-            value={time.slice(3)}
-            onStep={(direction) => change(() => shiftTimeOfDay(time, direction * MINUTE_STEP))}
-          />
-        </Row>
-      )}
+      {time !== null &&
+        HANDS.map(({ name, stepMinutes, format }) => (
+          <Row key={name} style={styles.underLabel}>
+            <Fill>
+              <AppText color="textSecondary">{t(name)}</AppText>
+            </Fill>
+            <Stepper
+              label={t(name)}
+              value={format(time)}
+              onStep={(direction) => change(() => shiftTimeOfDay(time, direction * stepMinutes))}
+            />
+          </Row>
+        ))}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  clock: { justifyContent: 'center', marginHorizontal: -Space.md, paddingBottom: Space.sm },
+  underLabel: { paddingLeft: 36 },
 });

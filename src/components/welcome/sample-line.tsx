@@ -43,7 +43,15 @@ export function SampleLine() {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', flexWrap: 'wrap', gap: 0, paddingTop: 50, paddingBottom: Space.md },
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: 0,
+    paddingHorizontal: Space.xs,
+    paddingTop: 50,
+    paddingBottom: Space.md,
+  },
   target: { alignItems: 'center', paddingVertical: Space.sm },
   inFront: { zIndex: 1 },
   word: { fontSize: 20, lineHeight: 30, paddingHorizontal: 2, borderRadius: Radius.small },

@@ -33,18 +33,19 @@ export function addressPage({ query, email, problem }: Form): Page {
   };
 }
 
-export function codePage({ query, email, problem }: Form): Page {
+export function codePage({ query, email, problem, resent }: Form & { resent?: boolean }): Page {
   return {
-    title: 'Check your e-mail',
+    title: resent ? 'A new code is on its way' : 'Check your e-mail',
     status: problem?.status,
     body: `
-      <p>We sent ${CODE_DIGITS} digits to <strong>${escape(email)}</strong>. They work for ${CODE_MINUTES} minutes.</p>
+      <p>We sent a ${CODE_DIGITS}-digit code to <strong>${escape(email)}</strong>. It works for ${CODE_MINUTES} minutes.</p>
       <form method="post" novalidate>
         ${field('code', 'Code', 'inputmode="numeric" autocomplete="one-time-code"', problem)}
         <button class="primary">Sign in</button>
       </form>
       <form method="post" action="${startOf(query)}">
         <input type="hidden" name="email" value="${escape(email)}">
+        <input type="hidden" name="resent" value="yes">
         <button>Send a new code</button>
       </form>
       <a href="${startOf(query)}">Use another address</a>`,

@@ -96,6 +96,9 @@ button {
   outline: 2px solid var(--accent);
   outline-offset: 1px;
 }
+input:focus-visible {
+  outline-offset: -1px;
+}
 a:active,
 button:active,
 button:disabled {

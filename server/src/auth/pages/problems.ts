@@ -22,7 +22,7 @@ export const PROBLEMS = {
   deadCode: { status: 400, message: 'This code no longer works. Send yourself a new one.' },
   wrongCode: (triesLeft: number) => ({
     status: 400,
-    message: `That code isn’t right. Use the newest e-mail. ${pluralize('try', triesLeft, true)} left.`,
+    message: `That isn’t the code in our newest e-mail. You have ${pluralize('try', triesLeft, true)} left.`,
   }),
   tooMany: (waitMs: number) => ({
     status: 429,
