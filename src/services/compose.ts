@@ -33,7 +33,9 @@ async function openAccount(device: Device, session: Session, online: WritableSto
     device,
     user,
     online,
-    receiveUser: session.receiveUser,
+    async updateUser(changes) {
+      if (signedIn) await session.updateUser(signedIn.token, changes);
+    },
     onClose: (cleanUp) => void cleanUps.push(cleanUp),
     api: createApiClient({
       baseUrl: device.apiUrl,
@@ -57,8 +59,8 @@ async function openAccount(device: Device, session: Session, online: WritableSto
     catalog: createCatalog(context),
     downloads: createDownloads(context, { library: userData.library, books, translations }),
     imports: createImports(context, userData),
-    premium: createPremium(context),
-    profile: createProfile(context),
+    premium: createPremium(context, userData),
+    profile: createProfile(context, userData),
     eraseLocalData: erase,
     close: () => cleanUps.splice(0).forEach((cleanUp) => cleanUp()),
   };

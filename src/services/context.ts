@@ -12,8 +12,8 @@ export type AccountContext = {
   files: FileStorage;
   /** Null for a guest. */
   user: Store<User | null>;
-  /** Takes the server's newer copy of this account. */
-  receiveUser(user: User): Promise<void>;
+  /** Takes newer fields of this account. */
+  updateUser(changes: Partial<User>): Promise<void>;
   /** False while the phone has no network, or the last request got no answer. */
   online: Store<boolean>;
   /** Registers clean-up for when the reader leaves this account. */

@@ -1,6 +1,5 @@
 import type { User } from '@glosa/core/account';
 import { hasPremium } from '@glosa/core/limits';
-import type { PremiumStatus } from '@glosa/core/premium';
 import { DAY_MS } from '@glosa/core/time';
 import { z } from 'zod';
 
@@ -13,6 +12,7 @@ import { createTurns } from '@/utils/turns';
 
 import type { AccountContext } from './context';
 import { keepFresh } from './keep-fresh';
+import type { UserData } from './user-data/user-data';
 
 /** After one of these, sending the proof again would change nothing. */
 const REFUSALS = ['proof-rejected', 'proof-taken'] as const;
@@ -25,9 +25,13 @@ export type PurchaseOutcome =
   'active' | 'cancelled' | 'nothing' | 'store-failed' | 'unconfirmed' | (typeof REFUSALS)[number];
 
 /** Follows the account, and turns false by itself when the paid time runs out. */
-function watchPremium({ device, user, onClose }: AccountContext, onLapse: () => void) {
+function watchPremium(
+  { device, user, onClose }: AccountContext,
+  sync: UserData['sync'],
+  onLapse: () => void,
+) {
   const isActive = (reader: User | null) =>
-    reader?.isPremium === true && hasPremium(reader, device.clock.now());
+    reader?.isPremium === true && hasPremium(reader, sync.clock.now());
   const active = createStore(false);
   let timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -37,7 +41,7 @@ function watchPremium({ device, user, onClose }: AccountContext, onLapse: () => 
     const end = user.get()?.premiumExpiresAt;
     if (!active.get() || !end) return;
     // A timer overflows after 24 days.
-    const wait = Math.min(Date.parse(end) - device.clock.now(), DAY_MS);
+    const wait = Math.min(Date.parse(end) - sync.clock.now(), DAY_MS);
     timer = setTimeout(() => {
       update();
       if (!active.get()) onLapse();
@@ -47,24 +51,21 @@ function watchPremium({ device, user, onClose }: AccountContext, onLapse: () => 
   update();
   onClose(user.subscribe(update));
   onClose(device.onResume(update));
+  // A sync corrects the phone's clock.
+  onClose(sync.status.subscribe(update));
   onClose(() => clearTimeout(timer));
   return active;
 }
 
-export function createPremium(context: AccountContext) {
-  const { device, api, user } = context;
+export function createPremium(context: AccountContext, { sync }: UserData) {
+  const { device, api, updateUser } = context;
   const unreported = storedRecord(context.storage, 'unreported-proof', z.string());
   const inTurn = createTurns();
-
-  async function receive(status: Partial<PremiumStatus>): Promise<void> {
-    const current = user.get();
-    if (current) await context.receiveUser({ ...current, ...status });
-  }
 
   async function report(proof: string | null): Promise<void> {
     const settle = async () => proof && (await unreported.read()) === proof && unreported.remove();
     try {
-      await inTurn(async () => receive(await reportEntitlement(api, { proof })));
+      await inTurn(async () => updateUser(await reportEntitlement(api, { proof })));
     } catch (error) {
       if (refusalOf(error)) await settle();
       throw error;
@@ -84,7 +85,7 @@ export function createPremium(context: AccountContext) {
       return report(null);
     });
   });
-  const active: Store<boolean> = watchPremium(context, refresh);
+  const active: Store<boolean> = watchPremium(context, sync, refresh);
 
   async function claim({ proof }: Entitlement): Promise<PurchaseOutcome> {
     await unreported.write(proof).catch(device.reportError);
@@ -115,7 +116,7 @@ export function createPremium(context: AccountContext) {
     /** The server answered 402, which outranks what the phone believed. */
     async recheck(): Promise<void> {
       if (!active.get()) return;
-      await receive({ isPremium: false }).catch(device.reportError);
+      await updateUser({ isPremium: false }).catch(device.reportError);
       await refresh();
     },
   };

@@ -8,6 +8,7 @@ import { createTurns } from '@/utils/turns';
 
 import type { AccountContext } from './context';
 import { keepFresh } from './keep-fresh';
+import type { UserData } from './user-data/user-data';
 
 /**
  * Keeps the phone's daily notification at the account's time, and says whether the system blocks
@@ -40,16 +41,11 @@ function scheduleReminder({ device, user, onClose }: AccountContext): Store<bool
 }
 
 /** The account's country and reminder. */
-export function createProfile(context: AccountContext) {
-  const { device, api, user } = context;
+export function createProfile(context: AccountContext, { sync }: UserData) {
+  const { device, api, updateUser } = context;
   const unsent = storedRecord(context.storage, 'unsent-reminder', reminderChangeSchema);
   const sendInTurn = createTurns();
   const saveInTurn = createTurns();
-
-  async function receive(fields: { country?: string | null; reminderTime: string | null }) {
-    const current = user.get();
-    if (current) await context.receiveUser({ ...current, ...fields });
-  }
 
   async function exchange(): Promise<void> {
     const reminder = (await unsent.read()) ?? undefined;
@@ -61,7 +57,7 @@ export function createProfile(context: AccountContext) {
       // A change made meanwhile is newer than this answer, and has its own exchange coming.
       if (JSON.stringify((await unsent.read()) ?? undefined) !== JSON.stringify(reminder)) return;
       if (reminder) await unsent.remove();
-      await receive({ country, reminderTime });
+      await updateUser({ country, reminderTime });
     });
   }
   const refresh = keepFresh(context, () => sendInTurn(exchange));
@@ -77,8 +73,8 @@ export function createProfile(context: AccountContext) {
     /** `time` is "HH:mm", and null turns the reminder off. */
     async setReminder(time: string | null): Promise<void> {
       await saveInTurn(async () => {
-        await unsent.write({ time, updatedAt: new Date(device.clock.now()).toISOString() });
-        await receive({ reminderTime: time });
+        await unsent.write({ time, updatedAt: new Date(sync.clock.now()).toISOString() });
+        await updateUser({ reminderTime: time });
       });
       void refresh();
     },

@@ -21,8 +21,6 @@ export type Session = {
   expire(token: string): Promise<void>;
   /** Ignored unless this token is still signed in. */
   updateUser(token: string, changes: Partial<User>): Promise<void>;
-  /** Ignored unless it is the signed-in account. */
-  receiveUser(user: User): Promise<void>;
 };
 
 /** Whether the token is now worthless. */
@@ -83,14 +81,6 @@ export async function restoreSession(device: Device): Promise<Session> {
       if (current?.token !== token) return;
       const user = { ...current.user, ...changes };
       if (JSON.stringify(user) === JSON.stringify(current.user)) return;
-      state.set({ ...current, user });
-      await inTurn(async () => signedIn()?.user === user && stored.writeUser(user));
-    },
-
-    async receiveUser(user) {
-      const current = signedIn();
-      if (current?.user.id !== user.id) return;
-      if (JSON.stringify(current.user) === JSON.stringify(user)) return;
       state.set({ ...current, user });
       await inTurn(async () => signedIn()?.user === user && stored.writeUser(user));
     },

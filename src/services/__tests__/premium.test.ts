@@ -69,6 +69,13 @@ test('paid time survives a store outage and an offline launch, and ends on its d
   expect(phone.device.errors).toEqual([]);
 });
 
+test("a phone's wrong clock does not end premium", async () => {
+  const { phone } = await subscriber();
+  phone.device.clock.advance(400 * DAY_MS);
+  phone.device.resume();
+  await soon(phone).toBe(true);
+});
+
 test('a refund and a renewal are noticed on resume', async () => {
   const { phone } = await subscriber();
   for (const [event, active] of [
