@@ -1,6 +1,7 @@
 import type { FindCandidates } from './context/candidates';
 import { tagSentence } from './context/tag-sentence';
 import type { Word } from './context/word';
+import { ABBREVIATIONS } from './text/sentences';
 import { isCapitalized } from './text/tokens';
 import { conjugateTense } from './verbs/conjugator';
 import { PERSONS } from './verbs/tenses';
@@ -22,10 +23,12 @@ export function modernizeSentence(sentence: string, findCandidates: FindCandidat
   for (const word of tagSentence(sentence, findCandidates)) {
     const form = modernForm(word);
     const end = word.start + word.surface.length;
-    const isAbbreviation = sentence[end] === '.' && form.length > word.key.length + 1;
-    if (form === word.key || (isAbbreviation && !form.includes(' '))) continue;
-    modern += sentence.slice(copied, word.start) + inCaseOf(word.surface, form);
-    copied = end;
+    const isAbbreviation = ABBREVIATIONS.has(word.key);
+    if (form === word.key || (isAbbreviation && word.chosen.entry.lemma !== 'usted')) continue;
+    const model = isAbbreviation && word.gap !== 'opening' ? word.key : word.surface;
+    modern += sentence.slice(copied, word.start) + inCaseOf(model, form);
+    // Translators take the point of Vd. for a full stop.
+    copied = isAbbreviation && /^\..*[\p{L}?!]/su.test(sentence.slice(end)) ? end + 1 : end;
   }
   return modern + sentence.slice(copied);
 }

@@ -243,6 +243,7 @@ const AFFINITIES: Partial<Record<Role, Row>> = {
     infinitive: -0.5,
     command: -6,
     noun: -4,
+    conjunction: -2.5,
     opening: -3,
     comma: -3,
     otherwise: -1.5,

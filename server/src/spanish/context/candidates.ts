@@ -8,7 +8,7 @@ import { inflection } from '../morphology/inflection';
 import type { Parse, ParseWord } from '../morphology/word-parser';
 import { hasAccent, stripAccents } from '../text/accents';
 import { isCapitalized } from '../text/tokens';
-import { roleAheadOf, roleOf } from './roles';
+import { classNamesOf, roleAheadOf, roleOf } from './roles';
 import type { Candidate, Word } from './word';
 
 /** All that a word's spelling says before its sentence is looked at. */
@@ -48,6 +48,7 @@ export function toCandidate(parse: Parse): Candidate {
     weight,
     role,
     roleAhead,
+    classNames: classNamesOf(role, parse),
     needsCue,
   };
 }

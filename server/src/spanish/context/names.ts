@@ -12,11 +12,17 @@ const TITLES = wordSet(`
 const CAPITALIZED_BY_CUSTOM = wordSet(`
   usted majestad excelencia alteza merced señoría ilustrísima papá mamá rey reina conde condesa duque
   duquesa marqués marquesa virgen enero febrero marzo abril mayo junio agosto septiembre octubre
-  noviembre diciembre lunes martes miércoles jueves viernes sábado norte sur oeste nuestro vuestro`);
+  noviembre diciembre lunes martes miércoles jueves viernes sábado norte sur oeste nuestro vuestro obispo arzobispo
+  papa cura canónigo arcipreste arcediano provisor magistral monseñor ministro presidente alcalde
+  gobernador juez corregidor inspector director príncipe princesa caballero usía navidad pascua
+  carnaval semana palacio iglesia patria gobierno oriente occidente santísimo setiembre`);
+
+const ABSTRACT_NOUN = /...(?:[cs]ión|[dt]ad|ía|ismo|ica|ncia|icia|eza|ina|ura)$/;
 
 const isName = ({ role }: Candidate) => role === 'name';
 
-function keepsItsMeaning({ entry }: Candidate): boolean {
+function keepsItsMeaning({ entry, role }: Candidate): boolean {
+  if (entry.isOwn && role === 'noun' && ABSTRACT_NOUN.test(entry.lemma)) return true;
   return TITLES.has(entry.lemma) || CAPITALIZED_BY_CUSTOM.has(entry.lemma) || isFigure(entry);
 }
 

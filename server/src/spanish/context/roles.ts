@@ -62,7 +62,7 @@ const SPECIAL_ROLES: [PartOfSpeech, ReadonlySet<string>, Role][] = [
   ['pronoun', wordSet('yo tú él ella usted vos nosotros vosotros ellos ellas'), 'subject'],
   ['pronoun', wordSet('me te se nos os le les lo la los las'), 'clitic'],
   ['pronoun', wordSet('que cual quien'), 'relative'],
-  ['noun', wordSet('doña fray sor'), 'title'],
+  ['noun', wordSet('don doña fray sor'), 'title'],
   [
     'adverb',
     wordSet('muy tan más menos cuán medio demasiado bastante harto recién algo'),
@@ -97,4 +97,26 @@ export function roleAheadOf(form: Inflection): Role {
   }
   if (lemma === 'al') return 'al';
   return ENDS_IN_DETERMINER.has(lemma) ? 'article' : roleOf(form);
+}
+
+const CLASS_NAMES: Partial<Record<Role, string[]>> = {
+  infinitive: ['inf'],
+  gerund: ['ger'],
+  participle: ['part', 'adj'],
+  adjective: ['adj'],
+  noun: ['noun'],
+  name: ['name'],
+  title: ['name'],
+  numeral: ['num'],
+  clitic: ['verb'],
+  not: ['verb'],
+  adverb: ['adv'],
+  article: ['det'],
+  determiner: ['det'],
+  quantifier: ['det'],
+  all: ['det'],
+};
+
+export function classNamesOf(role: Role, { person }: Inflection): string[] {
+  return person ? ['verb', person] : (CLASS_NAMES[role] ?? []);
 }

@@ -45,6 +45,18 @@ function speaksInFirstPerson(words: Word[], index: number): boolean {
     .some(({ chosen }) => chosen.standard === 'yo' || chosen.person === '1s');
 }
 
+/** An infinitive acts for the verb before it, or for that verb's object: me hizo sentarme. */
+function isOwnPronoun(words: Word[], index: number, pronoun: string): boolean {
+  for (let at = index - 1; at >= Math.max(0, index - FIRST_PERSON_REACH); at -= 1) {
+    const { person, tense } = words[at]?.chosen ?? {};
+    if (!person) continue;
+    if (REFLEXIVE_PRONOUNS[person] === pronoun || wordBefore(words, at)?.key === pronoun)
+      return true;
+    return pronoun === 'me' && person === '3s' && sharesFirstAndThird(tense ?? null);
+  }
+  return true;
+}
+
 const takes = (verb: Candidate, cue: 'se' | 'le') =>
   verb.entry.senses.some((sense) => hasCue(sense, cue));
 
@@ -57,7 +69,7 @@ export function isReflexive(words: Word[], index: number, verb: Candidate): bool
   // In se lo dijo, se stands for le.
   if (first === 'se')
     return !/^l[oa]/.test(second) || (!/^[12]/.test(host.person ?? '') && !takes(verb, 'le'));
-  if (!host.person) return !takes(verb, 'le') || verb.entry.isPronominal;
+  if (!host.person) return isOwnPronoun(words, index, first);
   if (REFLEXIVE_PRONOUNS[host.person] === first) return true;
   const mayBeFirstPerson =
     first === 'me' && host.person === '3s' && sharesFirstAndThird(host.tense);

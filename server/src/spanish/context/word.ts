@@ -6,6 +6,8 @@ import type { Role } from './roles';
 export type Candidate = Parse & {
   role: Role;
   roleAhead: Role;
+  /** What a cue may call it, besides its form and its lemma. */
+  classNames: readonly string[];
   /** Every sense of its entry has cues. */
   needsCue: boolean;
 };
@@ -30,6 +32,12 @@ export function wordAfter(words: Word[], index: number): Word | undefined {
 /** The word before `index`, unless punctuation comes between. */
 export function wordBefore(words: Word[], index: number): Word | undefined {
   return words[index]?.gap === 'space' ? words[index - 1] : undefined;
+}
+
+export type Direction = 1 | -1;
+
+export function wordBeside(words: Word[], index: number, direction: Direction): Word | undefined {
+  return direction === 1 ? wordAfter(words, index) : wordBefore(words, index);
 }
 
 /** Adverbs and subjects may come between words that belong together: se dio ella cuenta. */

@@ -1,6 +1,6 @@
 import type { PartOfSpeech } from '@glosa/core/translation';
 
-import { createEntry, FLAG_CUES, type Cue, type Entry, type EntrySense } from './entry';
+import { createEntry, FLAG_CUES, WORD_CUES, type Cue, type Entry, type EntrySense } from './entry';
 
 const WORD_CLASSES = new Map<string, Partial<Entry> & { pos: PartOfSpeech }>([
   ['m', { pos: 'noun', gender: 'm' }],
@@ -19,10 +19,18 @@ const WORD_CLASSES = new Map<string, Partial<Entry> & { pos: PartOfSpeech }>([
   ['num', { pos: 'numeral' }],
   ['name', { pos: 'name' }],
 ]);
-const WORD_CUES = ['+', '-', '~', '<'] as const;
 const SENSE = /^(\d+) (?:\[(.+?)\] )?(=)?([^[\]()]+?)(?: \((.+)\))?$/;
 
-export function parseCue(written: string): Cue {
+/** Words that a cue names together, such as @clothes. */
+type Groups = Map<string, string[]>;
+
+function expand(name: string, groups: Groups): string[] {
+  const members = name.startsWith('@') ? groups.get(name) : [name];
+  if (!members) throw new Error(`The dictionary has no group ${name}`);
+  return members;
+}
+
+function parseCue(written: string, groups: Groups): Cue {
   const negated = written.startsWith('!');
   const text = negated ? written.slice(1) : written;
   const flag = FLAG_CUES.find((name) => name === text);
@@ -30,13 +38,23 @@ export function parseCue(written: string): Cue {
   const kind = WORD_CUES.find((sign) => text.startsWith(sign));
   if (!kind) throw new Error(`The dictionary has an unknown cue: ${written}`);
   const steps = text.slice(1).split(kind);
-  return { kind, steps: steps.map((step) => new Set(step.split('/'))), negated };
+  return {
+    kind,
+    steps: steps.map((step) => new Set(step.split('/').flatMap((name) => expand(name, groups)))),
+    negated,
+  };
 }
 
-function parseSense(text: string): EntrySense {
+function parseSense(text: string, groups: Groups): EntrySense {
   const [, id, cues, fixedSign, english, note = ''] = SENSE.exec(text) ?? [];
   if (!id || !english) throw new Error(`The dictionary has a malformed sense: ${text}`);
-  return { id, english, isFixed: !!fixedSign, note, cues: cues?.split(' ').map(parseCue) ?? [] };
+  return {
+    id,
+    english,
+    isFixed: !!fixedSign,
+    note,
+    cues: cues?.split(' ').map((cue) => parseCue(cue, groups)) ?? [],
+  };
 }
 
 /** Senses that differ only in their cues are one sense to the reader, so they share an id. */
@@ -50,12 +68,15 @@ function shareIds(senses: EntrySense[]): EntrySense[] {
   return senses;
 }
 
-export function parseEntry([lemma = '', wordClass = '', senses = '']: string[]): Entry {
+export function parseEntry(
+  [lemma = '', wordClass = '', senses = '']: string[],
+  groups: Groups,
+): Entry {
   const traits = WORD_CLASSES.get(wordClass);
   if (!traits) throw new Error(`The dictionary gives ${lemma} an unknown class: ${wordClass}`);
   return createEntry(lemma, traits.pos, {
     ...traits,
-    senses: shareIds(senses.split(' | ').map(parseSense)),
+    senses: shareIds(senses.split(' | ').map((sense) => parseSense(sense, groups))),
     isOwn: true,
   });
 }

@@ -13,10 +13,12 @@ export const FLAG_CUES = [
   'last',
 ] as const;
 
+export const WORD_CUES = ['+', '-', '>', '<', '~', ':'] as const;
+
 /** A condition on the sentence. server/data/dictionary/README.md says when each one holds. */
 export type Cue = {
-  kind: (typeof FLAG_CUES)[number] | '+' | '-' | '~' | '<';
-  /** The words that the cue looks for, in order, each with its alternatives. */
+  kind: (typeof FLAG_CUES | typeof WORD_CUES)[number];
+  /** The words that the cue looks for, nearest first, each with its alternatives. */
   steps: ReadonlySet<string>[];
   negated: boolean;
 };

@@ -44,13 +44,16 @@ export async function readLearnerDictionary(): Promise<LearnerDictionary> {
   );
   const rowsOf = (prefix: string) =>
     files.filter(({ name }) => name.startsWith(prefix)).flatMap(({ text }) => tableRows(text));
+  const groups = new Map(
+    rowsOf('groups').map(([name = '', words = '']) => [name, words.split(' ')]),
+  );
   const hash = createHash('sha256');
   for (const { text } of files) hash.update(text);
 
   return {
     hash: hash.digest('hex').slice(0, 12),
-    words: rowsOf('words').map(parseEntry),
-    expressions: rowsOf('expressions').map(parseEntry),
+    words: rowsOf('words').map((row) => parseEntry(row, groups)),
+    expressions: rowsOf('expressions').map((row) => parseEntry(row, groups)),
     irregularForms: rowsOf('forms'),
     frequencies: rowsOf('frequency'),
     spellings: new Map(rowsOf('spellings').map(([from = '', to = '']) => [from, to])),

@@ -1,8 +1,7 @@
 import type { PartOfSpeech } from '@glosa/core/translation';
 
 import { countWords, fitBubble, MAX_BUBBLE_WORDS } from '../english/bubble';
-import { createSense, type EntrySense } from './entry';
-import { parseCue } from './entry-format';
+import { createSense, type Cue, type EntrySense } from './entry';
 
 /** A definition as Wiktionary words it. */
 export type Definition = { id: string; pos: PartOfSpeech; labels: string; text: string };
@@ -23,6 +22,7 @@ const OFFENSIVE = /vulgar|slang|offensive|slur|euphemistic/;
 const MODERN_FIELD = /comput|internet|soccer|sport|baseball|chemistry|physics|math|video|heraldry/i;
 const REGION = /(?:^|, )(?!Spain|Latin)\p{Lu}/u;
 const REFLEXIVE = /reflexive|pronominal/;
+const REFLEXIVE_CUE: Cue = { kind: 'se', steps: [], negated: false };
 
 /** How unlikely a reader of fiction is to meet the sense. */
 function rarity({ labels }: Definition): number {
@@ -73,7 +73,7 @@ export function toSenses(
       const english = target
         ? (meaningOf(target) ?? condense(QUOTED_MEANING.exec(text)?.[1] ?? '', pos))
         : condense(text, pos);
-      const cues = pos === 'verb' && REFLEXIVE.test(labels) ? [parseCue('se')] : [];
+      const cues = pos === 'verb' && REFLEXIVE.test(labels) ? [REFLEXIVE_CUE] : [];
       const note = OFFENSIVE.exec(labels)?.[0] ?? '';
       return english ? [{ ...createSense(id, english, cues), note }] : [];
     });

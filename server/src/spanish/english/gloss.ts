@@ -22,7 +22,7 @@ const OBJECTS = new Map(
     le: 'him',
     les: 'them',
     lo: 'it',
-    la: 'her',
+    la: 'her/it',
     los: 'them',
     las: 'them',
   }),
@@ -39,15 +39,21 @@ const SELVES: Record<Person, [self: string, possessive: string]> = {
 const TAKES_TO = wordSet(`
   say speak talk seem appear happen occur explain reply respond listen belong return confess declare
   describe propose suggest announce repeat whisper shout reveal dedicate add come lie matter`);
+/** In romperle la cabeza, le is the head's owner, which English would not put after the verb. */
+const AFFECTS_OWNER = wordSet('break cut tear remove open close shut put place lift like get be');
 const PARTICLE = / (?:up|down|out|off|away|back|aside)$/;
 
 function withObjects(phrase: string, base: string, pronouns: readonly string[]): string {
   const [first, second] = pronouns.map((pronoun) => OBJECTS.get(pronoun));
   if (!first) return phrase;
-  if (second) return `${phrase} ${second === 'them' ? second : 'it'} to ${first}`;
+  if (second) {
+    const direct = withObjects(phrase, base, [second === 'them' ? 'los' : 'lo']);
+    return `${direct} ${/^(?:take|remove|steal|hide)/.test(base) ? 'from' : 'to'} ${first}`;
+  }
   if (base === 'look') return `${phrase} at ${first}`;
   const isDirect = /^l[oa]/.test(pronouns[0] ?? '');
-  if (!isDirect && (TAKES_TO.has(base) || /^be( \w+)?$/.test(base))) return `${phrase} to ${first}`;
+  if (!isDirect && AFFECTS_OWNER.has(base.split(' ')[0] ?? '')) return phrase;
+  if (!isDirect && TAKES_TO.has(base)) return `${phrase} to ${first}`;
   return PARTICLE.test(phrase) ? phrase.replace(PARTICLE, ` ${first}$&`) : `${phrase} ${first}`;
 }
 
@@ -65,6 +71,12 @@ function objectPronouns(
   return isReflexive ? pronouns.slice(1) : pronouns;
 }
 
+/** Says a shared auxiliary once: "would go, leave". */
+function joinSynonyms(first: string, second: string): string {
+  const auxiliary = /^(?:to|will|would|may|let's) /.exec(first)?.[0] ?? '';
+  return `${first}, ${second.startsWith(auxiliary) ? second.slice(auxiliary.length) : second}`;
+}
+
 function verbGloss(form: Inflection, sense: EntrySense): string {
   const { tense, person, suffix, entry } = form;
   const bases = synonymsOf(sense.english);
@@ -79,13 +91,14 @@ function verbGloss(form: Inflection, sense: EntrySense): string {
       ? phrase.replace(/^(?:been|gotten) (?=\w+(?:ed|en|n|t)\b)/, '')
       : phrase;
   });
-  const [first = '', second] = phrases;
+  const [first = '', second = first] = phrases;
   if (suffix === 'sup') return fitBubble([`very ${first}`]);
-  const whole = withObjects(first, bases[0] ?? '', objectPronouns(form, sense));
-  if (whole !== first && countWords(whole) <= MAX_BUBBLE_WORDS) return whole;
-  const auxiliary = /^(?:to|will|would|may|let's) /.exec(first)?.[0];
-  if (!auxiliary || !second?.startsWith(auxiliary) || second === first) return fitBubble(phrases);
-  return fitBubble([first, second.slice(auxiliary.length)]);
+  const pronouns = objectPronouns(form, sense);
+  const [whole = first, secondWhole = whole] = phrases.map((phrase, index) =>
+    withObjects(phrase, bases[index] ?? '', pronouns),
+  );
+  const pair = second === first || pronouns.length > 1 ? whole : joinSynonyms(first, secondWhole);
+  return [pair, whole].find((text) => countWords(text) <= MAX_BUBBLE_WORDS) ?? fitBubble(phrases);
 }
 
 /** The bubble's text: a sense's English, inflected as the Spanish is. */

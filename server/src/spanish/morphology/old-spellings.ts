@@ -29,6 +29,10 @@ const OLD_SOUNDS: Respelling[] = [
   [/b|^g(?=ü)/g, 'v'], // bolver
   [/v/g, 'b'], // cavallo
   [/y/g, 'i'], // reyno
+  [/y(?=[aeiou])/g, 'll'], // yorar
+  [/(?<=[aeiou])(?=c[ei])/g, 's'], // diciplina
+  [/mp(?=[tc])/g, 'n'], // asumpto
+  [/(?<=^des|^mal)f/g, 'h'], // desfacer
   [/(?<=^(?:o|su))b(?=s)/g, ''], // obscuro
   [/(?<=^tra)s/g, 'ns'], // trasformar
   [/(?<=^tra)ns/g, 's'], // transladar

@@ -29,18 +29,26 @@ function originalStems(stem: string): Set<string> {
   const withDiphthong = spelled.replace(/(?<![iu])[eo](?=[^aeiou]+$)/, (v) =>
     v === 'e' ? 'ie' : 'ue',
   );
-  return new Set([spelled, stem, withDiphthong]);
+  return new Set([spelled, stem.replace(/qu$/, 'gu'), withDiphthong]);
 }
 
 function takesSuffix({ entry, tense, plural }: Inflection, suffix: Suffix): boolean {
-  if (plural) return false;
+  if (plural || entry.lemma.length < 3) return false;
   if (entry.pos === 'noun') return suffix !== 'sup';
   return (
     entry.pos === 'adjective' ||
     entry.pos === 'adverb' ||
     tense === 'part' ||
-    entry.lemma === 'todo'
+    /^(?:todo|mucho|poco|tanto|nada)$/.test(entry.lemma)
   );
+}
+
+/** The endings that the base word may have had, in groups from likeliest to least likely. */
+function baseEndings(afterStem: string, gender: 'm' | 'f'): string[][] {
+  const [vowel, otherVowel] = gender === 'f' ? ['a', 'o'] : ['o', 'a'];
+  const rare = [`i${vowel}`, `${vowel}s`, otherVowel];
+  // Solecito is from sol, and solito from solo.
+  return /^e?[cz]/.test(afterStem) ? [['', 'e'], [vowel], rare] : [[vowel, 'e'], [''], rare];
 }
 
 /** Reads diminutives, augmentatives and superlatives. `baseForms` takes a word without accents. */
@@ -51,23 +59,22 @@ export function suffixedForms(
   const plain = stripAccents(word);
   const plural = plain.endsWith('s');
   const gender = /as?$/.test(plain) ? 'f' : 'm';
-  const [vowel, otherVowel] = gender === 'f' ? ['a', 'o'] : ['o', 'a'];
-  const endings = [vowel, 'e', '', `i${vowel}`, `${vowel}s`, otherVowel];
 
   return SUFFIX_RULES.flatMap(({ suffix, pattern, share }) => {
     const stem = pattern.exec(plain)?.[1];
     if (!stem) return [];
-    const standard = suffix === 'sup' ? word.replace(/isim(?=[oa]s?$)/, 'ísim') : word;
-    const bases = [...originalStems(stem)]
-      .flatMap((original) => endings.map((ending) => original + ending))
-      .filter((base) => base.length > 2)
-      .map((base) => baseForms(base).filter((form) => takesSuffix(form, suffix)));
+    const bases = baseEndings(plain.slice(stem.length), gender).map((endings) =>
+      [...originalStems(stem)]
+        .flatMap((original) => endings.flatMap((ending) => baseForms(original + ending)))
+        .filter((form) => takesSuffix(form, suffix)),
+    );
     const agreeing = bases.map((forms) =>
       forms.filter((form) => (form.gender ?? gender) === gender),
     );
-    const best = [...agreeing, ...(suffix === 'sup' ? [] : bases)].find(
-      (forms) => forms.length > 0,
-    );
+    const best =
+      agreeing.find((forms) => forms.some(({ entry }) => entry.isOwn)) ??
+      [...agreeing, ...bases].find((forms) => forms.length > 0);
+    const standard = suffix === 'sup' ? word.replace(/isim(?=[oa]s?$)/, 'ísim') : word;
     return (best ?? []).map((form): Inflection => {
       const derived = { ...form, standard, suffix, share: form.share * share };
       return form.entry.pos === 'adverb' ? derived : { ...derived, gender, plural };

@@ -27,6 +27,7 @@ const MISACCENTED_SHARE = 0.01;
 const RESPELLED_SHARE = 0.01;
 /** A Wiktionary reading this much lighter than the best is only noise. */
 const NOISE_MARGIN = 7.5;
+const ELISION = /^(?:qu|[dlmst])([haeiouáéíóú].+)/;
 
 const isOwn = ({ entry }: Inflection) => entry.isOwn && entry.pos !== 'name';
 
@@ -47,9 +48,13 @@ export function createWordParser(dictionary: LearnerDictionary, lexicon: Lexicon
   /** Other accents and suffixes are tried only when our dictionary lacks the word as written. */
   function standardForms(word: string): Inflection[] {
     const plain = stripAccents(word);
-    const forms = [...simpleForms(plain), ...formsWithPronouns(plain, findVerbs)].filter(
-      isDistinct,
+    const simple = simpleForms(plain).filter(isDistinct);
+    // Este could be es with te, but a word that we know is not read in that literary way.
+    const isKnown = simple.some((form) => isOwn(form) && form.standard === word && !form.tense);
+    const attached = formsWithPronouns(plain, findVerbs).filter(
+      ({ tense, person }) => !isKnown || !person || tense === 'imp',
     );
+    const forms = [...simple, ...attached];
     const exact = forms.filter(({ standard }) => standard === word);
     if (exact.some((form) => isOwn(form) && form.person !== 'vos')) return exact;
     const misaccented = forms.filter((form) => form.standard !== word && form.person !== 'vos');
@@ -65,8 +70,19 @@ export function createWordParser(dictionary: LearnerDictionary, lexicon: Lexicon
     return spellings.flatMap(standardForms).map((form) => rarer(form, RESPELLED_SHARE));
   }
 
+  /** A key has lost its apostrophe, so d'un and m'ha are known only by their very common word. */
+  function elidedForms(word: string): Inflection[] {
+    const rest = ELISION.exec(word)?.[1];
+    const forms = rest ? respelledForms([rest]) : [];
+    return forms.filter(
+      ({ entry, standard, suffix }) =>
+        standard === rest && !suffix && lexicon.band(entry.lemma) === 0,
+    );
+  }
+
   function guessedForms(word: string): Inflection[] {
-    if (word.length < SHORTEST_GUESS) return [];
+    const elided = elidedForms(word);
+    if (elided.length > 0 || word.length < SHORTEST_GUESS) return elided;
     const respelled = respelledForms(modernSpellings(word)).filter(
       ({ suffix }) => !suffix || suffix === 'sup',
     );

@@ -8,8 +8,11 @@ const LEADING_ABBREVIATIONS = wordSet(`
   sr sra srta sres sras srs d dn dña da dª dr dra dres fr sto sta mr mrs mme mlle lic lcdo ldo ing
   prof profa gral cnel tte excmo excma ilmo ilma rdo rvdo rev mons pág págs pp núm cap art vol fig
   av avda tel ej cf cfr vs aprox ee`);
-/** These may end a sentence, as an initial may. */
-const OTHER_ABBREVIATIONS = wordSet('vd vds ud uds vm vmd uu');
+/** The others may end a sentence, as an initial may. */
+export const ABBREVIATIONS = new Set([
+  ...LEADING_ABBREVIATIONS,
+  ...wordSet('v vd vds ud uds vm vmd uu etc ptas km kg cm'),
+]);
 
 /** Closing marks may be set off by a space, but a straight quote after a space opens. */
 const ENDING = /[.!?…](?:[.!?…"'’]|\s?[”)\]]|»|\s»(?=\s|$)|\s\.|[—―–-](?=\.|\s*$))*/g;
@@ -48,7 +51,7 @@ function endsSentence(text: string, mark: Range, isCommonWord: (word: string) =>
     if (!/^\p{Ll}{3}/u.test(word) || !/^\p{Lu}\p{Ll}/u.test(nextWord)) return false;
   }
   if (LEADING_ABBREVIATIONS.has(key) && word !== 'da') return false;
-  if (!OTHER_ABBREVIATIONS.has(key) && !/^\p{L}$/u.test(word)) return true;
+  if (!ABBREVIATIONS.has(key) && !/^\p{L}$/u.test(word)) return true;
   if (lead?.trim()) return true;
   const isAbbreviated = nextWord.length <= 4 && text[NEXT_START.lastIndex] === '.';
   return !isAbbreviated && isCommonWord(nextWord);

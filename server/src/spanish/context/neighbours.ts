@@ -1,0 +1,102 @@
+import { CONTRACTIONS } from '../text/contractions';
+import { isAside, wordAfter, wordBefore, wordBeside, type Direction, type Word } from './word';
+
+/** The forms, lemmas or classes that one step of a cue accepts. */
+type Names = ReadonlySet<string>;
+
+const MAX_ASIDES = 2;
+const CLOSE_REACH = 3;
+const CLAUSE_REACH = 6;
+
+function isNamed({ chosen }: Word, names: Names): boolean {
+  return names.has(chosen.entry.lemma) || (chosen.form !== '' && names.has(chosen.standard));
+}
+
+/** Al is a to the word before it and el to the word after. */
+function matches(word: Word, names: Names, direction: Direction): boolean {
+  const { standard, classNames } = word.chosen;
+  if (isNamed(word, names) || names.has(standard)) return true;
+  const contracted = CONTRACTIONS.get(standard)?.[direction === 1 ? 0 : 1];
+  return contracted ? names.has(contracted) : classNames.some((name) => names.has(name));
+}
+
+export function isDeterminer(word: Word | undefined): boolean {
+  const pos = word?.chosen.entry.pos;
+  return pos === 'determiner' || pos === 'numeral';
+}
+
+/** Finds a word next to `from`, passing over asides, and over determiners on the way to a noun. */
+function findAdjoining(words: Word[], from: number, names: Names, direction: Direction): number {
+  let wantsNoun = false;
+  for (let at = from; Math.abs(at - from) <= MAX_ASIDES; at += direction) {
+    const word = wordBeside(words, at, direction);
+    if (!word) break;
+    const { role } = word.chosen;
+    const isFound = wantsNoun
+      ? role === 'noun' && isNamed(word, names)
+      : matches(word, names, direction);
+    if (isFound) return at + direction;
+    if (direction === 1 && isDeterminer(word)) wantsNoun = true;
+    else if (!isAside(word) && role !== 'clitic') break;
+  }
+  return -1;
+}
+
+export function adjoins(
+  words: Word[],
+  from: number,
+  steps: Names[],
+  direction: Direction,
+): boolean {
+  let at = from;
+  for (const names of steps) {
+    at = findAdjoining(words, at, names, direction);
+    if (at === -1) return false;
+  }
+  return true;
+}
+
+export function isInClause(
+  words: Word[],
+  from: number,
+  names: Names,
+  direction: Direction,
+): boolean {
+  for (let at = from; Math.abs(at - from) < CLAUSE_REACH; at += direction) {
+    const word = wordBeside(words, at, direction);
+    if (!word || word.key === 'que') break;
+    if (matches(word, names, direction)) return true;
+  }
+  return false;
+}
+
+/** About 1 for a telling word close by, half that for one further off, and 0 for none. */
+export function nearness(
+  words: Word[],
+  first: number,
+  last: number,
+  names: Names,
+  reach: number,
+): number {
+  for (let distance = 1; distance <= reach; distance += 1) {
+    const before = distance <= first ? words[first - distance] : undefined;
+    const after = words[last + distance];
+    if ((before && isNamed(before, names)) || (after && isNamed(after, names))) {
+      return (distance <= CLOSE_REACH ? 1 : 0.5) - distance / 100;
+    }
+  }
+  return 0;
+}
+
+/** The gender that a noun's article or adjective shows. */
+export function shownGender(words: Word[], index: number): string | null {
+  for (let at = index; at > index - CLOSE_REACH; at -= 1) {
+    const before = wordBefore(words, at);
+    if (!before) break;
+    if (CONTRACTIONS.has(before.key)) return 'm';
+    if (!isDeterminer(before) && before.chosen.role !== 'adjective') break;
+    if (before.chosen.gender) return before.chosen.gender;
+  }
+  const after = wordAfter(words, index)?.chosen;
+  return after?.role === 'adjective' ? after.gender : null;
+}
