@@ -32,7 +32,7 @@ export function BookReader(params: RootParams['Reader']) {
   const measurePage = usePageFormat(session);
   const hasScreenReader = useScreenReader();
   const palette = usePalette();
-  usePageKeys(actions.turn, panel === null || panel.name === 'progress');
+  usePageKeys(actions, panel === null || panel.name === 'progress');
 
   const showsPage = title !== null && !finished;
   return (

@@ -1,12 +1,11 @@
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewProps } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { COLUMN_WIDTH, Space, TOUCH_TARGET } from '@/constants/theme';
 
 /** Lies over the foot of the page, just above the footer. */
-export function FloatingCard({ children }: { children: ReactNode }) {
-  return <Card style={styles.card}>{children}</Card>;
+export function FloatingCard({ style, ...rest }: ViewProps) {
+  return <Card style={[styles.card, style]} {...rest} />;
 }
 
 const styles = StyleSheet.create({

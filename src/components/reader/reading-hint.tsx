@@ -18,8 +18,8 @@ export function ReadingHint() {
   const { appearance } = useServices();
   if (useStore(appearance.hintSeen)) return null;
   return (
-    <FloatingCard>
-      <Row style={styles.hint}>
+    <FloatingCard style={styles.card}>
+      <Row style={styles.lesson}>
         <Icon name="gesture-tap" color="accent" size={28} />
         <Fill>
           <AppText variant="smallStrong">{t('tap')}</AppText>
@@ -27,15 +27,19 @@ export function ReadingHint() {
             {t('hold')}
           </AppText>
         </Fill>
-        <Button
-          compact
-          variant="plain"
-          label={t('dismiss')}
-          onPress={() => appearance.dismissHint().catch(showFailure)}
-        />
       </Row>
+      <Button
+        compact
+        variant="plain"
+        label={t('dismiss')}
+        onPress={() => appearance.dismissHint().catch(showFailure)}
+      />
     </FloatingCard>
   );
 }
 
-const styles = StyleSheet.create({ hint: { paddingLeft: Space.sm, paddingVertical: Space.xs } });
+// A swipe that starts on the hint still turns the page.
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', pointerEvents: 'box-none' },
+  lesson: { flex: 1, paddingLeft: Space.sm, paddingVertical: Space.xs, pointerEvents: 'none' },
+});

@@ -4,19 +4,22 @@ import { Platform } from 'react-native';
 
 import type { Direction } from '@/services/reading/session';
 
-const KEYS: Partial<Record<string, Direction>> = {
+import type { ReaderActions } from './use-reader-actions';
+
+const TURNS: Partial<Record<string, Direction>> = {
   ArrowRight: 1,
   PageDown: 1,
   ArrowLeft: -1,
   PageUp: -1,
 };
 
-/** In a browser, the arrow keys turn the page while `active`. */
-export function usePageKeys(turn: (direction: Direction) => void, active: boolean): void {
+/** In a browser, while `active`, the arrow keys turn the page and Escape clears it. */
+export function usePageKeys(actions: ReaderActions, active: boolean): void {
   const focused = useIsFocused();
   const onKey = useEffectEvent(({ key, altKey, ctrlKey, metaKey }: KeyboardEvent) => {
-    const direction = KEYS[key];
-    if (direction && !altKey && !ctrlKey && !metaKey) turn(direction);
+    const direction = TURNS[key];
+    if (direction && !altKey && !ctrlKey && !metaKey) actions.turn(direction);
+    if (key === 'Escape') actions.close();
   });
 
   useEffect(() => {

@@ -1,6 +1,6 @@
 import { expressionAt, placeOf, type Sentence, type WordInSentence } from '@glosa/core/book';
 
-import { ascentOf, canDraw, drawnText } from './measure';
+import { ascentOf, drawnText, measuresExactly } from './fonts';
 import type { Page, PlacedLine } from './page';
 import type { Box } from './page-format';
 
@@ -75,12 +75,12 @@ export function wordAt(page: Page, { x, y }: Point): PlacedWord | undefined {
   return nearest(wordsOn(line), ({ box }) => gapTo(x, box.x, box.width));
 }
 
-/** Where a line must be cut, so that a character of guessed width shifts no word after it. */
+/** Where a line must be cut, so that a character of uncertain width shifts no word after it. */
 function cutsOf({ block, from, to, setting }: PlacedLine): number[] {
   const text = block.text.slice(from, to);
-  if (canDraw(setting.face, text)) return [];
+  if (measuresExactly(setting.face, text)) return [];
   return [...text.matchAll(/\S+\s+/g)]
-    .filter(([word]) => !canDraw(setting.face, word))
+    .filter(([word]) => !measuresExactly(setting.face, word))
     .map(({ 0: word, index }) => from + index + word.length);
 }
 

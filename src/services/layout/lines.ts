@@ -26,7 +26,7 @@ const STYLES: Record<BlockKind | 'opening', BlockStyle> = {
 };
 
 /** `from` and `to` are offsets into the block's text. */
-export type Line = Wrapped & {
+export type Line = Omit<Wrapped, 'leading'> & {
   block: Block;
   place: number;
   setting: TextSetting;
@@ -49,23 +49,25 @@ function linesOfBlock(source: Block, previous: BlockKind, format: PageFormat): L
   const ruler = measure(setting.face, block.text);
   const width = format.column.width / setting.em;
   const unit = Math.min(1, width * MAX_INDENT_SHARE);
-  const [leading = 0, carried = 0] = style.indents?.map((indent) => indent * unit) ?? [];
+  const [first = 0, carried = 0] = style.indents?.map((indent) => indent * unit) ?? [];
   const gap = Math.round(Math.max(style.gap, STYLES[previous].gap) * format.body.lineHeight);
 
   return wrap(block.text, {
     ruler,
     hyphenWidth: measure(setting.face, '-')(0, 1),
-    leadingWidth: width - leading,
+    leadingWidth: width - first,
     width: width - carried,
-  }).map((line, index) => {
-    const indent = line.leading ? leading : carried;
-    const inset = style.indents ? indent : (width - ruler(line.from, line.to)) / 2;
+  }).map(({ from, to, hyphen, leading }, index) => {
+    const indent = leading ? first : carried;
+    const inset = style.indents ? indent : (width - ruler(from, to)) / 2;
     return {
-      ...line,
+      from,
+      to,
+      hyphen,
       block,
       setting,
       ruler,
-      place: block.place + line.from,
+      place: block.place + from,
       x: format.column.x + inset * setting.em,
       gap: index === 0 ? gap : 0,
     };

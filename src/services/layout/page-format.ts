@@ -1,6 +1,6 @@
 import type { ReaderSettings } from '@glosa/core/reader-settings';
 
-import type { Face } from './measure';
+import type { Face } from './fonts';
 
 export const SIDE_MARGINS = { narrow: 14, normal: 24, wide: 40 };
 

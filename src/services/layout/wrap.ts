@@ -5,6 +5,9 @@ const SOFT_HYPHEN = '\u00ad';
 /** A line may end at spaces, or after a soft hyphen, or a hyphen or dash that joins two words. */
 const BREAKS = /[^\S\u00a0\u202f\ufeff]+|[\u00ad\u200b]|[a-záéíóú][-–—/](?=\p{L})|$/gu;
 const CHARACTERS = /.\p{M}*/gsu;
+/** Matches from the letter before a break between two Spanish syllables. */
+const SYLLABLES =
+  /^(?:[aeiouáéíóú](?:ch|ll|rr|[bcdfgpt]r|[bcfgp]l|[lrñyh])|[aeiouáéíóúlmnrs][bcdfgjmnpqstvz])[aeiouáéíóúü]/i;
 
 /** A line runs to `to`, and the one after it starts at `next`. */
 type Break = { to: number; next: number; hyphen: boolean; forced: boolean };
@@ -65,7 +68,11 @@ export function wrap(text: string, { ruler, hyphenWidth, leadingWidth, width }: 
     while (!fits(end)) {
       const tooFar = cuts.findIndex((cut) => !fits(cut));
       const fitting = tooFar === -1 ? cuts : cuts.slice(0, tooFar);
-      const cut = fitting.findLast(({ hyphen }) => hyphen) ?? fitting.at(-1) ?? cuts[0];
+      const cut =
+        fitting.findLast(({ to }) => SYLLABLES.test(text.slice(to - 1, to + 3))) ??
+        fitting.findLast(({ hyphen }) => hyphen) ??
+        fitting.at(-1) ??
+        cuts[0];
       if (!cut) return;
       endLine(cut);
       cuts = cuts.slice(cuts.indexOf(cut) + 1);

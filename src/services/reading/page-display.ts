@@ -7,7 +7,7 @@ import type { Account } from '../compose';
 import type { PageFormat } from '../layout/page-format';
 import { openBook, type OpenBook } from './open-book';
 import { isStale, problemOf, type Problem } from './problem';
-import { isLastPage, type PageView } from './view';
+import type { PageView } from './view';
 
 /** Long enough for the page to be drawn before any other work is done. */
 const PREFETCH_DELAY_MS = 200;

@@ -2,9 +2,9 @@ import type { PageFormat } from '../layout/page-format';
 import type { Direction } from './session';
 
 const EDGE_SHARE = 0.22;
-const SWIPE_DISTANCE = 40;
-/** A flick counts for the distance that it would cover in this time. */
-const GLIDE_SECONDS = 0.1;
+const SWIPE_DISTANCE = 32;
+/** In points a second. */
+const FLICK_SPEED = 250;
 
 /** The turn that a tap on blank paper asks for. */
 export function edgeAt(
@@ -17,9 +17,9 @@ export function edgeAt(
   return x > width - reach ? 1 : null;
 }
 
-/** Null for a drag that was too short, or that the reader took back. */
+/** A drag turns the page when it is long, or ends in a flick the same way. */
 export function swipeDirection(distance: number, velocity: number): Direction | null {
-  const reach = (distance + velocity * GLIDE_SECONDS) * Math.sign(distance);
-  if (reach < SWIPE_DISTANCE) return null;
+  const isFlick = velocity * Math.sign(distance) >= FLICK_SPEED;
+  if (Math.abs(distance) < SWIPE_DISTANCE && !isFlick) return null;
   return distance < 0 ? 1 : -1;
 }

@@ -12,8 +12,8 @@ export async function pageText(page) {
 
 /** Where Chromium draws each word of the page, once the page has stopped sliding in. */
 export function drawnWords(page) {
-  return pageLines(page).evaluateAll((lines) =>
-    lines.flatMap((line) =>
+  return page.evaluate(() =>
+    [...document.querySelectorAll('[data-testid="page-line"]')].flatMap((line) =>
       [...line.textContent.matchAll(/[\p{L}\p{M}\p{N}]+/gu)].map(({ 0: word, index }) => {
         const range = new Range();
         range.setStart(line.firstChild, index);
@@ -29,6 +29,9 @@ export function drawnWords(page) {
 
 async function pointAt(page, word, nth) {
   await expect(page.getByRole('dialog')).toHaveCount(0);
+  // The last word's bubble may be lying over this one.
+  await page.keyboard.press('Escape');
+  await expect(bubble(page)).toHaveCount(0);
   const find = async () => (await drawnWords(page)).filter((drawn) => drawn.word === word)[nth];
   await expect.poll(async () => (await find())?.width, `"${word}" on the page`).toBeGreaterThan(0);
   const { x, y, width, height } = await find();
