@@ -4,9 +4,9 @@ import { bookIdSchema } from './book';
 import { GRADES, type Schedule } from './scheduling';
 import { readingSchema } from './translation';
 
-export const MAX_TRANSLATION_CHARS = 300;
-export const MAX_NOTE_CHARS = 2000;
-export const MAX_CONTEXT_CHARS = 1000;
+const MAX_TRANSLATION_CHARS = 300;
+const MAX_NOTE_CHARS = 2000;
+const MAX_CONTEXT_CHARS = 1000;
 
 const offsetSchema = z.int32().nonnegative();
 

@@ -1,12 +1,8 @@
 import type { Change } from '@glosa/core/sync/changes';
 import { syncPageSchema, type SyncPage } from '@glosa/core/sync/requests';
 import type { AxiosRequestConfig } from 'axios';
-import { z } from 'zod';
 
-import type { ApiClient } from './client';
-
-/** Any body would be that of a Wi-Fi portal, which must not pass for the server's consent. */
-const noContentSchema = z.literal('');
+import { noContentSchema, type ApiClient } from './client';
 
 function requestFor(change: Change, country: string | null): AxiosRequestConfig {
   const { key, updatedAt } = change;

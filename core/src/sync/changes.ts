@@ -20,10 +20,16 @@ export const stampSchema = timestampSchema
 /** A lemma or a fact's name: text that a URL's path and a database key can both hold. */
 export const keySchema = z.string().regex(/^(?!\.+$)[^\p{Cc}\p{Cs}]{1,250}$/u);
 
-export const factValueSchema = z
-  .unknown()
-  .refine((value) => JSON.stringify(value ?? null).length <= MAX_FACT_CHARS, 'Too big')
-  .pipe(z.json());
+function isSmall(value: unknown): boolean {
+  try {
+    return JSON.stringify(value ?? null).length <= MAX_FACT_CHARS;
+  } catch {
+    // It is nested too deeply even to measure.
+    return false;
+  }
+}
+
+export const factValueSchema = z.unknown().refine(isSmall, 'Too big').pipe(z.json());
 export type FactValue = z.infer<typeof factValueSchema>;
 
 const change = <Kind extends string, Shape extends z.ZodRawShape>(

@@ -17,7 +17,7 @@ const libraryEntrySchema = z.object({
   /** When the reader last added or removed it. */
   updatedAt: z.string(),
 });
-export type LibraryEntry = z.infer<typeof libraryEntrySchema>;
+type LibraryEntry = z.infer<typeof libraryEntrySchema>;
 
 /** The server makes an import's entry, and anything that the reader does to it comes later. */
 export function importEntry(item: LibraryItem): LibraryEntry {

@@ -11,13 +11,13 @@ import { HttpError } from '../http/errors';
 export type SyncContext = Pick<WorkerContext, 'db' | 'clock'>;
 
 /** One collection of one user. */
-export type UserCollection<Entry, Kind extends ChangeKind> = {
+type UserCollection<Entry, Kind extends ChangeKind> = {
   userId: string;
   rules: Collection<Entry, Kind, unknown>;
 };
 
 /** The right to write one entry. Other writers of the user's data wait until it is committed. */
-export type Turn = { revision: number; transaction: Transaction };
+type Turn = { revision: number; transaction: Transaction };
 
 export async function takeTurn(
   db: Database,
@@ -77,7 +77,7 @@ export function counted(userId: string, rules: { name: string }) {
 }
 
 /** Throws to refuse a change. It sees the user's data as no other request can alter it. */
-export type Guard<Entry> = (
+type Guard<Entry> = (
   entries: { before: Entry | undefined; after: Entry },
   transaction: Transaction,
 ) => Promise<void> | void;

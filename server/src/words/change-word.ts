@@ -7,7 +7,7 @@ import { HttpError, notFound } from '../http/errors';
 import { applyChange, counted, type SyncContext } from '../sync/entries';
 
 /** Saves, grades and undone grades of one word: over ten years of daily reviews. */
-export const MAX_WORD_HISTORY = 4000;
+const MAX_WORD_HISTORY = 4000;
 
 const historyOf = (entry: WordEntry) =>
   entry.savedAt.length + entry.reviews.length + entry.undoneReviews.length;

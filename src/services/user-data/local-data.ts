@@ -29,6 +29,7 @@ export async function openLocalData({ device, storage, user }: AccountContext) {
   const [storedKeys, saved] = await Promise.all([storage.getAllKeys(), storedCheckpoint.read()]);
   const outbox = await openOutbox(storage, storedKeys);
   const checkpoint = createStore(saved ?? NEVER_SYNCED);
+  /** Reports every change to the outbox, even one that leaves its size the same. */
   const unsent = createStore({ count: outbox.size() });
   const damaged = createStore(false);
   const clock = { now: () => device.clock.now() + checkpoint.get().clockOffset };
@@ -36,6 +37,7 @@ export async function openLocalData({ device, storage, user }: AccountContext) {
   let latestTime = latestKnownTime(checkpoint.get(), outbox.all());
 
   const place = { storage, storedKeys, outbox, onDamage: () => damaged.set(true) };
+  // The numbers are entries to a stored row.
   const library = createReplica(place, libraryRules, 50);
   const positions = createReplica(place, positionRules, 50);
   const words = createReplica(place, wordRules, 25);

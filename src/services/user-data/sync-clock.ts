@@ -12,7 +12,7 @@ export const checkpointSchema = z.object({
   /** Added to the phone's clock, it gives the server's. */
   clockOffset: z.number(),
 });
-export type Checkpoint = z.infer<typeof checkpointSchema>;
+type Checkpoint = z.infer<typeof checkpointSchema>;
 
 export const NEVER_SYNCED: Checkpoint = {
   revision: 0,

@@ -47,6 +47,17 @@ test('a phone that is ahead of a restored database gets everything again', async
   expect(await pull(user, -1)).toMatchObject({ code: 'invalid-request' });
 });
 
+test('a deeply nested fact is refused', async () => {
+  const { token } = await api.signUp();
+  const value = '['.repeat(100_000) + ']'.repeat(100_000);
+  const answer = await fetch(`${api.url}/facts/deep`, {
+    method: 'PUT',
+    headers: { authorization: `Bearer ${token}`, 'content-type': 'application/json' },
+    body: `{"updatedAt":"2020-01-01T00:00:00Z","value":${value}}`,
+  });
+  expect(answer.status).toBe(400);
+});
+
 test('facts are bounded in size and number', async () => {
   const user = await api.signUp();
   expect(await setFact(user, 'big', 'x'.repeat(MAX_FACT_CHARS))).toBe(400);

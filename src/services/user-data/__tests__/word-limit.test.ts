@@ -2,7 +2,6 @@ import { FREE_SAVED_WORDS } from '@glosa/core/limits';
 import { DAY_MS } from '@glosa/core/time';
 import { expect, test, vi } from 'vitest';
 
-import { sessionOf } from '../../../../test/support/phone';
 import { seedWords, testWord } from '../../../../test/support/words';
 import { api, sync, twoPhones, unsentOn, wordOn } from './phones';
 
@@ -53,7 +52,7 @@ test('becoming premium sends a waiting word', async () => {
   const [a, b, user] = await bothTakeTheLastPlace();
   const premiumExpiresAt = new Date(api.clock.now() + DAY_MS);
   await api.db.User.update({ premiumExpiresAt }, { where: { id: user.id } });
-  await a.services.session.receiveUser((await sessionOf(user)).user);
+  await a.account.premium.refresh();
   await vi.waitUntil(() => unsentOn(a) === 0, 30_000);
   await sync(b);
   expect(wordOn(b, 'olla')).toBeDefined();
