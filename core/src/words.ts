@@ -14,6 +14,8 @@ const offsetSchema = z.int32().nonnegative();
 export const encounterSchema = z.object({
   pos: readingSchema.shape.pos,
   gender: readingSchema.shape.gender,
+  /** The lemma's frequency band. */
+  band: readingSchema.shape.band.optional(),
   surface: z.string().min(1).max(MAX_CONTEXT_CHARS),
   /** In its base form: "to come". */
   translation: z.string().max(MAX_TRANSLATION_CHARS),
