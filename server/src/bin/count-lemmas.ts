@@ -23,9 +23,12 @@ runMain(async () => {
       throw new StartupError('Counting needs every book and the reference dictionary.');
     }
     for (const block of source.chapters.flatMap(({ blocks }) => blocks)) {
-      for (const token of spanish.analyze(block.text).flatMap(({ tokens }) => tokens)) {
-        if (token.sense === null || token.band === null) continue;
-        const key = `${token.lemma}\t${token.pos}`;
+      const analyses = spanish
+        .analyze(block.text)
+        .flatMap(({ tokens, expressions }) => [...tokens, ...expressions]);
+      for (const { lemma, pos, sense, band } of analyses) {
+        if (sense === null || band === null) continue;
+        const key = `${lemma}\t${pos}`;
         counts.set(key, (counts.get(key) ?? 0) + 1);
       }
     }

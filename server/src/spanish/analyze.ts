@@ -11,20 +11,11 @@ import { splitSentences } from './text/sentences';
 import type { AnalyzedSentence } from './types';
 
 function toToken({ surface, start, chosen: reading }: Word, index: number, words: Word[]): Token {
-  const { entry, form, band } = reading;
-  const { lemma, pos, senses } = entry;
-  const fitting =
-    senses.length > 1 ? fittingSense({ words, first: index, last: index, reading }) : null;
-  return {
-    surface,
-    start,
-    end: start + surface.length,
-    lemma,
-    pos,
-    form,
-    sense: (fitting ?? senses[0])?.id ?? null,
-    band: pos === 'name' || isFigure(entry) ? null : band,
-  };
+  const { lemma, pos, form } = reading;
+  const cued = reading.hasCues ? fittingSense({ words, first: index, last: index, reading }) : null;
+  const sense = cued?.id ?? reading.defaultSense;
+  const band = reading.isVocabulary ? reading.band : null;
+  return { surface, start, end: start + surface.length, lemma, pos, form, sense, band };
 }
 
 function toExpression({
@@ -41,7 +32,7 @@ export function analyzeParagraph(
   patterns: PatternIndex,
 ): AnalyzedSentence[] {
   const isCommonWord = (word: string) =>
-    !['name', 'noun', 'adjective'].includes(findCandidates(word).chosen.entry.pos);
+    !['name', 'noun', 'adjective'].includes(findCandidates(word).chosen.pos);
   return splitSentences(paragraph, isCommonWord).map(({ start, text }) => {
     const words = tagSentence(text, findCandidates);
     const expressions = findExpressions(words, patterns).map(toExpression);

@@ -24,7 +24,7 @@ export async function loadSpanish(context: ContentContext): Promise<Spanish> {
   const lexicon = createLexicon(dictionary, reference);
   const parseWord = createWordParser(dictionary, lexicon);
   const findCandidates = createCandidateFinder(parseWord, dictionary.personalNames);
-  const patterns = indexPatterns(dictionary.expressions);
+  const patterns = indexPatterns(dictionary.expressions, lexicon);
 
   return {
     version: `${RULES_VERSION}-${dictionary.hash}-${reference ? 'full' : 'own'}`,

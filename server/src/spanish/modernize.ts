@@ -24,7 +24,7 @@ export function modernizeSentence(sentence: string, findCandidates: FindCandidat
     const form = modernForm(word);
     const end = word.start + word.surface.length;
     const isAbbreviation = ABBREVIATIONS.has(word.key);
-    if (form === word.key || (isAbbreviation && word.chosen.entry.lemma !== 'usted')) continue;
+    if (form === word.key || (isAbbreviation && word.chosen.lemma !== 'usted')) continue;
     const model = isAbbreviation && word.gap !== 'opening' ? word.key : word.surface;
     modern += sentence.slice(copied, word.start) + inCaseOf(model, form);
     // Translators take the point of Vd. for a full stop.

@@ -1,4 +1,4 @@
-import type { Role } from './roles';
+import { ROLES, type Role } from './roles';
 import type { Candidate } from './word';
 
 /** How much likelier than chance each role is to come next, as a logarithm. */
@@ -18,7 +18,14 @@ const NOUN_PHRASE: Row = {
   adverb: -4,
   otherwise: -8,
 };
-const ARTICLE: Row = { ...NOUN_PHRASE, relative: 0.5, of: -2, pronoun: -1, infinitive: -2 };
+const ARTICLE: Row = {
+  ...NOUN_PHRASE,
+  relative: 0.5,
+  of: -2,
+  not: -2,
+  pronoun: -1,
+  infinitive: -2,
+};
 const PREPOSITION: Row = {
   article: 1,
   neuter: 1,
@@ -261,9 +268,17 @@ const DISAGREEMENT = -5;
 /** An adjective after a noun may belong to an earlier one: ojos de mujer hermosos. */
 const LOOSE_DISAGREEMENT = -2.5;
 
-export function affinity(before: Role, after: Role): number {
-  const row = AFFINITIES[before] ?? ANYTHING;
-  return row[after] ?? row.otherwise;
+/** The same table by role number, which is several times quicker to read. */
+const MATRIX = Float64Array.from(
+  ROLES.flatMap((before) => {
+    const row = AFFINITIES[before] ?? ANYTHING;
+    return ROLES.map((after) => row[after] ?? row.otherwise);
+  }),
+);
+
+/** Takes indexes into `ROLES`. */
+export function affinity(before: number, after: number): number {
+  return MATRIX[before * ROLES.length + after] ?? 0;
 }
 
 export function agree(first: Candidate, second: Candidate): boolean {
@@ -281,7 +296,7 @@ export function agree(first: Candidate, second: Candidate): boolean {
 
 /** How well two readings sit side by side. */
 export function linkScore(before: Candidate, after: Candidate): number {
-  const score = affinity(before.roleAhead, after.role);
+  const score = affinity(before.roleAheadIndex, after.roleIndex);
   const isAdjectival = after.role === 'adjective' || after.role === 'participle';
   if (!isAdjectival && after.role !== 'noun') return score;
   if (MODIFIERS.has(before.roleAhead)) return agree(before, after) ? score : score + DISAGREEMENT;

@@ -1,6 +1,5 @@
 import { bandOfRank } from '@glosa/core/frequency';
 import { normalizeWord } from '@glosa/core/text';
-import { LRUCache } from 'lru-cache';
 
 import { createEntry, hasCue } from '../dictionary/entry';
 import { isFigure } from '../morphology/figures';
@@ -8,7 +7,7 @@ import { inflection } from '../morphology/inflection';
 import type { Parse, ParseWord } from '../morphology/word-parser';
 import { hasAccent, stripAccents } from '../text/accents';
 import { isCapitalized } from '../text/tokens';
-import { classNamesOf, roleAheadOf, roleOf } from './roles';
+import { classNamesOf, roleAheadOf, roleOf, ROLES } from './roles';
 import type { Candidate, Word } from './word';
 
 /** All that a word's spelling says before its sentence is looked at. */
@@ -16,7 +15,7 @@ type Candidates = Pick<Word, 'key' | 'candidates' | 'chosen' | 'isKnownName'>;
 
 export type FindCandidates = (surface: string) => Candidates;
 
-const CACHED_WORDS = 40_000;
+const CACHED_WORDS = 50_000;
 /** On the scale of a parse's weight: a listed name is as likely as a common noun. */
 const KNOWN_NAME_WEIGHT = 5.5;
 const OTHER_NAME_WEIGHT = -0.5;
@@ -25,31 +24,38 @@ const ROMAN_NUMERAL_WEIGHT = 8;
 
 /** Written out field by field: a spread gives objects of many shapes, which slows the tagger. */
 export function toCandidate(parse: Parse): Candidate {
-  const { entry, standard, share, tense, person, plural, suffix, pronouns, form, band, weight } =
-    parse;
+  const { entry } = parse;
+  const { lemma, pos, senses } = entry;
   // El cura and la cura are one entry, so either article agrees with it.
-  const hasBothGenders = entry.senses.some((sense) => hasCue(sense, 'm') || hasCue(sense, 'f'));
-  const gender = hasBothGenders ? null : parse.gender;
-  const needsCue =
-    entry.isOwn && !hasBothGenders && entry.senses.every(({ cues }) => cues.length > 0);
-  const [role, roleAhead] = [roleOf(parse), roleAheadOf(parse)];
+  const hasBothGenders =
+    pos === 'noun' && senses.some((sense) => hasCue(sense, 'm') || hasCue(sense, 'f'));
+  const uncued = senses.find(({ cues }) => cues.length === 0);
+  const role = roleOf(parse);
+  const roleAhead = roleAheadOf(parse) ?? role;
   return {
-    entry,
-    standard,
-    share,
-    tense,
-    person,
-    gender,
-    plural,
-    suffix,
-    pronouns,
-    form,
-    band,
-    weight,
+    lemma,
+    pos,
+    form: parse.form,
+    standard: parse.standard,
     role,
     roleAhead,
+    roleIndex: ROLES.indexOf(role),
+    roleAheadIndex: ROLES.indexOf(roleAhead),
+    weight: parse.weight,
+    tense: parse.tense,
+    person: parse.person,
+    gender: hasBothGenders ? null : parse.gender,
+    plural: parse.plural,
+    band: parse.band,
+    hasCues: senses.some(({ cues }) => cues.length > 0),
+    needsCue: entry.isOwn && !hasBothGenders && !uncued,
+    defaultSense: (uncued ?? senses[0])?.id ?? null,
+    isVocabulary: pos !== 'name' && !isFigure(entry),
     classNames: classNamesOf(role, parse),
-    needsCue,
+    entry,
+    share: parse.share,
+    suffix: parse.suffix,
+    pronouns: parse.pronouns,
   };
 }
 
@@ -96,7 +102,7 @@ export function createCandidateFinder(
   personalNames: Set<string>,
 ): FindCandidates {
   const plainNames = new Set([...personalNames].map((name) => stripAccents(name.toLowerCase())));
-  const cache = new LRUCache<string, Candidates>({ max: CACHED_WORDS });
+  const cache = new Map<string, Candidates>();
 
   function find(surface: string): Candidates {
     const key = normalizeWord(surface);
@@ -112,7 +118,10 @@ export function createCandidateFinder(
 
   return (surface) => {
     let found = cache.get(surface);
-    if (!found) cache.set(surface, (found = find(surface)));
+    if (found) return found;
+    if (cache.size >= CACHED_WORDS) cache.clear();
+    found = find(surface);
+    cache.set(surface, found);
     return found;
   };
 }

@@ -30,10 +30,10 @@ function keepsItsMeaning({ entry, role }: Candidate): boolean {
 function continuesPhrase(before: Word, candidate: Candidate): boolean {
   const { chosen } = before;
   if (!candidate.entry.isOwn || candidate.suffix || !agree(chosen, candidate)) return false;
-  if (TITLES.has(chosen.entry.lemma) && chosen.entry.lemma !== 'santo') return false;
+  if (TITLES.has(chosen.lemma) && chosen.lemma !== 'santo') return false;
   if (candidate.role === 'adjective' && chosen.role === 'noun') return true;
   const isModifier =
-    chosen.entry.pos === 'determiner' ||
+    chosen.pos === 'determiner' ||
     chosen.roleAhead === 'article' ||
     chosen.roleAhead === 'al' ||
     (chosen.role === 'adjective' && isCapitalized(before.surface));

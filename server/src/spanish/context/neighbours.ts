@@ -9,7 +9,7 @@ const CLOSE_REACH = 3;
 const CLAUSE_REACH = 6;
 
 function isNamed({ chosen }: Word, names: Names): boolean {
-  return names.has(chosen.entry.lemma) || (chosen.form !== '' && names.has(chosen.standard));
+  return names.has(chosen.lemma) || (chosen.form !== '' && names.has(chosen.standard));
 }
 
 /** Al is a to the word before it and el to the word after. */
@@ -21,7 +21,7 @@ function matches(word: Word, names: Names, direction: Direction): boolean {
 }
 
 export function isDeterminer(word: Word | undefined): boolean {
-  const pos = word?.chosen.entry.pos;
+  const pos = word?.chosen.pos;
   return pos === 'determiner' || pos === 'numeral';
 }
 

@@ -4,42 +4,44 @@ import type { Inflection } from '../morphology/inflection';
 import { wordSet } from '../text/word-set';
 
 /** Word classes, cut finely enough to say which may follow which. */
-export type Role =
-  | 'opening'
-  | 'comma'
-  | 'article'
-  | 'neuter'
-  | 'determiner'
-  | 'quantifier'
-  | 'all'
-  | 'numeral'
-  | 'noun'
-  | 'name'
-  | 'title'
-  | 'adjective'
-  | 'subject'
-  | 'clitic'
-  | 'pronoun'
-  | 'finite'
-  | 'command'
-  | 'infinitive'
-  | 'gerund'
-  | 'participle'
-  | 'verb'
-  | 'haber'
-  | 'copula'
-  | 'adverb'
-  | 'degree'
-  | 'not'
-  | 'preposition'
-  | 'of'
-  | 'al'
-  | 'and'
-  | 'conjunction'
-  | 'relative'
-  | 'interjection';
+export const ROLES = [
+  'opening',
+  'comma',
+  'article',
+  'neuter',
+  'determiner',
+  'quantifier',
+  'all',
+  'numeral',
+  'noun',
+  'name',
+  'title',
+  'adjective',
+  'subject',
+  'clitic',
+  'pronoun',
+  'finite',
+  'command',
+  'infinitive',
+  'gerund',
+  'participle',
+  'verb',
+  'haber',
+  'copula',
+  'adverb',
+  'degree',
+  'not',
+  'preposition',
+  'of',
+  'al',
+  'and',
+  'conjunction',
+  'relative',
+  'interjection',
+] as const;
+export type Role = (typeof ROLES)[number];
 
-const ROLES: Record<PartOfSpeech, Role> = {
+const PLAIN_ROLES: Record<PartOfSpeech, Role> = {
   noun: 'noun',
   verb: 'finite',
   adjective: 'adjective',
@@ -83,12 +85,13 @@ export function roleOf({ entry: { lemma, pos }, tense, pronouns }: Inflection): 
   // A verb that carries its pronouns opens its clause, as a command does.
   if (tense === 'imp' || pronouns.length > 0) return 'command';
   return (
-    SPECIAL_ROLES.find(([each, lemmas]) => each === pos && lemmas.has(lemma))?.[2] ?? ROLES[pos]
+    SPECIAL_ROLES.find(([each, lemmas]) => each === pos && lemmas.has(lemma))?.[2] ??
+    PLAIN_ROLES[pos]
   );
 }
 
-/** The part that it plays towards the word after it. */
-export function roleAheadOf(form: Inflection): Role {
+/** The part that it plays towards the word after it, where that is another. */
+export function roleAheadOf(form: Inflection): Role | null {
   const { lemma, pos } = form.entry;
   if (pos === 'verb') {
     if (lemma === 'haber' && form.standard !== 'hay') return 'haber';
@@ -96,7 +99,7 @@ export function roleAheadOf(form: Inflection): Role {
     return form.tense === 'part' ? 'participle' : 'verb';
   }
   if (lemma === 'al') return 'al';
-  return ENDS_IN_DETERMINER.has(lemma) ? 'article' : roleOf(form);
+  return ENDS_IN_DETERMINER.has(lemma) ? 'article' : null;
 }
 
 const CLASS_NAMES: Partial<Record<Role, string[]>> = {

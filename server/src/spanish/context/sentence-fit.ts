@@ -12,7 +12,7 @@ function parallelScore(words: Word[], index: number, candidate: Candidate): numb
   const isListed = words[index]?.gap === 'comma';
   const isJoined = wordBefore(words, index)?.chosen.role === 'and';
   const partner = isJoined || isListed ? words[index - (isJoined ? 2 : 1)]?.chosen : undefined;
-  if (partner?.role !== candidate.role || !isContentWord(candidate.entry)) return 0;
+  if (partner?.role !== candidate.role || !isContentWord(candidate)) return 0;
   const isAlike =
     partner.role === 'noun' || (partner.person === candidate.person && agree(partner, candidate));
   return isAlike ? (isJoined ? 1.2 : 0.5) : 0;
@@ -20,7 +20,7 @@ function parallelScore(words: Word[], index: number, candidate: Candidate): numb
 
 /** An adjective with no noun to lean on is likelier a noun itself: la política, a mi amigo. */
 function strandedScore(words: Word[], index: number, adjective: Candidate): number {
-  const before = wordBefore(words, index)?.chosen.entry.pos;
+  const before = wordBefore(words, index)?.chosen.pos;
   const next = wordAfter(words, index)?.candidates ?? [];
   if (next.some((noun) => (noun.role === 'noun' || noun.role === 'name') && agree(adjective, noun)))
     return 0;
@@ -48,7 +48,7 @@ function cueScore(words: Word[], index: number, reading: Candidate): number {
 
 /** What the sentence says for a reading, beyond the classes of its two neighbours. */
 export function sentenceFit(words: Word[], index: number, candidate: Candidate): number {
-  if (!isContentWord(candidate.entry) && !candidate.needsCue) return 0;
+  if (!isContentWord(candidate) && !candidate.needsCue) return 0;
   const { person, role } = candidate;
   return (
     (person ? verbFit(words, index, candidate, person) : 0) +

@@ -1,18 +1,23 @@
 import { affinity, linkScore } from './affinities';
+import { ROLES } from './roles';
 import { sentenceFit } from './sentence-fit';
 import type { Candidate, Word } from './word';
 
 /** The best run of readings that ends with `candidate`. */
 type Path = { candidate: Candidate; score: number; previous: Path | null };
 
+const OPENING = ROLES.indexOf('opening');
+const COMMA = ROLES.indexOf('comma');
+
 function stepScore(before: Candidate, word: Word, candidate: Candidate): number {
   if (word.gap === 'space') return linkScore(before, candidate);
-  return affinity(before.roleAhead, word.gap) + affinity(word.gap, candidate.role);
+  const pause = word.gap === 'comma' ? COMMA : OPENING;
+  return affinity(before.roleAheadIndex, pause) + affinity(pause, candidate.roleIndex);
 }
 
 function extend(paths: Path[], word: Word, candidate: Candidate, fit: number): Path {
   let previous: Path | null = null;
-  let best = paths.length === 0 ? affinity('opening', candidate.role) : -Infinity;
+  let best = paths.length === 0 ? affinity(OPENING, candidate.roleIndex) : -Infinity;
   for (const path of paths) {
     const isForced = paths.length === 1 && word.candidates.length === 1;
     const score = isForced ? 0 : path.score + stepScore(path.candidate, word, candidate);
@@ -31,7 +36,7 @@ export function chooseReadings(words: Word[]): void {
     const isAmbiguous = word.candidates.length > 1;
     paths = word.candidates.map((candidate) => {
       const fit = isAmbiguous ? candidate.weight + sentenceFit(words, index, candidate) : 0;
-      const ending = index === words.length - 1 ? affinity(candidate.roleAhead, 'opening') : 0;
+      const ending = index === words.length - 1 ? affinity(candidate.roleAheadIndex, OPENING) : 0;
       return extend(paths, word, candidate, fit + ending);
     });
   });

@@ -1,5 +1,10 @@
 import { wordSet } from '../text/word-set';
-import { REFLEXIVE_PRONOUNS, sharesFirstAndThird, type Person } from '../verbs/tenses';
+import {
+  isSubjunctive,
+  REFLEXIVE_PRONOUNS,
+  sharesFirstAndThird,
+  type Person,
+} from '../verbs/tenses';
 import type { Role } from './roles';
 import {
   wordAfter,
@@ -29,6 +34,7 @@ const SUBJUNCTIVE_TRIGGERS = wordSet(
 );
 const CLAUSE_REACH = 12;
 const CLAUSE_OPENERS = new Set<Role>(['and', 'conjunction', 'relative']);
+const SUBJECT_STARTS = new Set<Role>(['article', 'determiner', 'name', 'title', 'subject']);
 const SUBJECT_ENDS = new Set<Role>(['noun', 'name', 'adjective', 'subject']);
 
 function subjectScore(subject: Word | undefined, verb: Candidate): number {
@@ -64,6 +70,14 @@ function scanClause(
 /** A clause has one finite verb. In el pato nada solo, only nada can be it. */
 function clauseScore(words: Word[], index: number, verb: Candidate): number {
   const behind = scanClause(words, index, -1);
+  // Lo que quería era dormir.
+  if (
+    behind === 'verb' &&
+    verb.lemma === 'ser' &&
+    !isSubjunctive(verb.tense) &&
+    wordBefore(words, index)?.chosen.person
+  )
+    return 1.5;
   if (behind === 'verb' || scanClause(words, index, 1) === 'verb') return -1.5;
   const before = wordBefore(words, index)?.chosen;
   const next = wordAfter(words, index)?.chosen.role;
@@ -72,7 +86,14 @@ function clauseScore(words: Word[], index: number, verb: Candidate): number {
     !words.slice(index + 1, index + CLAUSE_REACH).some(({ chosen }) => chosen.person);
   if (before && SUBJECT_ENDS.has(before.role)) {
     if (verb.person !== (before.plural ? '3p' : '3s') || verb.tense === 'subj') return 0.5;
-    return isOnlyVerb ? 6 : behind === 'edge' ? 2.5 : 1;
+    // Fragments such as Primera parte or Qué lugar para vivir have no subject and need no verb.
+    if (
+      behind !== 'edge' ||
+      !SUBJECT_STARTS.has(words[0]?.chosen.role ?? 'noun') ||
+      words[0]?.key === 'qué'
+    )
+      return 0.5;
+    return isOnlyVerb && next !== 'degree' ? 6 : 2.5;
   }
   const opensSentence =
     behind === 'edge' && next && next !== 'of' && next !== 'adjective' && next !== 'relative';
@@ -88,7 +109,7 @@ export function verbFit(words: Word[], index: number, verb: Candidate, person: P
   ) {
     start -= 1;
   }
-  const isGoverned = start > 0 && wordBefore(words, start - 1)?.chosen.entry.pos === 'preposition';
+  const isGoverned = start > 0 && wordBefore(words, start - 1)?.chosen.pos === 'preposition';
   const hasWrongPronoun =
     wordBefore(words, index)?.key === 'se' && REFLEXIVE_PRONOUNS[person] !== 'se';
   return (

@@ -1,16 +1,25 @@
+import type { Entry } from '../dictionary/entry';
 import type { Parse } from '../morphology/word-parser';
 import type { WrittenWord } from '../text/tokens';
 import type { Role } from './roles';
 
-/** A reading with the part that it plays towards the words on each side. */
-export type Candidate = Parse & {
-  role: Role;
-  roleAhead: Role;
-  /** What a cue may call it, besides its form and its lemma. */
-  classNames: readonly string[];
-  /** Every sense of its entry has cues. */
-  needsCue: boolean;
-};
+/** A reading with all that the tagger asks of it worked out once, and close at hand. */
+export type Candidate = Parse &
+  Pick<Entry, 'lemma' | 'pos'> & {
+    role: Role;
+    roleAhead: Role;
+    roleIndex: number;
+    roleAheadIndex: number;
+    /** What a cue may call it, besides its form and its lemma. */
+    classNames: readonly string[];
+    hasCues: boolean;
+    /** Its sense when no cue holds. */
+    defaultSense: string | null;
+    /** Not a name or a figure. */
+    isVocabulary: boolean;
+    /** Every sense of its entry has cues. */
+    needsCue: boolean;
+  };
 
 /** A word of a sentence that is being analysed. */
 export type Word = WrittenWord & {

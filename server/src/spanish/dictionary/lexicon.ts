@@ -2,6 +2,7 @@ import { bandOfRank } from '@glosa/core/frequency';
 import type { PartOfSpeech } from '@glosa/core/translation';
 
 import { stripAccents } from '../text/accents';
+import { stemsOf } from '../verbs/conjugator';
 import { isContentWord, type Entry, type EntrySense } from './entry';
 import type { LearnerDictionary } from './learner-dictionary';
 import { Multimap } from './multimap';
@@ -13,7 +14,7 @@ export type FindEntries = (plain: string) => readonly Entry[];
 /** The learner's dictionary with Wiktionary behind it. */
 export type Lexicon = {
   find: FindEntries;
-  /** Takes an infinitive without its last two letters. */
+  /** Takes any stem of a verb: pens, piens. */
   findVerbs: FindEntries;
   /** Wiktionary's senses for one of our own entries. */
   furtherSenses(entry: Entry): EntrySense[];
@@ -23,7 +24,6 @@ export type Lexicon = {
 };
 
 const NO_ENTRIES: readonly Entry[] = [];
-const INFINITIVE_ENDINGS = ['ar', 'er', 'ir'];
 /** Speech counts for less than the catalog, but makes teléfono a common word. */
 const MODERN_RANK_FACTOR = 2;
 
@@ -35,7 +35,11 @@ function baseFrequency(entry: Entry): number {
 
 function rankLemmas(frequencies: string[][], modernRanking: string[]): Map<string, number> {
   const ranks = new Map<string, number>();
-  for (const [lemma = ''] of frequencies) if (!ranks.has(lemma)) ranks.set(lemma, ranks.size + 1);
+  let rank = 0;
+  for (const [lemma = ''] of frequencies) {
+    // An expression shares the rank of the word before it in the list.
+    if (!ranks.has(lemma)) ranks.set(lemma, lemma.includes(' ') ? rank : ++rank);
+  }
   modernRanking.forEach((lemma, index) => {
     ranks.set(lemma, Math.min(ranks.get(lemma) ?? Infinity, (index + 1) * MODERN_RANK_FACTOR));
   });
@@ -63,28 +67,32 @@ export function createLexicon(dictionary: LearnerDictionary, reference: Referenc
 
   const ownEntry = (lemma: string, pos: PartOfSpeech) =>
     own.get(stripAccents(lemma)).find((entry) => entry.lemma === lemma && entry.pos === pos);
-  const findInReference = (plain: string) =>
-    reference?.find(plain, (lemma, pos) => ownEntry(lemma, pos)?.senses[0]?.english) ?? [];
+  const ownMeaning = (lemma: string, pos: PartOfSpeech) => ownEntry(lemma, pos)?.senses[0]?.english;
 
   const lemmas = [...own.keys(), ...(reference?.lemmas ?? [])];
   const find = lazyIndex(lemmas, (plain) => [
     ...own.get(plain),
-    ...findInReference(plain).filter(({ lemma, pos }) => !ownEntry(lemma, pos)),
+    ...(reference?.find(plain, (lemma, pos) => !ownEntry(lemma, pos), ownMeaning) ?? []),
   ]);
-  const verbStems = lemmas
-    .filter((lemma) => /[aei]r$/.test(lemma))
-    .map((verb) => verb.slice(0, -2));
+  const infinitives = new Multimap<string>();
+  for (const verb of new Set(lemmas.filter((lemma) => /^\S*[aei]r$/.test(lemma)))) {
+    for (const stem of stemsOf(verb)) infinitives.add(stem, verb);
+  }
 
   return {
     find,
-    findVerbs: lazyIndex(verbStems, (stem) =>
-      INFINITIVE_ENDINGS.flatMap((ending) => find(stem + ending)).filter(
-        ({ pos }) => pos === 'verb',
-      ),
+    findVerbs: lazyIndex(infinitives.keys(), (stem) =>
+      infinitives
+        .get(stem)
+        .flatMap(find)
+        .filter(({ pos }) => pos === 'verb'),
     ),
-    furtherSenses: ({ lemma, pos }) =>
-      findInReference(stripAccents(lemma)).find((each) => each.lemma === lemma && each.pos === pos)
-        ?.senses ?? [],
+    furtherSenses: (entry) =>
+      reference?.find(
+        stripAccents(entry.lemma),
+        (lemma, pos) => lemma === entry.lemma && pos === entry.pos,
+        ownMeaning,
+      )[0]?.senses ?? [],
     frequency: (entry) => (counts.get(`${entry.lemma} ${entry.pos}`) ?? 0) + baseFrequency(entry),
     band: (lemma) => bandOfRank(ranks.get(lemma) ?? null),
   };

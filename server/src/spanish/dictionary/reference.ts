@@ -11,6 +11,7 @@ import { Multimap } from './multimap';
 import { openSenseList, openStarDict, type DefinitionSource } from './wiktionary-files';
 import { toSenses, type Definition } from './wiktionary-senses';
 
+type IsWanted = (lemma: string, pos: PartOfSpeech) => boolean;
 type MeaningOf = (lemma: string, pos: PartOfSpeech) => string | undefined;
 
 /** The downloaded dictionaries that stand behind our own. */
@@ -18,7 +19,7 @@ export type Reference = {
   /** Without accents. */
   lemmas: string[];
   /** Takes a lemma without accents. `ownMeaning` resolves "synonym of" and the like. */
-  find(plain: string, ownMeaning: MeaningOf): Entry[];
+  find(plain: string, isWanted: IsWanted, ownMeaning: MeaningOf): Entry[];
   /** Lemmas of modern spoken Spanish, commonest first. */
   modernRanking: string[];
 };
@@ -65,11 +66,12 @@ function indexSources(
   }
 
   /** A later source answers only for words that the earlier ones lack. */
-  function entriesOf(lemma: string, meaningOf: MeaningOf): Entry[] {
+  function entriesOf(lemma: string, isWanted: IsWanted, meaningOf: MeaningOf): Entry[] {
     for (const source of sources) {
       const definitions = withPronominal(source, lemma);
-      if (definitions.length === 0) continue;
-      const entries = [...new Set(definitions.map(({ pos }) => pos))].flatMap((pos) => {
+      const classes = new Set(definitions.map(({ pos }) => pos));
+      const wanted = [...classes].filter((pos) => isWanted(lemma, pos));
+      const entries = wanted.flatMap((pos) => {
         const senses = toSenses(
           definitions.filter((each) => each.pos === pos),
           (target) => meaningOf(target, pos),
@@ -77,20 +79,21 @@ function indexSources(
         const traits = pos === 'noun' ? nounTraits(genders.get(lemma)) : {};
         return senses.length > 0 ? [createEntry(lemma, pos, { ...traits, senses })] : [];
       });
-      if (entries.length > 0) return entries;
+      if (entries.length > 0 || wanted.length < classes.size) return entries;
     }
     return [];
   }
 
   return {
     lemmas,
-    find: (plain, ownMeaning) =>
+    find: (plain, isWanted, ownMeaning) =>
       [...new Set([plain, ...accented.get(plain)])].flatMap((lemma) =>
         entriesOf(
           lemma,
+          isWanted,
           (target, pos) =>
             ownMeaning(target, pos) ??
-            entriesOf(target, ownMeaning).find((entry) => entry.pos === pos)?.senses[0]?.english,
+            entriesOf(target, (_, each) => each === pos, ownMeaning)[0]?.senses[0]?.english,
         ),
       ),
   };

@@ -11,7 +11,6 @@ export function parseExpression(key: string, index: PatternIndex, parseWord: Par
   const spellings = keys.map(
     (word, at) => new Set([word, ...(parses[at] ?? []).map(({ standard }) => standard)]),
   );
-  const likeliest = parses.flatMap((each) => each.slice(0, 1));
 
   const patternsFrom = (first: string, isVerb: boolean) =>
     [...(spellings[1] ?? [])]
@@ -23,11 +22,11 @@ export function parseExpression(key: string, index: PatternIndex, parseWord: Par
 
   const fixed = [...(spellings[0] ?? [])]
     .flatMap((first) => patternsFrom(first, false))
-    .map((pattern) => parseOf(pattern, null, likeliest));
+    .map((pattern) => parseOf(pattern, null));
   const conjugated = (parses[0] ?? [])
     .filter(({ tense }) => tense)
     .flatMap((verb) =>
-      patternsFrom(verb.entry.lemma, true).map((pattern) => parseOf(pattern, verb, likeliest)),
+      patternsFrom(verb.entry.lemma, true).map((pattern) => parseOf(pattern, verb)),
     );
   return [...fixed, ...conjugated];
 }

@@ -24,33 +24,38 @@ function runsOn(words: Word[], last: number): boolean {
   return end?.role === 'adjective' && next?.role === 'noun' && agree(end, next);
 }
 
+const fixedReadings = new WeakMap<Pattern, Candidate>();
+
+function readingOf(pattern: Pattern, head: Candidate): Candidate {
+  if (pattern.entry.pos === 'verb') return toCandidate(parseOf(pattern, head));
+  const reading = fixedReadings.get(pattern) ?? toCandidate(parseOf(pattern, null));
+  fixedReadings.set(pattern, reading);
+  return reading;
+}
+
 /** Matches a pattern whose first part is at `first` and whose other parts start at `second`. */
 function match(
   words: Word[],
   pattern: Pattern,
   head: Candidate,
-  [first, second]: [number, number],
+  first: number,
+  second: number,
 ): FoundExpression | null {
   const { entry, parts } = pattern;
+  const last = second + parts.length - 2;
   const tokens = [first];
-  for (const part of parts.slice(1)) {
-    const at = second + tokens.length - 1;
+  for (let at = second; at <= last; at += 1) {
     const word = wordAfter(words, at - 1);
-    if (word?.key !== part && word?.chosen.standard !== part) return null;
+    const part = parts[tokens.length];
+    if (!word || (word.key !== part && word.chosen.standard !== part)) return null;
     tokens.push(at);
   }
-  const last = second + parts.length - 2;
   if (entry.pos === 'adverb' && runsOn(words, last)) return null;
 
-  const parse = parseOf(
-    pattern,
-    entry.pos === 'verb' ? head : null,
-    tokens.flatMap((at) => words[at]?.chosen ?? []),
-  );
-  const reading = toCandidate(parse);
+  const reading = readingOf(pattern, head);
   if (entry.isPronominal && !isReflexive(words, first, reading)) return null;
   const sense = fittingSense({ words, first, last, reading });
-  return sense ? { tokens, parse, sense } : null;
+  return sense ? { tokens, parse: reading, sense } : null;
 }
 
 function matchesFrom(
@@ -64,10 +69,12 @@ function matchesFrom(
   for (let second = first + 1; second <= first + 1 + MAX_ASIDES; second += 1) {
     const word = wordAfter(words, second - 1);
     if (!word) break;
-    const written = bySecond.get(word.key);
-    for (const pattern of written.length > 0 ? written : bySecond.get(word.chosen.standard)) {
+    const { key, chosen } = word;
+    const asWritten = bySecond.get(key);
+    const isRespelled = asWritten.length === 0 && chosen.standard !== key;
+    for (const pattern of isRespelled ? bySecond.get(chosen.standard) : asWritten) {
       if ((pattern.entry.pos === 'verb') !== isVerb) continue;
-      const expression = match(words, pattern, head, [first, second]);
+      const expression = match(words, pattern, head, first, second);
       if (expression) found.push(expression);
     }
     if (!isVerb || !mayInterrupt(word)) break;
@@ -82,9 +89,9 @@ const rank = ({ tokens, parse }: FoundExpression) =>
 export function findExpressions(words: Word[], index: PatternIndex): FoundExpression[] {
   const found: FoundExpression[] = [];
   words.forEach(({ key, chosen }, first) => {
-    const fixed = index.get(chosen.standard) ?? index.get(key);
+    const fixed = index.get(chosen.standard);
     if (fixed) found.push(...matchesFrom(words, first, chosen, fixed, false));
-    const conjugated = chosen.tense && index.get(chosen.entry.lemma);
+    const conjugated = chosen.tense && index.get(chosen.lemma);
     if (conjugated) found.push(...matchesFrom(words, first, chosen, conjugated, true));
   });
   if (found.length < 2) return found;

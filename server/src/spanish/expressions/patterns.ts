@@ -1,6 +1,7 @@
 import type { Entry } from '../dictionary/entry';
+import type { Lexicon } from '../dictionary/lexicon';
 import { Multimap } from '../dictionary/multimap';
-import { formCode, inflection } from '../morphology/inflection';
+import { formCode, inflection, type Inflection } from '../morphology/inflection';
 import { pluralsOf } from '../morphology/nominal-forms';
 import type { Parse } from '../morphology/word-parser';
 import { CONTRACTIONS } from '../text/contractions';
@@ -10,6 +11,7 @@ export type Pattern = {
   entry: Entry;
   parts: string[];
   plural: boolean;
+  band: number;
 };
 
 /** Patterns by their first part, then by their second. */
@@ -32,20 +34,22 @@ function withContraction(pattern: Pattern): Pattern[] {
     : [pattern];
 }
 
-function patternsOf(listed: Entry): Pattern[] {
+function patternsOf(listed: Entry, band: number): Pattern[] {
   const bare = listed.pos === 'verb' ? listed.lemma.replace(/(?<=^\S+r)se /, ' ') : listed.lemma;
   const entry = { ...listed, isPronominal: bare !== listed.lemma };
-  const pattern = { entry, parts: bare.split(' '), plural: false };
+  const pattern = { entry, parts: bare.split(' '), plural: false, band };
   const plurals =
-    entry.pos === 'noun' ? [{ entry, parts: inPlural(pattern.parts), plural: true }] : [];
+    entry.pos === 'noun' ? [{ ...pattern, parts: inPlural(pattern.parts), plural: true }] : [];
   return [pattern, ...plurals.filter(({ parts }) => parts.join(' ') !== bare)].flatMap(
     withContraction,
   );
 }
 
-export function indexPatterns(expressions: Entry[]): PatternIndex {
+export function indexPatterns(expressions: Entry[], lexicon: Lexicon): PatternIndex {
   const index: PatternIndex = new Map();
-  for (const pattern of expressions.flatMap(patternsOf)) {
+  for (const pattern of expressions.flatMap((entry) =>
+    patternsOf(entry, lexicon.band(entry.lemma)),
+  )) {
     const [first = '', second = ''] = pattern.parts;
     const bySecond = index.get(first) ?? new Multimap<Pattern>();
     bySecond.add(second, pattern);
@@ -54,9 +58,8 @@ export function indexPatterns(expressions: Entry[]): PatternIndex {
   return index;
 }
 
-/** The expression in the form that its verb has. It is as rare as its rarest word. */
-export function parseOf({ entry, plural }: Pattern, verb: Parse | null, words: Parse[]): Parse {
-  const form = verb ? { ...verb, entry, standard: '' } : inflection(entry, '', { plural });
-  const band = Math.max(0, ...words.map((word) => word.band));
-  return { ...form, form: formCode(form), band, weight: 0 };
+/** The expression in the form that its verb has. */
+export function parseOf({ entry, plural, band }: Pattern, verb: Inflection | null): Parse {
+  const form = inflection(entry, '', verb ?? { plural });
+  return Object.assign({ form: formCode(form), band, weight: 0 }, form);
 }

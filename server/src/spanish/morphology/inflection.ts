@@ -36,7 +36,7 @@ export function inflection(
     gender: traits.gender ?? null,
     plural: traits.plural ?? null,
     suffix: traits.suffix ?? null,
-    pronouns: NO_PRONOUNS,
+    pronouns: traits.pronouns ?? NO_PRONOUNS,
   };
 }
 

@@ -74,31 +74,7 @@ function indexEndings(): Multimap<Ending> {
 }
 
 const ENDINGS = indexEndings();
-
-const SPELLING_CHANGES: [RegExp, string][] = [
-  [/(?:qu|zc|z)$/, 'c'],
-  [/(?:gu|j)$/, 'g'],
-  [/c$/, 'z'],
-  [/g$/, 'gu'],
-  [/nc$/, 'nqu'],
-  [/y$/, ''],
-];
-const VOWEL_CHANGES: [RegExp, string][] = [
-  [/(?:^ye|ie|i)(?=[^aeiou]*(?:gu)?$)/, 'e'],
-  [/(?:ue|u)(?=[^aeiou]+$)/, 'o'],
-  [/^huel$/, 'ol'],
-  [/(?<=ju|qui)e(?=[gr]$)/, ''],
-];
-
-function undo(stems: string[], changes: [RegExp, string][]): string[] {
-  const all = [...stems];
-  for (const stem of stems) {
-    for (const [changed, original] of changes) {
-      if (changed.test(stem)) all.push(stem.replace(changed, original));
-    }
-  }
-  return all;
-}
+const LONGEST_ENDING = Math.max(...Array.from(ENDINGS.keys(), (ending) => ending.length));
 
 function formsInTense(entry: Entry, tense: Tense, plain: string): Inflection[] {
   const forms = conjugateTense(entry.lemma, tense);
@@ -116,17 +92,14 @@ function formsInTense(entry: Entry, tense: Tense, plain: string): Inflection[] {
   });
 }
 
-/** Guesses infinitives from each possible ending, and keeps those that conjugate to the word. */
+/** Cuts the word at each possible ending, and keeps the verbs that conjugate to it. */
 function conjugatedForms(plain: string, findVerbs: FindEntries): Inflection[] {
   const found: Inflection[] = [];
-  for (let cut = 0; cut < plain.length; cut += 1) {
+  for (let cut = Math.max(0, plain.length - LONGEST_ENDING); cut < plain.length; cut += 1) {
     const endings = ENDINGS.get(plain.slice(cut));
     if (endings.length === 0) continue;
     const stem = plain.slice(0, cut);
-    const regular: Entry[] = [];
-    for (const original of undo(undo([stem], SPELLING_CHANGES), VOWEL_CHANGES)) {
-      regular.push(...findVerbs(original));
-    }
+    const regular = findVerbs(stem);
     for (const { tense, verbClass, rootStem } of endings) {
       for (const entry of rootStem === null ? regular : findVerbs(stem + rootStem)) {
         if (!entry.lemma.endsWith(verbClass)) continue;
@@ -139,7 +112,7 @@ function conjugatedForms(plain: string, findVerbs: FindEntries): Inflection[] {
 }
 
 function agreeingParticiples(plain: string, findVerbs: FindEntries): Inflection[] {
-  const ending = /(?<=[dths])(?:a|as|os)$/.exec(plain)?.[0];
+  const ending = /(?<=[ai]d|[ilrs]t|[ei]ch|pres)(?:a|as|os)$/.exec(plain)?.[0];
   if (!ending) return [];
   return conjugatedForms(`${plain.slice(0, -ending.length)}o`, findVerbs)
     .filter(({ tense }) => tense === 'part')

@@ -22,6 +22,7 @@ export type Parse = Inflection & {
 export type ParseWord = (key: string) => Parse[];
 
 const LONGEST_WORD = 40;
+const LONGEST_SHORT_COMMAND = 6;
 const SHORTEST_GUESS = 4;
 const MISACCENTED_SHARE = 0.01;
 const RESPELLED_SHARE = 0.01;
@@ -45,23 +46,31 @@ export function createWordParser(dictionary: LearnerDictionary, lexicon: Lexicon
     ...suffixedForms(plain, simpleForms),
   ];
 
+  /** Este could be es with te, but a known word is only ever a short command too: vete, dale. */
+  function attachedForms(word: string, plain: string, isKnown: boolean): Inflection[] {
+    if (!isKnown) return formsWithPronouns(plain, findVerbs);
+    if (word.length > LONGEST_SHORT_COMMAND && !/[rd](?:os|[mts]e|l[aeo]s?)$/.test(word)) return [];
+    return formsWithPronouns(plain, findVerbs).filter(
+      ({ tense }) => tense === 'imp' || tense === 'inf',
+    );
+  }
+
   /** Other accents and suffixes are tried only when our dictionary lacks the word as written. */
   function standardForms(word: string): Inflection[] {
     const plain = stripAccents(word);
     const simple = simpleForms(plain).filter(isDistinct);
-    // Este could be es with te, but a word that we know is not read in that literary way.
-    const isKnown = simple.some((form) => isOwn(form) && form.standard === word && !form.tense);
-    const attached = formsWithPronouns(plain, findVerbs).filter(
-      ({ tense, person }) => !isKnown || !person || tense === 'imp',
-    );
-    const forms = [...simple, ...attached];
+    const isKnown = simple.some((form) => isOwn(form) && form.standard === word);
+    const forms = [...simple, ...attachedForms(word, plain, isKnown)];
     const exact = forms.filter(({ standard }) => standard === word);
     if (exact.some((form) => isOwn(form) && form.person !== 'vos')) return exact;
+    const suffixed = suffixedForms(word, simpleForms);
+    // Wiktionary lists only the odd senses of a plain diminutive: pajarito as a bow tie.
+    const isDiminutive = /it[oa]s?$/.test(word) && suffixed.some(isOwn);
     const misaccented = forms.filter((form) => form.standard !== word && form.person !== 'vos');
     return [
-      ...exact,
+      ...exact.map((form) => (isDiminutive && !form.tense ? rarer(form, RESPELLED_SHARE) : form)),
       ...misaccented.map((form) => rarer(form, MISACCENTED_SHARE)),
-      ...suffixedForms(word, simpleForms),
+      ...suffixed,
       ...(exact.length === 0 ? mannerAdverbs(word, withSuffixes) : []),
     ];
   }
@@ -106,7 +115,10 @@ export function createWordParser(dictionary: LearnerDictionary, lexicon: Lexicon
 
   function toParse(form: Inflection): Parse {
     const weight = Math.log(lexicon.frequency(form.entry) * form.share);
-    return { form: formCode(form), band: lexicon.band(form.entry.lemma), weight, ...form };
+    return Object.assign(
+      { form: formCode(form), band: lexicon.band(form.entry.lemma), weight },
+      form,
+    );
   }
 
   return (key) => {

@@ -9,7 +9,7 @@ const plainVowel = (vowel: string) => VOWELS.charAt(MARKED.indexOf(vowel) % VOWE
 
 /** Keeps ñ, which is a letter of its own. */
 export function stripAccents(word: string): string {
-  return word.replace(ANY_MARK, plainVowel);
+  return word.search(ANY_MARK) === -1 ? word : word.replace(ANY_MARK, plainVowel);
 }
 
 export function hasAccent(word: string): boolean {

@@ -4,6 +4,7 @@ import { raisedStem, stressedStem } from './stem-changes';
 import { endingsOf, NO_FORM, type Tense } from './tenses';
 
 const STRONG_PRETERITE = ['e', 'iste', 'o', 'imos', 'isteis', 'ieron'];
+const CHANGING_STEM = /(?:[aeiouíúücgzñ]|ll)$/;
 const STEM_STRESSED_PERSONS = [0, 1, 2, 5];
 
 function beforeE(stem: string): string {
@@ -18,6 +19,7 @@ function beforeAOrO(verb: string, stem: string): string {
 
 /** Spells a stem and an ending so that both keep their sounds. */
 function spell(verb: string, stem: string, ending: string): string {
+  if (!CHANGING_STEM.test(stem)) return stem + ending;
   if (verb.endsWith('ar')) return (/^[eé]/.test(ending) ? beforeE(stem) : stem) + ending;
   const endsInU = /(?:[^gq]u|ü|ú)$/.test(stem);
   const withY = `${stem.replace(/ü$/, 'u')}y`;
@@ -109,4 +111,19 @@ export function conjugateTense(infinitive: string, tense: Tense): string[] {
   const prefix = infinitive.slice(0, -root.length);
   const forms = conjugateRoot(root, tense);
   return prefix ? forms.map((form) => withPrefix(prefix, form)) : forms;
+}
+
+/** Every stem that a regular ending can follow. Takes and gives words without accents. */
+export function stemsOf(infinitive: string): Set<string> {
+  const stems = new Set([
+    infinitive.slice(0, -2),
+    stressedStem(infinitive),
+    raisedStem(infinitive),
+  ]);
+  const spelled = [...stems].flatMap((stem) =>
+    infinitive.endsWith('ar')
+      ? [stem, beforeE(stem)]
+      : [stem, beforeAOrO(infinitive, stem), `${stem}y`],
+  );
+  return new Set(spelled.map(stripAccents));
 }
