@@ -1,15 +1,15 @@
-import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
-
 import type { BookOutline } from '@glosa/core/book';
-import { packChunk } from '@glosa/core/chunk-codec';
 
 import type { Spanish } from '../spanish/types';
-import { chunksOf, spanOf } from './chunking';
+import { analyzeBatch, batchesOf, shareOut } from './batches';
+import { spanOf } from './chunking';
 import { gzipJson } from './gzip-json';
+import type { HelperThreads } from './helper-threads';
 import type { BookSource } from './source';
 import { Tally } from './tally';
 
 const SOURCE_FORMAT = 1;
+const BATCHES_WORTH_SHARING = 4;
 
 /** A book that is ready to store. Its bytes are gzipped JSON, and it can cross threads. */
 export type PreparedBook = {
@@ -22,27 +22,21 @@ export type PreparedBook = {
   lookupKeys: Uint8Array;
 };
 
-export async function prepareBook(source: BookSource, spanish: Spanish): Promise<PreparedBook> {
+export async function prepareBook(
+  source: BookSource,
+  spanish: Spanish,
+  threads?: Pick<HelperThreads, 'enlist'>,
+): Promise<PreparedBook> {
   const keptSource = gzipJson({ ...source, format: SOURCE_FORMAT });
-  const tally = new Tally();
-  const chapters: BookOutline['chapters'] = [];
-  const chunks: BookOutline['chunks'] = [];
-  const packed = [];
-  let end = 0;
+  const batches = batchesOf(source.chapters);
+  const helpers =
+    threads && batches.length >= BATCHES_WORTH_SHARING ? threads.enlist(spanish.version) : [];
+  const analyzed = await shareOut(batches, (batch) => analyzeBatch(batch, spanish), helpers);
 
-  for (const [chapter, { title, blocks }] of source.chapters.entries()) {
-    const wordsBefore = tally.words;
-    for (const chunk of chunksOf(blocks, end, spanish)) {
-      tally.add(chunk.blocks);
-      chunks.push({ chapter, place: chunk.place });
-      // Another thread compresses this chunk while the next is analysed.
-      packed.push(gzipJson(packChunk(chunk.blocks)).then((data) => ({ chapter, data })));
-      await yieldToEventLoop();
-    }
-    chapters.push({ title, place: end, wordCount: tally.words - wordsBefore });
-    end += spanOf(blocks);
-  }
-
+  const chapters = analyzed.flatMap((batch) => batch.chapters);
+  const chunks = analyzed.flatMap((batch) => batch.chunks);
+  const tally = analyzed.reduce((total, batch) => total.merge(batch.counts), new Tally());
+  const end = spanOf(source.chapters.flatMap((chapter) => chapter.blocks));
   return {
     outline: {
       title: source.title,
@@ -52,13 +46,13 @@ export async function prepareBook(source: BookSource, spanish: Spanish): Promise
       wordCount: tally.words,
       bandCounts: tally.bandCounts,
       chapters,
-      chunks,
+      chunks: chunks.map(({ chapter, place }) => ({ chapter, place })),
     },
     sentenceCount: tally.sentences,
     analysisVersion: spanish.version,
     hasReference: spanish.hasReference,
     lookupKeys: await gzipJson(tally.lookupKeys()),
-    chunks: await Promise.all(packed),
+    chunks: chunks.map(({ chapter, data }) => ({ chapter, data })),
     source: await keptSource,
   };
 }

@@ -2,12 +2,15 @@ import type { Block } from '@glosa/core/book';
 import { BAND_COUNT } from '@glosa/core/frequency';
 import { normalizeWord } from '@glosa/core/text';
 
+/** What is left of a tally that has crossed threads. */
+export type Counts = Pick<Tally, 'words' | 'sentences' | 'bandCounts' | 'surfaces'>;
+
 /** Counts a book's sentences and vocabulary as its chunks go by. */
 export class Tally {
   words = 0;
   sentences = 0;
-  readonly bandCounts = new Array<number>(BAND_COUNT).fill(0);
-  private readonly surfaces = new Set<string>();
+  bandCounts = new Array<number>(BAND_COUNT).fill(0);
+  readonly surfaces = new Set<string>();
 
   add(blocks: Block[]): this {
     for (const { tokens, expressions } of blocks.flatMap((block) => block.sentences)) {
@@ -21,6 +24,14 @@ export class Tally {
         this.surfaces.add(expression.tokens.map((index) => tokens[index]?.surface).join(' '));
       }
     }
+    return this;
+  }
+
+  merge({ words, sentences, bandCounts, surfaces }: Counts): this {
+    this.words += words;
+    this.sentences += sentences;
+    this.bandCounts = this.bandCounts.map((count, band) => count + (bandCounts[band] ?? 0));
+    for (const surface of surfaces) this.surfaces.add(surface);
     return this;
   }
 

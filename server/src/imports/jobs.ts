@@ -1,6 +1,7 @@
 import type { Transaction } from 'sequelize';
 import { z } from 'zod';
 
+import { createHelperThreads } from '../books/helper-threads';
 import type { WorkerContext } from '../context';
 import type { Database } from '../db/database';
 import { enqueue, type Jobs } from '../jobs/queue';
@@ -18,9 +19,13 @@ export function enqueueImport(db: Database, id: string, transaction: Transaction
 }
 
 export function importJobs(context: WorkerContext): Jobs {
+  const threads = createHelperThreads(context);
   return {
     // A short story need not wait for someone else's long novel.
     concurrency: 2,
-    tasks: { [TASK]: (payload) => processImport(context, payloadSchema.parse(payload).id) },
+    onStop: threads.stop,
+    tasks: {
+      [TASK]: (payload) => processImport({ ...context, threads }, payloadSchema.parse(payload).id),
+    },
   };
 }

@@ -9,6 +9,8 @@ export type Jobs = {
   concurrency?: number;
   /** Runs once when a worker starts. */
   onStart?(): Promise<void>;
+  /** Runs after its last job, when a worker stops. */
+  onStop?(): Promise<void>;
 };
 
 type Job = {

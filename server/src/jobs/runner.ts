@@ -44,6 +44,7 @@ export async function runJobs(
   return {
     async stop() {
       await Promise.all(runners.map((runner) => runner.stop()));
+      for (const { onStop } of features) await onStop?.();
       await heartbeat.stop();
     },
   };

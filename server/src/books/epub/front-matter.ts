@@ -32,7 +32,10 @@ function isFrontPage(section: Section, { title, author, contents }: Epub): boole
   const file = section.blocks[0]?.anchors.findLast((anchor) => !anchor.includes('#')) ?? '';
   const text = body.map((block) => block.text).join(' ');
   if (FRONT_FILE.test(file) || IMPRINT.test(text) || text === text.toUpperCase()) return true;
-  if (!section.entry && contents.entries.length > 1) return true;
+  // Real contents leave out what comes before the story. A lone entry names just the first page.
+  const isLeadIn =
+    contents.entries.length > 1 ? !section.entry : section.entry && section.blocks[0] === body[0];
+  if (isLeadIn) return true;
   const isUnnamed = !section.entry || [title, author].some((name) => name && keyOf(name) === key);
   return isUnnamed && !body.some((block) => endsSentence(block.text));
 }

@@ -1,4 +1,4 @@
-import { titleFromFileName, checkImportFile } from '@glosa/core/imports';
+import { checkImportFile, titleFromFileName, type FileFault } from '@glosa/core/imports';
 import { collapseSpaces } from '@glosa/core/text';
 
 import type { Spanish } from '../../spanish/types';
@@ -10,7 +10,7 @@ import { readEpub } from './read';
 
 type Inspection = {
   outcome: 'ready' | 'copy-protected' | 'no-text' | 'invalid';
-  reason?: EpubFault['reason'];
+  reason?: FileFault;
   title: string | null;
   author: string | null;
   chapters: { title: string; sentences: string[] }[];

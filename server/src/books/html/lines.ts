@@ -6,9 +6,12 @@ const USUAL_VERSE = 52;
 const INVISIBLE = /[^\P{Cc}\s]|[\p{Cs}\u200b\u2060\ufeff]|\u00ad\s*/gu;
 const LIGATURE = /[\ufb00-\ufb06]/g;
 const SPACES_TO_COLLAPSE = /\s{2,}|[^\S ]/g;
+/** Most lines hold only printable Latin-1 and common punctuation, and need little cleaning. */
+const UNUSUAL = /[^ -~¡-¬®-ÿ–-…]/;
 
 /** A line as it is shown, without soft hyphens and other characters that print nothing. */
 export function cleanLine(text: string): string {
+  if (!UNUSUAL.test(text)) return text.replace(/ {2,}/g, ' ').trim();
   return text
     .replace(INVISIBLE, '')
     .replace(LIGATURE, (ligature) => ligature.normalize('NFKC'))

@@ -1,0 +1,14 @@
+import { Piscina } from 'piscina';
+
+import { createLogger } from '../logger';
+import type { ContentSettings } from '../settings';
+import { loadSpanish } from '../spanish/load';
+import { analyzeBatch, type BatchAnalyzer } from './batches';
+
+// The worker itself has downloaded whatever can be had.
+const settings: ContentSettings = { ...Piscina.workerData, CONTENT_DOWNLOADS: false };
+const spanish = loadSpanish({ settings, logger: createLogger({ LOG_LEVEL: 'error' }) });
+
+export const analysisVersion = async () => (await spanish).version;
+
+export const analyze: BatchAnalyzer = async (batch) => analyzeBatch(batch, await spanish);
