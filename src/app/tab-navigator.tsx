@@ -34,7 +34,7 @@ export function TabNavigator() {
         tabBarAllowFontScaling: false,
         tabBarInactiveTintColor: palette.textSecondary,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: TextStyles.caption,
+        tabBarLabelStyle: { ...TextStyles.caption, fontFamily: 'System' },
         tabBarStyle: { height: TAB_BAR_HEIGHT + bottom, paddingTop: Space.xs },
         tabBarIcon: ({ focused }) => (
           <Icon name={TAB_ICONS[route.name]} color={focused ? 'accent' : 'textSecondary'} />
