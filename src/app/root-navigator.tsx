@@ -13,9 +13,11 @@ import { AboutScreen } from './screens/about-screen';
 import { BookDetailScreen } from './screens/book-detail-screen';
 import { EditWordScreen } from './screens/edit-word-screen';
 import { PaywallScreen } from './screens/paywall-screen';
+import { ProgressScreen } from './screens/progress-screen';
 import { ReaderScreen } from './screens/reader-screen';
 import { ReviewScreen } from './screens/review-screen';
 import { SignInPromptScreen } from './screens/sign-in-prompt-screen';
+import { VocabularyCheckScreen } from './screens/vocabulary-check-screen';
 import { WelcomeScreen } from './screens/welcome-screen';
 import { TabNavigator } from './tab-navigator';
 
@@ -55,10 +57,12 @@ export function RootNavigator() {
               options={{ gestureEnabled: false }}
             />
             <Stack.Screen name="EditWord" component={EditWordScreen} />
+            <Stack.Screen name="Progress" component={ProgressScreen} />
             <Stack.Screen name="About" component={AboutScreen} />
             <Stack.Group
               screenOptions={{ animation: reducedMotion ? 'fade' : 'slide_from_bottom' }}>
               <Stack.Screen name="Review" component={ReviewScreen} />
+              <Stack.Screen name="VocabularyCheck" component={VocabularyCheckScreen} />
               <Stack.Screen name="SignInPrompt" component={SignInPromptScreen} />
               <Stack.Screen name="Paywall" component={PaywallScreen} />
             </Stack.Group>

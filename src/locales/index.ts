@@ -9,6 +9,7 @@ import paywall from './en/paywall.json';
 import reader from './en/reader.json';
 import review from './en/review.json';
 import settings from './en/settings.json';
+import tutor from './en/tutor.json';
 import welcome from './en/welcome.json';
 import words from './en/words.json';
 
@@ -24,6 +25,7 @@ export const english = {
   reader,
   review,
   settings,
+  tutor,
   welcome,
   words,
 };

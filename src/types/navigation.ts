@@ -20,6 +20,8 @@ export type RootParams = {
   /** Practice leaves the schedule alone. A null `bookId` takes words from every book. */
   Review: { practice: { bookId: string | null } } | undefined;
   EditWord: { lemma: string };
+  Progress: undefined;
+  VocabularyCheck: undefined;
   SignInPrompt: { reason: SignInReason };
   Paywall: { reason: PaywallReason };
   About: undefined;

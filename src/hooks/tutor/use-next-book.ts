@@ -1,0 +1,18 @@
+import type { BookOutline } from '@glosa/core/book';
+import { nextBook } from '@glosa/core/vocabulary/fit';
+
+import type { ListedBook } from '@/types/catalog';
+
+import { useListing } from '../use-catalog';
+import { useAccount } from '../use-services';
+import { useStore } from '../use-store';
+import { useVocabulary } from './use-vocabulary';
+
+export function useNextBook(finished: BookOutline): ListedBook | undefined {
+  const positions = useStore(useAccount().positions.all);
+  const vocabulary = useVocabulary();
+  const unread = (useListing()?.books ?? []).filter(
+    ({ id }) => id !== finished.id && positions.get(id)?.percent !== 100,
+  );
+  return vocabulary ? nextBook(unread, finished, vocabulary) : undefined;
+}

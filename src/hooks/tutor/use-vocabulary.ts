@@ -1,0 +1,16 @@
+import type { BookOutline } from '@glosa/core/book';
+import type { Vocabulary } from '@glosa/core/vocabulary/estimate';
+import { fitOf, type Fit } from '@glosa/core/vocabulary/fit';
+
+import { useFocusedStore } from '../use-focused-store';
+import { useAccount } from '../use-services';
+
+/** Null for the moment that it takes to load. */
+export function useVocabulary(): Vocabulary | null {
+  return useFocusedStore(useAccount().tutor.vocabulary);
+}
+
+export function useFit(book: Pick<BookOutline, 'bandCounts'>): Fit | null {
+  const vocabulary = useVocabulary();
+  return vocabulary && fitOf(vocabulary, book);
+}
