@@ -94,6 +94,15 @@ test('a second phone whose store knows nothing is premium too', async () => {
   expect(isActive(second)).toBe(true);
 });
 
+test('Restore finds a subscription that the store did not volunteer', async () => {
+  const customer = randomUUID();
+  const phone = await phoneOf(await api.signUp(), { customer });
+  phone.device.billing.getEntitlement = async () => null;
+  expect(await phone.account.premium.restore()).toBe('nothing');
+  store.purchase(customer, 'year');
+  expect(await phone.account.premium.restore()).toBe('active');
+});
+
 test('another account on the same store account is told whose it is', async () => {
   const other = await phoneOf(await api.signUp(), await subscriber());
   expect(await other.account.premium.restore()).toBe('proof-taken');
