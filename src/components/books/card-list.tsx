@@ -9,16 +9,18 @@ import { showFailure } from '@/services/failure';
 
 // By default the list holds on to the rows in view, which hides a new first row.
 const FOLLOW_THE_TOP = { disabled: true };
+/** The list works out a place for every item that it is given, so it gets more only when needed. */
+const FIRST_ITEMS = 50;
 
 type CardListProps<Item> = Pick<
   FlashListProps<Item>,
-  | 'data'
   | 'renderItem'
   | 'keyExtractor'
   | 'ListHeaderComponent'
   | 'ListFooterComponent'
   | 'ListEmptyComponent'
 > & {
+  data: Item[];
   onPull(): Promise<unknown>;
   /** The list returns to its top whenever this changes. */
   view?: unknown;
@@ -29,10 +31,12 @@ function Gap() {
 }
 
 /** A tab's list of cards, of any length, that is pulled down to refresh. */
-export function CardList<Item>({ onPull, view, ...rows }: CardListProps<Item>) {
+export function CardList<Item>({ data, onPull, view, ...rows }: CardListProps<Item>) {
   const palette = usePalette();
   const list = useRef<FlashListRef<Item>>(null);
   const [refreshing, setRefreshing] = useState(false);
+  const [reached, setReached] = useState({ view, count: FIRST_ITEMS });
+  const count = reached.view === view ? reached.count : FIRST_ITEMS;
 
   useScrollToTop(list);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [view]);
@@ -46,6 +50,9 @@ export function CardList<Item>({ onPull, view, ...rows }: CardListProps<Item>) {
   return (
     <FlashList
       ref={list}
+      data={data.slice(0, count)}
+      onEndReached={() => count < data.length && setReached({ view, count: count * 2 })}
+      onEndReachedThreshold={3}
       contentContainerStyle={styles.content}
       ItemSeparatorComponent={Gap}
       keyboardDismissMode="on-drag"

@@ -16,14 +16,19 @@ import { WordOrderChoice } from './word-order-choice';
 import { WordRow } from './word-row';
 import { WordsOverview } from './words-overview';
 
+/** A hook of its own, or the compiler would sort again for each letter of a search. */
+function useSortedWords(all: ReadonlyMap<string, SavedWord>) {
+  const [order, setOrder] = useState<WordOrder>('added');
+  return { order, setOrder, sorted: sortWords(all.values(), order) };
+}
+
 export function WordList({ all }: { all: ReadonlyMap<string, SavedWord> }) {
   const { t } = useTranslation('words');
   const { words, sync } = useAccount();
   const readOnly = useFocusedStore(words.readOnly);
   const today = useToday();
   const [query, setQuery] = useState('');
-  const [order, setOrder] = useState<WordOrder>('added');
-  const sorted = sortWords(all.values(), order);
+  const { order, setOrder, sorted } = useSortedWords(all);
   return (
     <>
       <ListSearch label={t('search')} value={query} onChangeText={setQuery} />
