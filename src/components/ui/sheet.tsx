@@ -17,10 +17,14 @@ import { ThemeContext } from '@/hooks/use-palette';
 const MAX_HEIGHT_SHARE = 0.86;
 const SLIDE = { duration: 200 };
 
-function Backdrop(props: BottomSheetBackdropProps) {
+function Backdrop(props: BottomSheetBackdropProps & { opacity?: number }) {
   return (
-    <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.18} />
+    <BottomSheetBackdrop appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.18} {...props} />
   );
+}
+
+function ClearBackdrop(props: BottomSheetBackdropProps) {
+  return <Backdrop {...props} opacity={0} />;
 }
 
 // The library's own background announces itself as a slider.
@@ -34,11 +38,13 @@ type SheetProps = {
   onClose(): void;
   /** A tall sheet whose content scrolls itself, with a BottomSheetFlatList. */
   holdsList?: boolean;
+  /** For a sheet that is about the page behind it. */
+  undimmed?: boolean;
   children: ReactNode;
 };
 
 /** A bottom sheet as tall as its content. It is open for as long as it is mounted. */
-export function Sheet({ label, onClose, holdsList, children }: SheetProps) {
+export function Sheet({ label, onClose, holdsList, undimmed, children }: SheetProps) {
   const { t } = useTranslation();
   const theme = use(ThemeContext);
   const frame = useSafeAreaFrame();
@@ -97,7 +103,7 @@ export function Sheet({ label, onClose, holdsList, children }: SheetProps) {
       snapPoints={holdsList ? [maxHeight] : undefined}
       maxDynamicContentSize={maxHeight}
       handleComponent={null}
-      backdropComponent={Backdrop}
+      backdropComponent={undimmed ? ClearBackdrop : Backdrop}
       backgroundComponent={Background}
       backgroundStyle={{ backgroundColor: Palettes[theme].card }}
       style={{ marginHorizontal: Math.max(0, (frame.width - COLUMN_WIDTH) / 2) }}>
