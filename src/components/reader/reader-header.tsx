@@ -12,12 +12,16 @@ import type { ReadingState } from '@/services/reading/page-display';
 import type { ReadingSession } from '@/services/reading/session';
 
 export const HEADER_HEIGHT = 48;
+/** A longer title would leave the chapter no room. */
+const MAX_TITLE_CHARS = 20;
 
 function runningTitle({ view }: ReadingState): string | null {
   if (!view) return null;
   const { title, chapters } = view.book.outline;
   const chapter = chapters.length > 1 && chapters[view.page.chapter]?.title;
-  return chapter && chapter !== title ? `${title} · ${chapter}` : title;
+  if (!chapter || chapter === title) return title;
+  const cut = title.length > MAX_TITLE_CHARS ? title.lastIndexOf(' ', MAX_TITLE_CHARS) : -1;
+  return `${cut === -1 ? title : `${title.slice(0, cut)}…`} · ${chapter}`;
 }
 
 type ReaderHeaderProps = { session: ReadingSession; actions: ReaderActions };

@@ -55,14 +55,20 @@ type SpokenPageProps = { session: ReadingSession; actions: ReaderActions };
 export function SpokenPage({ session, actions }: SpokenPageProps) {
   const { t } = useTranslation('reader', { keyPrefix: 'spoken' });
   const page = useStoreSelector(session.state, ({ view }) => view?.page);
-  const turn = useStoreSelector(session.lastMove, (move) => (move?.by === 'jump' ? null : move));
+  const translateLabel = t('translate');
   const opening = useRef<View>(null);
 
-  useEffect(() => {
-    if (turn && opening.current && Platform.OS !== 'web') {
-      AccessibilityInfo.sendAccessibilityEvent(opening.current, 'focus');
-    }
-  }, [turn]);
+  // Reading goes on from the top of a new page. In a browser, the focus stays on the button.
+  useEffect(
+    () =>
+      session.lastMove.subscribe(() => {
+        if (Platform.OS === 'web' || session.lastMove.get()?.by === 'jump') return;
+        requestAnimationFrame(() => {
+          if (opening.current) AccessibilityInfo.sendAccessibilityEvent(opening.current, 'focus');
+        });
+      }),
+    [session],
+  );
 
   if (!page) return null;
   return (
@@ -82,7 +88,7 @@ export function SpokenPage({ session, actions }: SpokenPageProps) {
             page={page}
             sentence={sentence}
             actions={actions}
-            translateLabel={t('translate')}
+            translateLabel={translateLabel}
           />
         ))}
       <Pressable

@@ -16,17 +16,18 @@ const STRAY = 12;
 const DRAG_SHARE = 0.35;
 const ENTRY = { distance: 24, duration: 140 };
 
-/** The one gesture of a page, and the style that lets its text slide with a turn. */
+/** The one gesture of a page, and the style that lets its text follow a swipe. */
 export function usePageGesture({ session, taps }: Reading, actions: ReaderActions) {
   const { appearance } = useServices();
   const offset = useSharedValue(0);
   const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
+  // After a swipe the new page slides in. Any other turn is instant.
   useEffect(
     () =>
       session.lastMove.subscribe(() => {
         const by = session.lastMove.get()?.by;
-        if (typeof by !== 'number') return;
+        if (typeof by !== 'number' || offset.get() === 0) return;
         offset.set(by * ENTRY.distance);
         offset.set(withTiming(0, { duration: ENTRY.duration }));
       }),

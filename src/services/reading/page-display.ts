@@ -37,10 +37,11 @@ export type DisplayOptions = {
   account: Store<Pick<Account, 'books' | 'mode'>>;
   /** Null opens at the start of the story. */
   openAt: number | null;
+  reportError(error: unknown): void;
 };
 
 /** Loads and lays out the page that was last asked for. It opens once it is given a format. */
-export function createPageDisplay({ bookId, account, openAt }: DisplayOptions) {
+export function createPageDisplay({ bookId, account, openAt, reportError }: DisplayOptions) {
   const state = createStore<ReadingState>({
     view: null,
     finished: false,
@@ -109,7 +110,7 @@ export function createPageDisplay({ bookId, account, openAt }: DisplayOptions) {
     const request = (requests += 1);
     const isLatest = () => request === requests;
     const slow = setTimeout(() => isLatest() && update({ waiting: true }), WAITING_DELAY_MS);
-    const found = await viewAt(place, format).catch(problemOf);
+    const found = await viewAt(place, format).catch((error) => problemOf(error, reportError));
     clearTimeout(slow);
     if (!isLatest()) return 'ignored';
     if (found === null || typeof found === 'string') {

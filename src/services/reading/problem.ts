@@ -2,8 +2,12 @@ import { ApiError } from '@/api/client';
 
 export type Problem = 'offline' | 'not-in-your-country' | 'missing' | 'failed';
 
-export function problemOf(error: unknown): Problem {
-  if (!(error instanceof ApiError)) return 'failed';
+/** Any error but the API's is a fault in Glosa, and is reported. */
+export function problemOf(error: unknown, report: (error: unknown) => void): Problem {
+  if (!(error instanceof ApiError)) {
+    report(error);
+    return 'failed';
+  }
   if (error.code === 'offline' || error.code === 'not-in-your-country') return error.code;
   return error.status === 404 ? 'missing' : 'failed';
 }

@@ -8,11 +8,16 @@ import { createWordTaps } from './word-taps';
 
 /** All that goes on while one book is open. Nothing is watched or written until `start`. */
 export function createReading(
-  { account, online }: Pick<Services, 'account' | 'online'>,
+  { account, device, online }: Pick<Services, 'account' | 'device' | 'online'>,
   { bookId, place }: RootParams['Reader'],
 ) {
   const openAt = place ?? storedPlace(account.get(), bookId);
-  const session = createReadingSession({ bookId, account, openAt });
+  const session = createReadingSession({
+    bookId,
+    account,
+    openAt,
+    reportError: device.reportError,
+  });
   const taps = createWordTaps(bookId, account);
 
   function closeBubbleWithItsPage(): Unsubscribe {

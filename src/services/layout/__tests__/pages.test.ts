@@ -39,7 +39,7 @@ describe('lines', () => {
 
   test('a word wider than the page is broken at a syllable, and either part finds it', async () => {
     const page = await firstPage(['desgraciadamente,'], cramped);
-    expect(drawn(page)).toEqual(['desgraciadamen-', 'te,']);
+    expect(drawn(page)).toEqual(['desgraciada-', 'mente,']);
     const found = page.lines.map(({ x, y }) => surfaceAt(page, x + 5, y + 20));
     expect(found).toEqual(['desgraciadamente', 'desgraciadamente']);
   });

@@ -37,7 +37,11 @@ function createAccount({ mode = 'signed-in', atSentence = undefined } = {}) {
 }
 
 async function open(reader, { place = undefined, fontSize = 20 } = {}) {
-  const services = { account: createStore(reader), online: createStore(true) };
+  const services = {
+    account: createStore(reader),
+    online: createStore(true),
+    device: { reportError: vi.fn() },
+  };
   const { session, taps, start } = createReading(services, { bookId: 'libro', place });
   start();
   await session.setFormat(sampleFormat({ fontSize }));
@@ -198,6 +202,18 @@ describe('loading', () => {
     expect(session.state.get()).toMatchObject({ view: null, problem: 'offline' });
     [false, true].forEach(online.set);
     await expect.poll(session.state.get).toMatchObject({ view: { place: 0 }, problem: null });
+  });
+
+  test.each([
+    ['not-in-your-country', new ApiError(451, 'not-in-your-country', ''), 0],
+    ['missing', new ApiError(404, 'not-found', ''), 0],
+    ['failed', new Error('This chunk is damaged.'), 1],
+  ])('names the problem "%s", and reports only faults', async (problem, error, reports) => {
+    const reader = createAccount();
+    reader.books.chunk.mockRejectedValue(error);
+    const { session, device } = await open(reader);
+    expect(session.state.get().problem).toBe(problem);
+    expect(device.reportError).toHaveBeenCalledTimes(reports);
   });
 
   test('keeps the page and the position when the next text is out of reach', async () => {
