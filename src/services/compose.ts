@@ -13,6 +13,8 @@ import { createPremium } from './premium';
 import { createProfile } from './profile';
 import { restoreSession, type Session, type SessionState } from './session';
 import { createTranslations } from './translations/translations';
+import { adoptGuestProgress } from './tutor/guest-progress';
+import { createTutor } from './tutor/tutor';
 import { openUserData } from './user-data/user-data';
 
 const identityOf = (state: SessionState) => (state.mode === 'signed-in' ? state.token : state.mode);
@@ -61,6 +63,7 @@ async function openAccount(device: Device, session: Session, online: WritableSto
     imports: createImports(context, userData),
     premium: createPremium(context, userData),
     profile: createProfile(context, userData),
+    tutor: createTutor(context, userData),
     eraseLocalData: erase,
     close: () => cleanUps.splice(0).forEach((cleanUp) => cleanUp()),
   };
@@ -79,11 +82,15 @@ export async function startServices(device: Device) {
   device.onNetworkChange(online.set);
 
   async function followSession(): Promise<Account> {
-    if (account.get().identity !== identityOf(session.state.get())) {
-      account.get().close();
-      account.set(await openAccount(device, session, online));
+    const left = account.get();
+    if (left.identity === identityOf(session.state.get())) return left;
+    left.close();
+    const next = await openAccount(device, session, online);
+    account.set(next);
+    if (left.mode === 'guest' && next.mode === 'signed-in') {
+      adoptGuestProgress(left, next).catch(device.reportError);
     }
-    return account.get();
+    return next;
   }
 
   let switching = Promise.resolve(account.get());
