@@ -26,7 +26,8 @@ export function WordForm({ word }: { word: SavedWord }) {
   const readOnly = useFocusedStore(words.readOnly).has(word.lemma);
   const waiting = useFocusedStore(words.waiting).has(word.lemma);
   const form = useWordForm(word);
-  const due = formatDue(word, useToday());
+  const today = useToday();
+  const due = readOnly ? t('readOnly.badge') : formatDue(word, today);
   return (
     <>
       {/* Up here, the keyboard covers neither Save nor its failure. */}
@@ -47,7 +48,12 @@ export function WordForm({ word }: { word: SavedWord }) {
           autoCapitalize="none"
           enterKeyHint="done"
         />
-        <TextField {...form.note} readOnly={readOnly} multiline placeholder={t('edit.noteHint')} />
+        <TextField
+          {...form.note}
+          readOnly={readOnly}
+          multiline
+          placeholder={readOnly ? undefined : t('edit.noteHint')}
+        />
         <WordSource word={word} />
         <Button
           variant="danger"
