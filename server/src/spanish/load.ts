@@ -35,8 +35,8 @@ export async function loadSpanish(context: ContentContext): Promise<Spanish> {
       return parses.map((parse) => toReading(parse, key, lexicon));
     },
     conjugate(lemma) {
-      const isVerb = lexicon
-        .find(stripAccents(lemma))
+      const isVerb = [lexicon.own, lexicon.reference]
+        .flatMap(({ find }) => find(stripAccents(lemma)))
         .some((entry) => entry.lemma === lemma && entry.pos === 'verb');
       return isVerb ? conjugationTable(lemma) : null;
     },

@@ -23,8 +23,8 @@ const ARTICLE: Row = {
   relative: 0.5,
   of: -2,
   not: -2,
-  pronoun: -1,
-  infinitive: -2,
+  pronoun: -2,
+  infinitive: -3,
 };
 const PREPOSITION: Row = {
   article: 1,
@@ -281,6 +281,10 @@ export function affinity(before: number, after: number): number {
   return MATRIX[before * ROLES.length + after] ?? 0;
 }
 
+export function modifiesNoun({ roleAhead }: Candidate): boolean {
+  return MODIFIERS.has(roleAhead);
+}
+
 export function agree(first: Candidate, second: Candidate): boolean {
   if (first.plural !== null && second.plural !== null && first.plural !== second.plural)
     return false;
@@ -299,7 +303,7 @@ export function linkScore(before: Candidate, after: Candidate): number {
   const score = affinity(before.roleAheadIndex, after.roleIndex);
   const isAdjectival = after.role === 'adjective' || after.role === 'participle';
   if (!isAdjectival && after.role !== 'noun') return score;
-  if (MODIFIERS.has(before.roleAhead)) return agree(before, after) ? score : score + DISAGREEMENT;
+  if (modifiesNoun(before)) return agree(before, after) ? score : score + DISAGREEMENT;
   if (!isAdjectival) return score;
   if (before.roleAhead === 'noun') return agree(before, after) ? score : score + LOOSE_DISAGREEMENT;
   const needsBaseForm = before.roleAhead === 'haber' || before.roleAhead === 'neuter';

@@ -106,9 +106,8 @@ export function createCandidateFinder(
 
   function find(surface: string): Candidates {
     const key = normalizeWord(surface);
-    const isListed = plainNames.has(stripAccents(key));
     const parses = isCapitalized(surface)
-      ? capitalizedParses(surface, key, parseWord(key), isListed)
+      ? capitalizedParses(surface, key, parseWord(key), plainNames.has(stripAccents(key)))
       : lowerCaseParses(parseWord(key));
     const [chosen = toCandidate(withoutEntry(key, 'unknown', key, 0)), ...others] =
       parses.map(toCandidate);

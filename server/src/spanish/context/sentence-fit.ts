@@ -1,5 +1,5 @@
 import { isContentWord } from '../dictionary/entry';
-import { agree } from './affinities';
+import { agree, modifiesNoun } from './affinities';
 import { cueStrength } from './cues';
 import { verbFit } from './verb-fit';
 import { isReflexive } from './verb-pronouns';
@@ -24,15 +24,31 @@ function strandedScore(words: Word[], index: number, adjective: Candidate): numb
   const next = wordAfter(words, index)?.candidates ?? [];
   if (next.some((noun) => (noun.role === 'noun' || noun.role === 'name') && agree(adjective, noun)))
     return 0;
+  if (wordBefore(words, index)?.chosen.role === 'degree') return 1;
   if (!before) return next.length === 0 ? -1.5 : -0.5;
   return before === 'determiner' || before === 'preposition' || before === 'numeral' ? -2.5 : 0;
 }
 
-/** A common noun needs an article to be a subject, so Cordero dijo starts with a name. */
-function bareSubjectScore(words: Word[], index: number): number {
+/** A noun needs an article to be a subject (Cordero dijo), or to outweigh an adverb (llegó tarde). */
+function bareNounScore(words: Word[], index: number): number {
+  const before = wordBefore(words, index)?.chosen;
+  const isAlsoAdverb = words[index]?.candidates.some(({ pos }) => pos === 'adverb');
+  if (isAlsoAdverb && !(before && modifiesNoun(before))) return -2.5;
   if (words[index]?.gap !== 'opening') return 0;
   const next = wordAfter(words, index)?.chosen;
   return next && (next.person === '3s' || next.role === 'clitic' || next.role === 'not') ? -3 : 0;
+}
+
+/** Oye, mira, anda: a verb that stands alone is nearly always a command. */
+function loneCommandScore(words: Word[], index: number): number {
+  return wordBefore(words, index) || wordAfter(words, index) ? 0 : 2;
+}
+
+function roleScore(words: Word[], index: number, candidate: Candidate): number {
+  const { role, tense } = candidate;
+  if (role === 'noun') return bareNounScore(words, index);
+  if (role === 'adjective' || role === 'participle') return strandedScore(words, index, candidate);
+  return tense === 'imp' ? loneCommandScore(words, index) : 0;
 }
 
 /** A reading gains when its cues hold (fue a is ir), and loses when it has no sense without them. */
@@ -49,12 +65,11 @@ function cueScore(words: Word[], index: number, reading: Candidate): number {
 /** What the sentence says for a reading, beyond the classes of its two neighbours. */
 export function sentenceFit(words: Word[], index: number, candidate: Candidate): number {
   if (!isContentWord(candidate) && !candidate.needsCue) return 0;
-  const { person, role } = candidate;
+  const { person } = candidate;
   return (
     (person ? verbFit(words, index, candidate, person) : 0) +
-    (role === 'noun' ? bareSubjectScore(words, index) : 0) +
-    (role === 'adjective' || role === 'participle' ? strandedScore(words, index, candidate) : 0) +
+    roleScore(words, index, candidate) +
     parallelScore(words, index, candidate) +
-    cueScore(words, index, candidate)
+    (candidate.hasCues || person ? cueScore(words, index, candidate) : 0)
   );
 }

@@ -5,17 +5,23 @@ import { stripAccents } from '../text/accents';
 import { stemsOf } from '../verbs/conjugator';
 import { isContentWord, type Entry, type EntrySense } from './entry';
 import type { LearnerDictionary } from './learner-dictionary';
-import { Multimap } from './multimap';
+import { Multimap } from '../text/multimap';
 import type { Reference } from './reference';
 
 /** Takes a lemma in lower case without accents. */
 export type FindEntries = (plain: string) => readonly Entry[];
 
-/** The learner's dictionary with Wiktionary behind it. */
-export type Lexicon = {
+export type EntryIndex = {
   find: FindEntries;
   /** Takes any stem of a verb: pens, piens. */
   findVerbs: FindEntries;
+};
+
+/** The learner's dictionary with Wiktionary behind it. */
+export type Lexicon = {
+  own: EntryIndex;
+  /** Only the entries that ours lacks. */
+  reference: EntryIndex;
   /** Wiktionary's senses for one of our own entries. */
   furtherSenses(entry: Entry): EntrySense[];
   /** About how often the catalog uses the entry. Never zero. */
@@ -47,14 +53,29 @@ function rankLemmas(frequencies: string[][], modernRanking: string[]): Map<strin
 }
 
 /** Most look-ups are guesses that miss, so a miss costs one probe. The keys bound the memory. */
-function lazyIndex(keys: Iterable<string>, read: (key: string) => Entry[]): FindEntries {
-  const index = new Map<string, Entry[] | null>();
+function lazyIndex(keys: Iterable<string>, read: FindEntries): FindEntries {
+  const index = new Map<string, readonly Entry[] | null>();
   for (const key of keys) index.set(key, null);
   return (key) => {
     let entries = index.get(key);
     if (entries === null) index.set(key, (entries = read(key)));
     return entries ?? NO_ENTRIES;
   };
+}
+
+function indexEntries(lemmas: string[], read: FindEntries): EntryIndex {
+  const find = lazyIndex(lemmas, read);
+  const infinitives = new Multimap<string>();
+  for (const verb of new Set(lemmas.filter((lemma) => /[aei]r$/.test(lemma)))) {
+    for (const stem of stemsOf(verb)) infinitives.add(stem, verb);
+  }
+  const findVerbs = lazyIndex(infinitives.keys(), (stem) =>
+    infinitives
+      .get(stem)
+      .flatMap(find)
+      .filter(({ pos }) => pos === 'verb'),
+  );
+  return { find, findVerbs };
 }
 
 export function createLexicon(dictionary: LearnerDictionary, reference: Reference | null): Lexicon {
@@ -69,23 +90,13 @@ export function createLexicon(dictionary: LearnerDictionary, reference: Referenc
     own.get(stripAccents(lemma)).find((entry) => entry.lemma === lemma && entry.pos === pos);
   const ownMeaning = (lemma: string, pos: PartOfSpeech) => ownEntry(lemma, pos)?.senses[0]?.english;
 
-  const lemmas = [...own.keys(), ...(reference?.lemmas ?? [])];
-  const find = lazyIndex(lemmas, (plain) => [
-    ...own.get(plain),
-    ...(reference?.find(plain, (lemma, pos) => !ownEntry(lemma, pos), ownMeaning) ?? []),
-  ]);
-  const infinitives = new Multimap<string>();
-  for (const verb of new Set(lemmas.filter((lemma) => /^\S*[aei]r$/.test(lemma)))) {
-    for (const stem of stemsOf(verb)) infinitives.add(stem, verb);
-  }
+  const isLacking = (lemma: string, pos: PartOfSpeech) => !ownEntry(lemma, pos);
 
   return {
-    find,
-    findVerbs: lazyIndex(infinitives.keys(), (stem) =>
-      infinitives
-        .get(stem)
-        .flatMap(find)
-        .filter(({ pos }) => pos === 'verb'),
+    own: indexEntries([...own.keys()], (plain) => own.get(plain)),
+    reference: indexEntries(
+      reference?.lemmas ?? [],
+      (plain) => reference?.find(plain, isLacking, ownMeaning) ?? [],
     ),
     furtherSenses: (entry) =>
       reference?.find(

@@ -7,7 +7,7 @@ import manifest from '../../../data/reference-files.json' with { type: 'json' };
 import { pinnedFileSchema, readPinnedFile, type ContentContext } from '../../content/pinned-files';
 import { stripAccents } from '../text/accents';
 import { createEntry, type Entry } from './entry';
-import { Multimap } from './multimap';
+import { Multimap } from '../text/multimap';
 import { openSenseList, openStarDict, type DefinitionSource } from './wiktionary-files';
 import { toSenses, type Definition } from './wiktionary-senses';
 

@@ -19,6 +19,7 @@ const PARTS_OF_SPEECH: [RegExp, PartOfSpeech][] = [
 const BLOCK = /<i>(\w+)<\/i><br><ol>(.*?)<\/ol>/gs;
 const ITEM = /<li>(?:\((.*?)\) )?(.*?)<\/li>/gs;
 const OLD_LINE = /\{(.+?)\} (?:\[(.*?)\] )?.*?:: (.+)/;
+const COMMON_WORD = /^[a-zñáéíóúü]+$/;
 const RECORD_BYTES = 9;
 
 function definition(id: string, wordClass = '', labels = '', text = ''): Definition[] {
@@ -31,7 +32,8 @@ export function openStarDict(index: Buffer, articles: Buffer): DefinitionSource 
   const records = new Map<string, number>();
   for (let start = 0; start < index.length;) {
     const end = index.indexOf(0, start);
-    records.set(index.toString('utf8', start, end), end + 1);
+    const headword = index.toString('utf8', start, end);
+    if (COMMON_WORD.test(headword)) records.set(headword, end + 1);
     start = end + RECORD_BYTES;
   }
   return {

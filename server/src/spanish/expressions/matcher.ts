@@ -4,7 +4,7 @@ import { toCandidate } from '../context/candidates';
 import { fittingSense } from '../context/cues';
 import { isReflexive } from '../context/verb-pronouns';
 import { isAside, wordAfter, type Candidate, type Word } from '../context/word';
-import type { Multimap } from '../dictionary/multimap';
+import type { Multimap } from '../text/multimap';
 import type { Parse } from '../morphology/word-parser';
 import { parseOf, type Pattern, type PatternIndex } from './patterns';
 

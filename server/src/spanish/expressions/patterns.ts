@@ -1,6 +1,6 @@
 import type { Entry } from '../dictionary/entry';
 import type { Lexicon } from '../dictionary/lexicon';
-import { Multimap } from '../dictionary/multimap';
+import { Multimap } from '../text/multimap';
 import { formCode, inflection, type Inflection } from '../morphology/inflection';
 import { pluralsOf } from '../morphology/nominal-forms';
 import type { Parse } from '../morphology/word-parser';

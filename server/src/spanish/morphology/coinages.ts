@@ -5,9 +5,7 @@ import { fitBubble, synonymsOf } from '../english/bubble';
 import { toAdverb } from '../english/nominals';
 import { inflectVerb } from '../english/verbs';
 import { stripAccents } from '../text/accents';
-import { inflection, type Inflection } from './inflection';
-
-type BaseForms = (plain: string) => Inflection[];
+import { inflection, type FindForms, type Inflection } from './inflection';
 
 /** A way to make a new word from a known one, and its English from the known English. */
 type Derivation = {
@@ -94,7 +92,7 @@ function derivedEntry(
   return createEntry(lemma, pos, { senses: [createSense('d', meaning)] });
 }
 
-function derive(word: string, rule: Derivation, baseForms: BaseForms): Inflection[] {
+function derive(word: string, rule: Derivation, baseForms: FindForms): Inflection[] {
   const ending = rule.ending.exec(word);
   if (!ending) return [];
   const stem = word.slice(0, ending.index);
@@ -108,12 +106,12 @@ function derive(word: string, rule: Derivation, baseForms: BaseForms): Inflectio
 }
 
 /** Any adjective makes an adverb in -mente. */
-export function mannerAdverbs(word: string, baseForms: BaseForms): Inflection[] {
+export function mannerAdverbs(word: string, baseForms: FindForms): Inflection[] {
   return derive(word, ADVERB, baseForms);
 }
 
 /** Reads a word that no dictionary has from the word that it was made of. */
-export function coinedForms(word: string, baseForms: BaseForms): Inflection[] {
+export function coinedForms(word: string, baseForms: FindForms): Inflection[] {
   const prefixed = PREFIXES.flatMap(({ prefix, pos, english }) => {
     const lead = prefix.exec(word)?.[0];
     if (!lead || word.length - lead.length <= SHORTEST_BASE) return [];

@@ -20,6 +20,9 @@ export type Inflection = {
   pronouns: readonly string[];
 };
 
+/** Takes a word without accents. */
+export type FindForms = (plain: string) => Inflection[];
+
 const NO_PRONOUNS: readonly string[] = [];
 
 export function inflection(
@@ -42,6 +45,10 @@ export function inflection(
 
 export function rarer(form: Inflection, factor: number): Inflection {
   return { ...form, share: form.share * factor };
+}
+
+export function isOwnWord({ entry }: Inflection): boolean {
+  return entry.isOwn && entry.pos !== 'name';
 }
 
 /** Whether the form is a feminine of its lemma, which a feminine noun is not. */

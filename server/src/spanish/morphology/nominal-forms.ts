@@ -1,11 +1,8 @@
 import type { Entry } from '../dictionary/entry';
 import type { FindEntries } from '../dictionary/lexicon';
-import { Multimap } from '../dictionary/multimap';
+import { Multimap } from '../text/multimap';
 import { addSyllables, isMonosyllable, stripAccents } from '../text/accents';
-import { inflection, rarer, type Inflection } from './inflection';
-
-/** Reads any word but a verb. Takes it without accents. */
-export type FindNominalForms = (plain: string) => Inflection[];
+import { inflection, rarer, type FindForms, type Inflection } from './inflection';
 
 const PLURAL_SHARE = 0.3;
 const FEMININE_NOUN_SHARE = 0.2;
@@ -50,16 +47,15 @@ function regularForms(entry: Entry): Inflection[] {
   if (pos !== 'noun' && pos !== 'adjective' && !lemma.endsWith('ientos')) {
     return [inflection(entry, lemma.toLowerCase())];
   }
-  return singularsOf(entry).flatMap((form) => {
-    const share = form.share * PLURAL_SHARE;
-    const plurals = pluralsOf(form.standard).map((standard) => ({
-      ...form,
-      standard,
-      share,
-      plural: true,
-    }));
-    return plurals.length > 0 ? [{ ...form, plural: false }, ...plurals] : [form];
-  });
+  const forms = singularsOf(entry);
+  for (const singular of forms.slice()) {
+    const traits = { gender: singular.gender, share: singular.share * PLURAL_SHARE, plural: true };
+    for (const plural of pluralsOf(singular.standard)) {
+      singular.plural = false;
+      forms.push(inflection(entry, plural, traits));
+    }
+  }
+  return forms;
 }
 
 /** Two columns are singular and plural. Four are masculine and feminine of each. */
@@ -89,10 +85,8 @@ function possibleLemmas(plain: string): Set<string> {
   return lemmas;
 }
 
-export function createNominalForms(
-  find: FindEntries,
-  irregularForms: string[][],
-): FindNominalForms {
+/** Reads any word but a verb. */
+export function createNominalForms(find: FindEntries, irregularForms: string[][]): FindForms {
   const listed = new Multimap<Inflection>();
   const irregular = new Set<Entry>();
   for (const [lemma = '', classes = '', row = ''] of irregularForms) {

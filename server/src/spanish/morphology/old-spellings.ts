@@ -2,7 +2,7 @@ type Respelling = [old: RegExp, modern: string];
 
 /** Golden Age verb forms. Few modern words look like them. */
 const OLD_VERB_FORMS: Respelling[] = [
-  [/(?<=(?:[aá]b|[ií]|[aáeé]r)a|[aáeé][sr]e)des$/g, 'is'], // amábades, fuésedes
+  [/(?<=(?:[aá]b|[iíy]|[aáeé]r)a|[aáeé][sr]e)des$/g, 'is'], // amábades, fuésedes
   [/(?<=[ai]ste)s$/g, 'is'], // dijistes
   [/(?<=[aeií])l(?=l[aeo]s?$)/g, 'r'], // decillo
   [/(?<=[aei])ld(?=[aeo]s?$)/g, 'dl'], // decilde

@@ -1,11 +1,11 @@
 import { stripAccents } from '../text/accents';
-import type { Inflection, Suffix } from './inflection';
+import type { FindForms, Inflection, Suffix } from './inflection';
 
-/** `pattern` captures the stem, and its match ends with the word's gender and number. */
+/** `pattern` matches the suffix with the word's gender and number. */
 type SuffixRule = { suffix: Suffix; pattern: RegExp; share: number };
 
 function rules(suffix: Suffix, share: number, endings: string[]): SuffixRule[] {
-  return endings.map((ending) => ({ suffix, share, pattern: new RegExp(`^(.{2,})${ending}$`) }));
+  return endings.map((ending) => ({ suffix, share, pattern: new RegExp(`(?<=..)${ending}$`) }));
 }
 
 const SUFFIX_RULES = [
@@ -18,6 +18,8 @@ const SUFFIX_RULES = [
   ...rules('aug', 0.00005, ['on(?:es|as?)?', 'ach[oa]s?', 'arron(?:es|as?)?']),
   ...rules('pej', 0.0001, ['uch[oa]s?', 'ej[oa]s?', 'uc[oa]s?', 'ajos?']),
 ];
+
+const ANY_SUFFIX = /(?:isim|i[tcnñ]|ill|uel|[eo]t|az|on|[au]ch|[ae]j|uc)[aeo]?s?$/;
 
 /** Undoes the changes of chiquito, amiguito, lucecita, amabilísimo and fortísimo. */
 function originalStems(stem: string): Set<string> {
@@ -51,17 +53,15 @@ function baseEndings(afterStem: string, gender: 'm' | 'f'): string[][] {
   return /^e?[cz]/.test(afterStem) ? [['', 'e'], [vowel], rare] : [[vowel, 'e'], [''], rare];
 }
 
-/** Reads diminutives, augmentatives and superlatives. `baseForms` takes a word without accents. */
-export function suffixedForms(
-  word: string,
-  baseForms: (plain: string) => Inflection[],
-): Inflection[] {
+/** Reads diminutives, augmentatives and superlatives. */
+export function suffixedForms(word: string, baseForms: FindForms): Inflection[] {
   const plain = stripAccents(word);
+  if (!ANY_SUFFIX.test(plain)) return [];
   const plural = plain.endsWith('s');
   const gender = /as?$/.test(plain) ? 'f' : 'm';
 
   return SUFFIX_RULES.flatMap(({ suffix, pattern, share }) => {
-    const stem = pattern.exec(plain)?.[1];
+    const stem = plain.slice(0, Math.max(0, plain.search(pattern)));
     if (!stem) return [];
     const bases = baseEndings(plain.slice(stem.length), gender).map((endings) =>
       [...originalStems(stem)]

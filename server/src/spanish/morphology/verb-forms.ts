@@ -1,6 +1,5 @@
 import type { Entry } from '../dictionary/entry';
 import type { FindEntries } from '../dictionary/lexicon';
-import { Multimap } from '../dictionary/multimap';
 import { stripAccents } from '../text/accents';
 import { conjugateTense } from '../verbs/conjugator';
 import { IRREGULAR_ROOTS } from '../verbs/irregular-verbs';
@@ -51,10 +50,22 @@ const AGREEING_PARTICIPLE_SHARE = 0.02;
 /** What an ending may be: a tense of regular verbs of a class, or of an irregular root. */
 type Ending = { tense: Tense; verbClass: string; rootStem: string | null };
 
-function indexEndings(): Multimap<Ending> {
-  const endings = new Multimap<Ending>();
-  const add = (forms: string[], ending: Ending) =>
-    new Set(forms.map(stripAccents)).forEach((form) => endings.add(form, ending));
+/** Endings spelled backwards, a letter a level, so that a search stops at the first misfit. */
+type EndingTree = { endings: Ending[]; longer: Map<string, EndingTree> };
+
+function branchFor(tree: EndingTree, letter: string): EndingTree {
+  const branch = tree.longer.get(letter) ?? { endings: [], longer: new Map() };
+  tree.longer.set(letter, branch);
+  return branch;
+}
+
+function indexEndings(): EndingTree {
+  const tree: EndingTree = { endings: [], longer: new Map() };
+  function add(forms: string[], ending: Ending) {
+    for (const form of new Set(forms.map(stripAccents))) {
+      [...form].reduceRight(branchFor, tree).endings.push(ending);
+    }
+  }
   for (const tense of TENSES) {
     for (const verbClass of ['ar', 'er', 'ir', 'ír']) {
       const lead = tense === 'fut' || tense === 'cond' ? verbClass : '';
@@ -70,33 +81,40 @@ function indexEndings(): Multimap<Ending> {
       });
     }
   }
-  return endings;
+  return tree;
 }
 
 const ENDINGS = indexEndings();
-const LONGEST_ENDING = Math.max(...Array.from(ENDINGS.keys(), (ending) => ending.length));
+
+function verbForm(entry: Entry, form: string, tense: Tense, person: Person): Inflection {
+  const share = TENSE_SHARES[tense];
+  if (tense === 'part')
+    return inflection(entry, form, { tense, share, gender: 'm', plural: false });
+  if (!isFiniteTense(tense)) return inflection(entry, form, { tense, share });
+  const personShare = (tense === 'imp' ? COMMAND_SHARES : PERSON_SHARES)[person];
+  return inflection(entry, form, { tense, person, share: share * personShare });
+}
 
 function formsInTense(entry: Entry, tense: Tense, plain: string): Inflection[] {
-  const forms = conjugateTense(entry.lemma, tense);
-  return PERSONS.flatMap((person, index) => {
-    const form = forms[index];
-    if (form?.length !== plain.length || stripAccents(form) !== plain) return [];
-    if (person === '1s' && sharesFirstAndThird(tense)) return [];
-    if (person === 'vos' && forms.indexOf(form) < index) return [];
-    const share = TENSE_SHARES[tense];
-    if (tense === 'part')
-      return inflection(entry, form, { tense, share, gender: 'm', plural: false });
-    if (!isFiniteTense(tense)) return inflection(entry, form, { tense, share });
-    const personShare = (tense === 'imp' ? COMMAND_SHARES : PERSON_SHARES)[person];
-    return inflection(entry, form, { tense, person, share: share * personShare });
+  const found: Inflection[] = [];
+  conjugateTense(entry.lemma, tense).forEach((form, index, forms) => {
+    const person = PERSONS[index];
+    if (!person || form.length !== plain.length || stripAccents(form) !== plain) return;
+    if (person === '1s' && sharesFirstAndThird(tense)) return;
+    if (person !== 'vos' || forms.indexOf(form) === index)
+      found.push(verbForm(entry, form, tense, person));
   });
+  return found;
 }
 
 /** Cuts the word at each possible ending, and keeps the verbs that conjugate to it. */
 function conjugatedForms(plain: string, findVerbs: FindEntries): Inflection[] {
   const found: Inflection[] = [];
-  for (let cut = Math.max(0, plain.length - LONGEST_ENDING); cut < plain.length; cut += 1) {
-    const endings = ENDINGS.get(plain.slice(cut));
+  let branch: EndingTree | undefined = ENDINGS;
+  for (let cut = plain.length - 1; cut >= 0; cut -= 1) {
+    branch = branch.longer.get(plain.charAt(cut));
+    if (!branch) break;
+    const { endings } = branch;
     if (endings.length === 0) continue;
     const stem = plain.slice(0, cut);
     const regular = findVerbs(stem);

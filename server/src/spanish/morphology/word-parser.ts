@@ -1,14 +1,10 @@
 import type { LearnerDictionary } from '../dictionary/learner-dictionary';
 import type { Lexicon } from '../dictionary/lexicon';
-import { stripAccents } from '../text/accents';
-import { formsWithPronouns } from './attached-pronouns';
-import { coinedForms, mannerAdverbs } from './coinages';
+import { coinedForms } from './coinages';
 import { figureEntry } from './figures';
-import { formCode, inflection, rarer, type Inflection } from './inflection';
-import { createNominalForms } from './nominal-forms';
+import { formCode, inflection, isOwnWord, rarer, type Inflection } from './inflection';
 import { modernSpellings, modernVerbSpellings } from './old-spellings';
-import { suffixedForms } from './suffixes';
-import { verbForms } from './verb-forms';
+import { createStandardForms } from './standard-forms';
 
 /** A reading of a word out of context. */
 export type Parse = Inflection & {
@@ -22,58 +18,14 @@ export type Parse = Inflection & {
 export type ParseWord = (key: string) => Parse[];
 
 const LONGEST_WORD = 40;
-const LONGEST_SHORT_COMMAND = 6;
 const SHORTEST_GUESS = 4;
-const MISACCENTED_SHARE = 0.01;
 const RESPELLED_SHARE = 0.01;
 /** A Wiktionary reading this much lighter than the best is only noise. */
 const NOISE_MARGIN = 7.5;
 const ELISION = /^(?:qu|[dlmst])([haeiouáéíóú].+)/;
 
-const isOwn = ({ entry }: Inflection) => entry.isOwn && entry.pos !== 'name';
-
-/** Without a pronoun attached, a polite command is just the subjunctive. */
-function isDistinct({ tense, person, pronouns }: Inflection): boolean {
-  return tense !== 'imp' || pronouns.length > 0 || !/^[13]/.test(person ?? '');
-}
-
 export function createWordParser(dictionary: LearnerDictionary, lexicon: Lexicon): ParseWord {
-  const { find, findVerbs } = lexicon;
-  const nominalForms = createNominalForms(find, dictionary.irregularForms);
-  const simpleForms = (plain: string) => [...nominalForms(plain), ...verbForms(plain, findVerbs)];
-  const withSuffixes = (plain: string) => [
-    ...simpleForms(plain),
-    ...suffixedForms(plain, simpleForms),
-  ];
-
-  /** Este could be es with te, but a known word is only ever a short command too: vete, dale. */
-  function attachedForms(word: string, plain: string, isKnown: boolean): Inflection[] {
-    if (!isKnown) return formsWithPronouns(plain, findVerbs);
-    if (word.length > LONGEST_SHORT_COMMAND && !/[rd](?:os|[mts]e|l[aeo]s?)$/.test(word)) return [];
-    return formsWithPronouns(plain, findVerbs).filter(
-      ({ tense }) => tense === 'imp' || tense === 'inf',
-    );
-  }
-
-  /** Other accents and suffixes are tried only when our dictionary lacks the word as written. */
-  function standardForms(word: string): Inflection[] {
-    const plain = stripAccents(word);
-    const simple = simpleForms(plain).filter(isDistinct);
-    const isKnown = simple.some((form) => isOwn(form) && form.standard === word);
-    const forms = [...simple, ...attachedForms(word, plain, isKnown)];
-    const exact = forms.filter(({ standard }) => standard === word);
-    if (exact.some((form) => isOwn(form) && form.person !== 'vos')) return exact;
-    const suffixed = suffixedForms(word, simpleForms);
-    // Wiktionary lists only the odd senses of a plain diminutive: pajarito as a bow tie.
-    const isDiminutive = /it[oa]s?$/.test(word) && suffixed.some(isOwn);
-    const misaccented = forms.filter((form) => form.standard !== word && form.person !== 'vos');
-    return [
-      ...exact.map((form) => (isDiminutive && !form.tense ? rarer(form, RESPELLED_SHARE) : form)),
-      ...misaccented.map((form) => rarer(form, MISACCENTED_SHARE)),
-      ...suffixed,
-      ...(exact.length === 0 ? mannerAdverbs(word, withSuffixes) : []),
-    ];
-  }
+  const { standardForms, baseForms } = createStandardForms(lexicon, dictionary.irregularForms);
 
   function respelledForms(spellings: string[]): Inflection[] {
     return spellings.flatMap(standardForms).map((form) => rarer(form, RESPELLED_SHARE));
@@ -95,8 +47,8 @@ export function createWordParser(dictionary: LearnerDictionary, lexicon: Lexicon
     const respelled = respelledForms(modernSpellings(word)).filter(
       ({ suffix }) => !suffix || suffix === 'sup',
     );
-    if (respelled.some(isOwn)) return respelled;
-    const coined = coinedForms(word, withSuffixes);
+    if (respelled.some(isOwnWord)) return respelled;
+    const coined = coinedForms(word, baseForms);
     return coined.length > 0 ? coined : respelled;
   }
 
@@ -104,10 +56,12 @@ export function createWordParser(dictionary: LearnerDictionary, lexicon: Lexicon
     const forms = standardForms(word);
     const listed = dictionary.spellings.get(word);
     if (listed) {
-      const exact = forms.filter((form) => isOwn(form) && form.standard === word && !form.suffix);
-      return [...exact, ...respelledForms([listed]).filter(isOwn)];
+      const exact = forms.filter(
+        (form) => isOwnWord(form) && form.standard === word && !form.suffix,
+      );
+      return [...exact, ...respelledForms([listed]).filter(isOwnWord)];
     }
-    if (!forms.some((form) => isOwn(form) && !form.suffix)) {
+    if (!forms.some((form) => isOwnWord(form) && !form.suffix)) {
       forms.push(...respelledForms(modernVerbSpellings(word)).filter(({ tense }) => tense));
     }
     return forms.length > 0 ? forms : guessedForms(word);

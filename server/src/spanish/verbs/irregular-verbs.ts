@@ -1,3 +1,4 @@
+import { Multimap } from '../text/multimap';
 import type { Tense } from './tenses';
 
 export type Irregularity = {
@@ -116,13 +117,14 @@ export const IRREGULAR_ROOTS = new Map<string, Irregularity>(
   } satisfies Record<string, Irregularity>),
 );
 
-const ANY_ROOT = new RegExp(
-  [...IRREGULAR_ROOTS]
-    .map(([root, { prefixes }]) => `${prefixes ? `(?<=^(?:${prefixes.join('|')})?)` : ''}${root}$`)
-    .join('|'),
-);
+const ROOTS_BY_ENDING = new Multimap<string>();
+for (const root of IRREGULAR_ROOTS.keys()) ROOTS_BY_ENDING.add(root.slice(-3), root);
 
 /** The irregular verb that this one is built on (tener for detener), or else the verb itself. */
 export function rootOf(infinitive: string): string {
-  return ANY_ROOT.exec(infinitive)?.[0] ?? infinitive;
+  const root = ROOTS_BY_ENDING.get(infinitive.slice(-3)).find((each) => {
+    if (!infinitive.endsWith(each)) return false;
+    return IRREGULAR_ROOTS.get(each)?.prefixes?.includes(infinitive.slice(0, -each.length)) ?? true;
+  });
+  return root ?? infinitive;
 }
