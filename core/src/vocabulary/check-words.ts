@@ -12,11 +12,11 @@ const REAL_WORDS = [
   'disfrazar hilar brinco estropear encina suegro estruendo letrero ladrido pellizco ceño postigo tieso lodo codicia martillo peine lápiz ruidoso préstamo',
   'tecla goloso gatillo derrumbar junco titubear hígado arado estribillo zarza higuera manteca rechinar sótano yeso césped cauce multa bullicio hojear',
   'fangoso andrajoso parejo boina surtir desmán ahijado enjaular timón pulla sandía ahuecar murciélago coscorrón bozal racha garita añejo nabo centeno',
-  'grumete marrullero trapicheo regordete mentón arrumaco jamelgo plañir zopenco desenfreno lebrel cenicero goleta renquear garito acuñar gavilán desaseado rodillera veraneo',
+  'grumete marrullero regordete mentón arrumaco zopenco lebrel cenicero gavilán yunque velludo sabandija hacinar juerga espliego zambullir derroche alacena urdir reacio',
 ];
 
 const INVENTED_WORDS =
-  'trabejo pandurar golmeza resquinar almodejo cernizo barlotar fesquino zarmiel entolmar pelduño gastrear nolgaza dorbilla ' +
+  'trasquejo pandurar golmeza resquinar almodejo cernizo barlotar fesquino zarmiel entolmar pelduño gastrear nolgaza dorbilla ' +
   'arrufeño molquear tarbuco cantruejo despilmar jarnilla lombrear suelgo brezuña escolpar';
 
 /** An invented word has no band. */
