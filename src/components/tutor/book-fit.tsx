@@ -1,4 +1,5 @@
 import type { BookOutline } from '@glosa/core/book';
+import type { LibraryItem } from '@glosa/core/library';
 import type { Fit } from '@glosa/core/vocabulary/fit';
 import { useTranslation } from 'react-i18next';
 
@@ -29,6 +30,11 @@ export function FitLine({ book }: FitProps) {
       {t('fit.known', { percent: fit.percent })}
     </AppText>
   );
+}
+
+/** An import is not in the Catalog, so the Library shows its figure. */
+export function ImportFit({ item }: { item: LibraryItem }) {
+  return item.source === 'import' && item.notice !== 'not-spanish' && <FitLine book={item} />;
 }
 
 export function FitCard({ book }: FitProps) {

@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/button';
 import { useCardStyle } from '@/components/ui/card';
 import { BackHeader } from '@/components/ui/headers';
 import { Icon } from '@/components/ui/icon';
+import { IconButton } from '@/components/ui/icon-button';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Fill, Row } from '@/components/ui/row';
 import { ScreenBody } from '@/components/ui/screen';
@@ -40,7 +41,7 @@ function WordTile({ text, claimed, onPress }: CheckAnswer & { onPress(): void })
 }
 
 export function CheckRound({
-  check: { round, words, toggle, advance },
+  check: { round, words, toggle, advance, goBack },
 }: {
   check: VocabularyCheck;
 }) {
@@ -54,6 +55,13 @@ export function CheckRound({
         <AppText aria-live="polite" variant="small" color="textSecondary" style={styles.count}>
           {t('round', { round, rounds: CHECK_ROUNDS })}
         </AppText>
+        <IconButton
+          icon="undo"
+          label={t('previous')}
+          disabled={round === 1}
+          onPress={goBack}
+          style={styles.previous}
+        />
       </BackHeader>
       <ScreenBody key={round}>
         <View style={styles.heading}>
@@ -79,6 +87,7 @@ export function CheckRound({
 
 const styles = StyleSheet.create({
   count: { marginLeft: Space.sm, fontVariant: ['tabular-nums'] },
+  previous: { marginRight: -Space.md },
   heading: { gap: Space.xs },
   tile: {
     flexDirection: 'row',

@@ -21,9 +21,9 @@ export function useVocabularyCheck() {
   const [words, setWords] = useState(() => roundAfter([]));
   const [result, setResult] = useState<CheckTally | null>(null);
 
-  function show(done: CheckAnswer[][]): void {
+  function show(done: CheckAnswer[][], round = roundAfter(done.flat())): void {
     setEarlier(done);
-    setWords(roundAfter(done.flat()));
+    setWords(round);
     setResult(null);
   }
 
@@ -44,6 +44,7 @@ export function useVocabularyCheck() {
         shown.map((word) => (word.text === text ? { ...word, claimed: !word.claimed } : word)),
       ),
     advance: () => void advance().catch(showFailure),
+    goBack: () => show(earlier.slice(0, -1), earlier.at(-1)),
     restart: () => show([]),
   };
 }
