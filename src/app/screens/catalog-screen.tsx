@@ -1,3 +1,4 @@
+import { sortByFit } from '@glosa/core/vocabulary/fit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,15 +10,20 @@ import { CatalogRow } from '@/components/catalog/catalog-row';
 import { BooksArriving, CatalogPending, NoBooks } from '@/components/catalog/catalog-states';
 import { TabHeader } from '@/components/ui/headers';
 import { Screen } from '@/components/ui/screen';
+import { useVocabulary } from '@/hooks/tutor/use-vocabulary';
 import { useFreshListing } from '@/hooks/use-catalog';
+import { useRootNavigation } from '@/hooks/use-root-navigation';
 import { useAccount } from '@/hooks/use-services';
 import { filterBooks, NO_FILTER } from '@/utils/catalog-filter';
 
 export function CatalogScreen() {
   const { t } = useTranslation('catalog');
   const { catalog } = useAccount();
+  const navigation = useRootNavigation();
+  const vocabulary = useVocabulary();
   const listing = useFreshListing();
   const [filter, setFilter] = useState(NO_FILTER);
+  const books = filterBooks(listing?.books ?? [], filter);
   return (
     <Screen inTabs>
       <TabHeader tab="Catalog">
@@ -30,9 +36,14 @@ export function CatalogScreen() {
       />
       {listing ? (
         <CardList
-          data={filterBooks(listing.books, filter)}
+          data={filter.byFit && vocabulary ? sortByFit(books, vocabulary) : books}
           keyExtractor={(book) => book.id}
-          renderItem={({ item }) => <CatalogRow book={item} />}
+          renderItem={({ item }) => (
+            <CatalogRow
+              book={item}
+              onPress={() => navigation.navigate('BookDetail', { bookId: item.id })}
+            />
+          )}
           view={filter}
           onPull={catalog.refresh}
           ListHeaderComponent={<CatalogFilters filter={filter} onChange={setFilter} />}

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ProgressButton } from '@/components/tutor/progress-links';
 import { Button } from '@/components/ui/button';
 import { TabHeader } from '@/components/ui/headers';
 import { Screen } from '@/components/ui/screen';
@@ -17,7 +18,9 @@ export function WordsScreen() {
   return (
     <Screen inTabs>
       <TabHeader tab="Words">
-        {all.size > 0 && (
+        {all.size === 0 ? (
+          <ProgressButton />
+        ) : (
           <Button
             compact
             variant="secondary"

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { BookCover } from '@/components/books/book-cover';
+import { FitCard } from '@/components/tutor/book-fit';
 import { AppText } from '@/components/ui/app-text';
 import { Banner } from '@/components/ui/banner';
 import { Space, Typefaces } from '@/constants/theme';
@@ -36,6 +37,7 @@ export function BookOverview({ book }: { book: ListedBook }) {
           { label: t('readingTime'), value: formatReadingTime(book.wordCount) },
         ]}
       />
+      <FitCard book={book} />
       <AppText>{book.description}</AppText>
       {book.edition !== 'original' && <Banner message={t(`editions.${book.edition}.notice`)} />}
     </>

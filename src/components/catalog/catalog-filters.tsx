@@ -2,6 +2,7 @@ import { LEVELS } from '@glosa/core/catalog';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { FitOrder } from '@/components/tutor/fit-order';
 import { Choice } from '@/components/ui/choice';
 import { Space } from '@/constants/theme';
 import type { CatalogFilter } from '@/utils/catalog-filter';
@@ -25,6 +26,7 @@ export function CatalogFilters({ filter, onChange }: CatalogFiltersProps) {
         value={filter.level}
         onChange={(level) => onChange({ ...filter, level })}
       />
+      <FitOrder value={filter.byFit} onChange={(byFit) => onChange({ ...filter, byFit })} />
     </View>
   );
 }

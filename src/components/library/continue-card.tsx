@@ -3,6 +3,7 @@ import { Pressable, StyleSheet } from 'react-native';
 
 import { BookCover } from '@/components/books/book-cover';
 import { DownloadButton } from '@/components/downloads/download-button';
+import { ImportFit } from '@/components/tutor/book-fit';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -42,6 +43,7 @@ export function ContinueCard({ item, percent, onMenu }: ContinueCardProps) {
                 {t('timeLeft', { percent: Math.floor(read), time })}
               </AppText>
               <BookNotices item={item} />
+              <ImportFit item={item} />
             </Touchable>
             <Row>
               <Button label={t('read')} onPress={press.onPress} style={styles.read} />

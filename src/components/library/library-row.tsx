@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { BookRow } from '@/components/books/book-row';
 import { DownloadButton } from '@/components/downloads/download-button';
+import { ImportFit } from '@/components/tutor/book-fit';
 import { AppText } from '@/components/ui/app-text';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Row } from '@/components/ui/row';
@@ -33,6 +34,7 @@ export function LibraryRow({ item, percent, onMenu }: LibraryRowProps) {
               </AppText>
               <BookNotices item={item} />
             </Row>
+            <ImportFit item={item} />
           </BookRow>
           <DownloadButton item={item} onPress={onMenu} />
         </Row>

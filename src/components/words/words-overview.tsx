@@ -2,6 +2,7 @@ import { FREE_SAVED_WORDS } from '@glosa/core/limits';
 import { dueBy } from '@glosa/core/scheduling';
 import { useTranslation } from 'react-i18next';
 
+import { ProgressAndExport } from '@/components/tutor/progress-links';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { useFocusedStore } from '@/hooks/use-focused-store';
@@ -28,6 +29,7 @@ export function WordsOverview({ today }: { today: number }) {
         label={t('review', { due })}
         onPress={() => navigation.navigate('Review')}
       />
+      <ProgressAndExport />
       {readOnly.size > 0 ? (
         <ReadOnlyNotice
           subject={t('readOnly.some', { count: readOnly.size })}
