@@ -24,7 +24,7 @@ export function AppearanceSheet({ onClose, overPage }: AppearanceSheetProps) {
   const { t } = useTranslation('reader', { keyPrefix: 'appearance' });
   const { settings, theme, change } = useAppearance();
   return (
-    <Sheet label={t('title')} onClose={onClose}>
+    <Sheet label={t('title')} undimmed={overPage} onClose={onClose}>
       <Row style={styles.titleRow}>
         <Fill>
           <AppText role="heading" variant="heading">
