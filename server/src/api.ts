@@ -1,18 +1,24 @@
 import { createServer } from 'node:http';
-import { promisify } from 'node:util';
 
 import { IMPORT_TIMEOUT_MS } from '@glosa/core/limits';
 
 import { createApp } from './app';
 import type { ApiContext } from './context';
+import { drain } from './http/drain';
 import { listen } from './http/listen';
 import { startImportUpkeep } from './imports/upkeep';
 import type { Running } from './lifecycle';
 
+const TIMEOUTS = {
+  // Node's five minutes would cut off a large upload from a slow phone.
+  requestTimeout: IMPORT_TIMEOUT_MS,
+  // Longer than a proxy's usual minute, or it may send a request on a connection being closed.
+  keepAliveTimeout: 75_000,
+};
+
 export async function startApi(context: ApiContext): Promise<Running & { port: number }> {
   const { settings, logger } = context;
-  // Node's default of five minutes would cut off a large upload from a slow phone.
-  const server = createServer({ requestTimeout: IMPORT_TIMEOUT_MS }, createApp(context));
+  const server = createServer(TIMEOUTS, createApp(context));
   const port = await listen(server, { host: settings.HOST, port: settings.PORT, setting: 'PORT' });
   const upkeep = startImportUpkeep(context);
   logger.info(`The API is listening on port ${port}`);
@@ -20,7 +26,7 @@ export async function startApi(context: ApiContext): Promise<Running & { port: n
   return {
     port,
     async stop() {
-      await promisify(server.close.bind(server))();
+      await drain(server);
       await Promise.all([upkeep.stop(), context.sentenceEngine.stop()]);
       await context.db.sequelize.close();
     },

@@ -1,14 +1,35 @@
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
 import { Logger, runMigrations } from 'graphile-worker';
-import type { Sequelize } from 'sequelize';
-import { SequelizeStorage, Umzug } from 'umzug';
+import { QueryTypes, type Sequelize, type Transaction } from 'sequelize';
+import { Umzug, type UmzugStorage } from 'umzug';
 
 import { StartupError } from '../startup-error';
 import { connect } from './connection';
 
-/** A migration is a dated file that exports its SQL as `up`. It runs in one transaction. */
-function createMigrator(sequelize: Sequelize) {
+const WAIT_FOR_OTHER_RUNS = "SELECT pg_advisory_xact_lock(hashtext('glosa migrations'))";
+const CREATE_RECORD = 'CREATE TABLE IF NOT EXISTS migrations (name text PRIMARY KEY)';
+
+/** Umzug's own storage would record a migration outside its transaction. */
+function recordOfMigrations(sequelize: Sequelize, transaction?: Transaction): UmzugStorage {
+  const query = (sql: string, ...bind: string[]) =>
+    sequelize.query<{ name: string }>(sql, { bind, transaction, type: QueryTypes.SELECT });
+  return {
+    async executed() {
+      const exists = await sequelize.getQueryInterface().tableExists('migrations', { transaction });
+      return exists ? (await query('SELECT name FROM migrations')).map(({ name }) => name) : [];
+    },
+    async logMigration({ name }) {
+      await query('INSERT INTO migrations VALUES ($1)', name);
+    },
+    async unlogMigration({ name }) {
+      await query('DELETE FROM migrations WHERE name = $1', name);
+    },
+  };
+}
+
+/** A migration is a dated file that exports its SQL as `up`. */
+function createMigrator(sequelize: Sequelize, transaction?: Transaction) {
   return new Umzug({
     migrations: {
       glob: ['migrations/*.ts', { cwd: fileURLToPath(new URL('.', import.meta.url)) }],
@@ -16,21 +37,28 @@ function createMigrator(sequelize: Sequelize) {
         name,
         async up() {
           const { up } = (await import(pathToFileURL(path).href)) as { up: string };
-          await sequelize.transaction((transaction) => sequelize.query(up, { transaction }));
+          await sequelize.query(up, { transaction });
         },
       }),
     },
-    storage: new SequelizeStorage({ sequelize, tableName: 'migrations' }),
+    storage: recordOfMigrations(sequelize, transaction),
     logger: undefined,
   });
 }
 
-/** Brings our tables and the job queue's up to date, and names the migrations that ran. */
+/**
+ * Brings our tables and the job queue's up to date, and names the migrations that ran. Ours commit
+ * together with their records, or not at all.
+ */
 export async function migrate(databaseUrl: string): Promise<string[]> {
   const sequelize = await connect(databaseUrl);
   try {
-    await runMigrations({ connectionString: databaseUrl, logger: new Logger(() => () => {}) });
-    return (await createMigrator(sequelize).up()).map(({ name }) => name);
+    return await sequelize.transaction(async (transaction) => {
+      await sequelize.query(WAIT_FOR_OTHER_RUNS, { transaction });
+      await runMigrations({ connectionString: databaseUrl, logger: new Logger(() => () => {}) });
+      await sequelize.query(CREATE_RECORD, { transaction });
+      return (await createMigrator(sequelize, transaction).up()).map(({ name }) => name);
+    });
   } finally {
     await sequelize.close();
   }
