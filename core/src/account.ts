@@ -17,6 +17,18 @@ export const userSchema = z.object({
 });
 export type User = z.infer<typeof userSchema>;
 
+/** What another phone or the store can change. Each pull carries it. */
+export const accountStateSchema = userSchema.pick({
+  isPremium: true,
+  premiumExpiresAt: true,
+  reminderTime: true,
+});
+export type AccountState = z.infer<typeof accountStateSchema>;
+
+/** GET /account/deleted needs no token: only an account's own phones know its id. */
+export const deletionQuerySchema = z.object({ userId: userSchema.shape.id });
+export const deletionStatusSchema = z.object({ deleted: z.boolean() });
+
 /** A null `time` turns the reminder off. The later `updatedAt` wins. */
 export const reminderChangeSchema = z.object({
   time: reminderTimeSchema.nullable(),

@@ -1,4 +1,4 @@
-import { userSchema, type AccountChange } from '@glosa/core/account';
+import { deletionStatusSchema, userSchema, type AccountChange } from '@glosa/core/account';
 import { newSessionSchema, type SignInGrant } from '@glosa/core/auth';
 import { premiumStatusSchema, type EntitlementReport } from '@glosa/core/premium';
 import { z } from 'zod';
@@ -18,6 +18,10 @@ export const changeAccount = (api: ApiClient, data: AccountChange) =>
 
 export const deleteAccount = (api: ApiClient) =>
   api.request(noContentSchema, { method: 'DELETE', url: '/account' });
+
+export const isAccountDeleted = async (api: ApiClient, userId: string) =>
+  (await api.request(deletionStatusSchema, { url: '/account/deleted', params: { userId } }))
+    .deleted;
 
 export const reportEntitlement = (api: ApiClient, data: EntitlementReport) =>
   api.request(premiumStatusSchema, { method: 'POST', url: '/entitlement', data });

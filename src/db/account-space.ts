@@ -1,8 +1,10 @@
 import type { Device, FileStorage, KeyValueStorage } from '@/types/device';
 
+export const ACCOUNTS_FOLDER = 'accounts';
+
 /** One account's records and files, which no other account on the phone can see. */
 export function openAccountSpace(device: Pick<Device, 'storage' | 'files'>, accountId: string) {
-  const folder = `accounts/${accountId}`;
+  const folder = `${ACCOUNTS_FOLDER}/${accountId}`;
   const prefix = `${folder}/`;
   const inside = (key: string) => prefix + key;
   const writes = new Set<Promise<void>>();

@@ -19,6 +19,14 @@ const rowsOf = (slot: string) => COPIES.map((copy) => copy + slot);
 const inOrder = (changes: Iterable<Unsent>) =>
   [...changes].sort((a, b) => compareText(a.change.updatedAt, b.change.updatedAt));
 
+/** One unreadable row fails a whole batch, and the others are then read one by one. */
+function readRows(storage: KeyValueStorage, rows: string[]): Promise<(string | null)[]> {
+  return storage.multiGet(rows).then(
+    (pairs) => pairs.map(([, text]) => text),
+    () => Promise.all(rows.map((row) => storage.getItem(row).catch(() => null))),
+  );
+}
+
 /** The changes that the phone's copy of the server's data does not hold yet. */
 export async function openOutbox(storage: KeyValueStorage, storedKeys: readonly string[]) {
   const bySlot = new Map<string, Unsent>();
@@ -31,7 +39,7 @@ export async function openOutbox(storage: KeyValueStorage, storedKeys: readonly 
   }
 
   const rows = COPIES.flatMap((copy) => storedKeys.filter((key) => key.startsWith(copy)));
-  for (const [, text] of rows.length > 0 ? await storage.multiGet(rows) : []) {
+  for (const text of rows.length > 0 ? await readRows(storage, rows) : []) {
     const unsent = decodeRecord(unsentSchema, text);
     if (unsent && !bySlot.has(unsent.slot)) hold(unsent);
   }

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import type { Device, SecretStorage } from '@/types/device';
 
 import { decodeRecord, encodeRecord, storedRecord } from './record';
+import { storedAccounts } from './stored-accounts';
 
 export type SessionState =
   | { mode: 'signed-out'; expired: boolean }
@@ -32,7 +33,8 @@ function storedSecret<T>(secrets: SecretStorage, key: string, schema: z.ZodType<
 }
 
 /** The token is kept in secure storage, and counts only beside a plain record of its account. */
-export function storedSession({ storage, secrets }: Pick<Device, 'storage' | 'secrets'>) {
+export function storedSession(device: Pick<Device, 'storage' | 'files' | 'secrets'>) {
+  const { storage, secrets } = device;
   const record = storedRecord(storage, SESSION_KEY, sessionSchema);
   const credential = storedSecret(secrets, 'session-token', credentialSchema);
   const retired = storedSecret(secrets, 'retired-tokens', z.array(z.string()));
@@ -55,7 +57,11 @@ export function storedSession({ storage, secrets }: Pick<Device, 'storage' | 'se
     writeUser,
 
     async read(): Promise<SessionState> {
-      const [text, held] = await Promise.all([storage.getItem(SESSION_KEY), credential.read()]);
+      const unreadable = () => '';
+      const [text, held] = await Promise.all([
+        storage.getItem(SESSION_KEY).catch(unreadable),
+        credential.read(),
+      ]);
       const saved = decodeRecord(sessionSchema, text);
       if (saved?.mode === 'signed-in' && saved.user.id === held?.userId) {
         return { ...saved, token: held.token };
@@ -71,6 +77,7 @@ export function storedSession({ storage, secrets }: Pick<Device, 'storage' | 'se
       if (state.mode === 'signed-in') {
         await credential.write({ userId: state.user.id, token: state.token });
         await writeUser(state.user);
+        await storedAccounts(device).noteAddress(state.user);
       } else {
         await retireToken();
         await record.write(state);

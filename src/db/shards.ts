@@ -72,6 +72,7 @@ export function openShards<Entry>(
   return {
     read,
     write,
+    all: () => shards.flatMap((shard) => [...shard.values()]),
     get: (key: string) => shards[homes.get(key) ?? -1]?.get(key),
   };
 }

@@ -60,6 +60,7 @@ function watchPremium(
 export function createPremium(context: AccountContext, { sync }: UserData) {
   const { device, api, updateUser } = context;
   const unreported = storedRecord(context.storage, 'unreported-proof', z.string());
+  const reported = storedRecord(context.storage, 'reported-proof', z.string().nullable());
   const inTurn = createTurns();
 
   async function report(proof: string | null): Promise<void> {
@@ -73,24 +74,32 @@ export function createPremium(context: AccountContext, { sync }: UserData) {
     await settle();
   }
 
-  async function currentProof(): Promise<string | null> {
+  /** The store is asked each time, and the server only when the store's answer is news. */
+  async function exchange(inDoubt: boolean): Promise<void> {
     const fromStore = async () => (await device.billing?.getEntitlement())?.proof ?? null;
+    const [waiting, known] = await Promise.all([unreported.read(), reported.read()]);
     // With the store down, the server still says what has been paid for.
-    return (await unreported.read()) ?? fromStore().catch(() => null);
-  }
+    const proof = waiting ?? (await fromStore().catch(() => undefined));
+    if (proof === undefined) return inDoubt ? report(null) : undefined;
+    // A renewal can keep its proof.
+    const isNews = waiting !== null || proof !== known || (proof !== null && !active.get());
+    if (!inDoubt && !isNews) return;
 
-  const refresh = keepFresh(context, async () => {
-    await report(await currentProof()).catch((error: unknown) => {
+    await report(proof).catch((error: unknown) => {
       if (!refusalOf(error)) throw error;
       return report(null);
     });
-  });
+    if (proof !== known) await reported.write(proof);
+  }
+
+  const refresh = keepFresh(context, sync, { fields: ['isPremium', 'premiumExpiresAt'], exchange });
   const active: Store<boolean> = watchPremium(context, sync, refresh);
 
   async function claim({ proof }: Entitlement): Promise<PurchaseOutcome> {
     await unreported.write(proof).catch(device.reportError);
     try {
       await report(proof);
+      await reported.write(proof).catch(device.reportError);
       return active.get() ? 'active' : 'nothing';
     } catch (error) {
       void refresh();

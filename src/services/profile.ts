@@ -42,13 +42,13 @@ function scheduleReminder({ device, user, onClose }: AccountContext): Store<bool
 
 /** The account's country and reminder. */
 export function createProfile(context: AccountContext, { sync }: UserData) {
-  const { device, api, updateUser } = context;
+  const { device, api, user, updateUser } = context;
   const unsent = storedRecord(context.storage, 'unsent-reminder', reminderChangeSchema);
-  const sendInTurn = createTurns();
   const saveInTurn = createTurns();
 
-  async function exchange(): Promise<void> {
+  async function exchange(inDoubt: boolean): Promise<void> {
     const reminder = (await unsent.read()) ?? undefined;
+    if (!inDoubt && !reminder && user.get()?.country === device.region()) return;
     const { country, reminderTime } = await changeAccount(api, {
       country: device.region(),
       reminder,
@@ -60,7 +60,7 @@ export function createProfile(context: AccountContext, { sync }: UserData) {
       await updateUser({ country, reminderTime });
     });
   }
-  const refresh = keepFresh(context, () => sendInTurn(exchange));
+  const refresh = keepFresh(context, sync, { fields: ['reminderTime'], exchange });
 
   const region = createStore(device.region());
   context.onClose(device.onResume(() => region.set(device.region())));

@@ -4,9 +4,13 @@ import { SIGN_IN_PATH } from '@glosa/core/auth';
 import { openSession, reachServer, revokeSession } from '@/api/account';
 import { ApiError, createApiClient } from '@/api/client';
 import { storedSession, type SessionState } from '@/db/session';
+import { i18n } from '@/i18n';
 import { createStore, type Store } from '@/stores/store';
+import { showToast } from '@/stores/toast-store';
 import type { Device } from '@/types/device';
 import { createTurns } from '@/utils/turns';
+
+import { createLeftAccounts } from './left-accounts';
 
 export type { SessionState };
 
@@ -34,6 +38,7 @@ function revoke(device: Device, token: string): Promise<boolean> {
 export async function restoreSession(device: Device): Promise<Session> {
   const stored = storedSession(device);
   const state = createStore(await stored.read());
+  const leftAccounts = createLeftAccounts(device);
   const inTurn = createTurns();
 
   async function revokeRetiredTokens(): Promise<void> {
@@ -41,15 +46,32 @@ export async function restoreSession(device: Device): Promise<Session> {
       if (await revoke(device, token)) await inTurn(() => stored.forgetRetiredToken(token));
     }
   }
-  const revokeSoon = () => void revokeRetiredTokens().catch(device.reportError);
-  revokeSoon();
-  device.onResume(revokeSoon);
-  device.onNetworkChange((connected) => connected && revokeSoon());
+
+  async function eraseDeletedAccounts(): Promise<void> {
+    const before = state.get();
+    if (!(await leftAccounts.sweep(signedIn()?.user.id))) return;
+    // Welcome's banner would promise that the account's changes are safe.
+    await inTurn(async () => {
+      if (state.get() !== before || before.mode !== 'signed-out' || !before.expired) return;
+      showToast(i18n.t('settings:delete.done'));
+      await enter({ mode: 'signed-out', expired: false });
+    });
+  }
+
+  function tidyUp(): void {
+    revokeRetiredTokens().catch(device.reportError);
+    eraseDeletedAccounts().catch(device.reportError);
+  }
+  tidyUp();
+  device.onResume(tidyUp);
+  device.onNetworkChange((connected) => connected && tidyUp());
 
   async function enter(next: SessionState): Promise<void> {
     // A full phone must not keep anyone in or out, so the change stands even when it isn't saved.
-    await stored.write(next).finally(() => state.set(next));
-    revokeSoon();
+    await stored.write(next).finally(() => {
+      state.set(next);
+      tidyUp();
+    });
   }
 
   function signedIn() {
@@ -68,6 +90,7 @@ export async function restoreSession(device: Device): Promise<Session> {
       // The reader also closes a page that could not load, and that is a failure to explain.
       if (!grant) return void (await reachServer(api));
       const opened = await openSession(api, grant);
+      await leftAccounts.prepareFor(opened.user);
       await inTurn(() => enter({ mode: 'signed-in', ...opened }));
     },
 

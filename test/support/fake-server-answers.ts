@@ -1,4 +1,4 @@
-import { userSchema } from '@glosa/core/account';
+import { deletionQuerySchema, deletionStatusSchema, userSchema } from '@glosa/core/account';
 import { newSessionSchema, signInGrantSchema } from '@glosa/core/auth';
 import { catalogSchema, countryQuerySchema } from '@glosa/core/catalog';
 import { catalogItem, libraryItemSchema, librarySchema } from '@glosa/core/library';
@@ -67,6 +67,8 @@ const nothingNew = () => ({
   ...{ revision: 0, more: false, library: [], positions: [], words: [], facts: [] },
   serverTime: new Date().toISOString(),
   lastChangeAt: LONG_AGO,
+  epoch: 'first',
+  account: FAKE_SESSION.user,
 });
 
 /** `takes` checks the request, and `gives` the `answer`. A route with no answer replies 204. */
@@ -79,6 +81,11 @@ export const FAKE_ROUTES = {
   'DELETE /auth/session': {},
   'PATCH /account': { gives: userSchema, answer: () => FAKE_SESSION.user },
   'DELETE /account': {},
+  'GET /account/deleted': {
+    takes: deletionQuerySchema,
+    gives: deletionStatusSchema,
+    answer: () => ({ deleted: false }),
+  },
   'POST /entitlement': { gives: premiumStatusSchema, answer: () => FAKE_SESSION.user },
   'GET /catalog': {
     takes: countryQuerySchema,

@@ -10,6 +10,8 @@ export type Collection<Entry, Kind extends ChangeKind, Value> = {
   keyOf(entry: Entry): string;
   /** Applying a change a second time does nothing. */
   apply(entry: Entry | undefined, change: Change<Kind>): Entry;
+  /** Changes from which `apply` makes this entry again. */
+  changesOf(entry: Entry): Change<Kind>[];
   /** What the reader sees of an entry. Undefined once it is removed. */
   show(entry: Entry): Value | undefined;
   /** Since when an entry has counted against its collection's limit, if it does. */

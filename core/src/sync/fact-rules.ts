@@ -12,6 +12,7 @@ export const factRules: Collection<z.infer<typeof factSchema>, 'set-fact', FactV
   kinds: ['set-fact'],
   keyOf: (fact) => fact.key,
   apply: (held, { key, value, updatedAt }) => newer(held, { key, value, updatedAt }),
+  changesOf: (fact) => [{ kind: 'set-fact', ...fact }],
   show: (fact) => fact.value ?? undefined,
   countedSince: (fact) => (fact.value === null ? undefined : fact.updatedAt),
 };

@@ -43,6 +43,11 @@ export const libraryRules: Collection<LibraryEntry, 'add-book' | 'remove-book', 
     const item = keptItem(entry, updatedAt) ?? { ...change.item, addedAt: updatedAt };
     return newer(entry, { id, item, removed: false, updatedAt });
   },
+  changesOf: ({ id: key, item, removed, updatedAt }) => [
+    item && !removed
+      ? { kind: 'add-book', key, item, updatedAt }
+      : { kind: 'remove-book', key, updatedAt },
+  ],
   show: ({ item, removed }) => (item && !removed ? item : undefined),
   undoMs: ({ item, removed }) => (item && removed ? REMOVAL_UNDO_MS : undefined),
 };
@@ -54,5 +59,8 @@ export const positionRules: Collection<ReadingPosition, 'set-position', ReadingP
   keyOf: (position) => position.libraryItemId,
   apply: (held, { key, position, updatedAt }) =>
     newer(held, { libraryItemId: key, ...position, updatedAt }),
+  changesOf: ({ libraryItemId: key, updatedAt, ...position }) => [
+    { kind: 'set-position', key, position, updatedAt },
+  ],
   show: (position) => position,
 };

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { accountStateSchema } from '../account';
 import { bookIdSchema } from '../book';
 import { readingPositionSchema } from '../library';
 import { GRADES } from '../scheduling';
@@ -53,12 +54,15 @@ export const syncRequestSchema = z.object({
 });
 
 export const syncPageSchema = z.object({
+  /** Changes when the database is restored from a backup, which voids earlier revisions. */
+  epoch: z.string(),
   /** The `since` of the next request. */
   revision: z.int(),
   more: z.boolean(),
   serverTime: timestampSchema,
   /** No change that the server has taken from this account is dated later. */
   lastChangeAt: timestampSchema,
+  account: accountStateSchema,
   library: z.array(libraryRules.schema),
   positions: z.array(positionRules.schema),
   words: z.array(wordRules.schema),

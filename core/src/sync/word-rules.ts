@@ -1,7 +1,13 @@
 import { z } from 'zod';
 
 import { replayReviews } from '../scheduling';
-import { encounterSchema, reviewSchema, type Review, type SavedWord } from '../words';
+import {
+  encounterSchema,
+  reviewSchema,
+  type Review,
+  type SavedWord,
+  type WordEdit,
+} from '../words';
 import type { Change } from './changes';
 import { compareText, newer, type Collection } from './collection';
 
@@ -90,6 +96,26 @@ function apply(held: WordEntry | undefined, change: WordChange): WordEntry {
   }
 }
 
+function changesOf(entry: WordEntry): WordChange[] {
+  const { lemma: key, deletedAt, encounter, translation, note } = entry;
+  const changes: WordChange[] = [];
+  const edit = (edit: WordEdit, updatedAt: string) =>
+    changes.push({ kind: 'edit-word', key, edit, updatedAt });
+
+  if (deletedAt) changes.push({ kind: 'remove-word', key, updatedAt: deletedAt });
+  for (const updatedAt of entry.savedAt) {
+    if (encounter) changes.push({ kind: 'save-word', key, encounter: encounter.value, updatedAt });
+  }
+  if (translation) edit({ translation: translation.value }, translation.updatedAt);
+  if (note) edit({ note: note.value }, note.updatedAt);
+  for (const { id: reviewId, grade, reviewedAt: updatedAt } of entry.reviews) {
+    changes.push({ kind: 'grade-word', key, reviewId, grade, updatedAt });
+    if (!entry.undoneReviews.includes(reviewId)) continue;
+    changes.push({ kind: 'undo-grade', key, reviewId, updatedAt });
+  }
+  return changes;
+}
+
 function show(entry: WordEntry): SavedWord | undefined {
   const [createdAt] = entry.savedAt;
   if (createdAt === undefined || !entry.encounter) return undefined;
@@ -118,6 +144,7 @@ export const wordRules: Collection<WordEntry, WordChange['kind'], SavedWord> = {
   kinds: KINDS,
   keyOf: (entry) => entry.lemma,
   apply,
+  changesOf,
   show,
   countedSince: (entry) => entry.savedAt[0],
 };

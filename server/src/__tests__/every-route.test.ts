@@ -11,7 +11,7 @@ import { putImport } from '../library/items';
 
 /** Any route that is not named here must ask a guest to sign in. */
 const OPEN_TO_GUESTS = [
-  /^GET \/(health|catalog|covers\/|conjugations\/)/,
+  /^GET \/(health|account\/deleted|catalog|covers\/|conjugations\/)/,
   /^GET \/books\/:id($|\/chunks)/,
   /^POST \/translate$/,
   /^(GET|POST) \/auth\//,

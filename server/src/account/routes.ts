@@ -1,11 +1,11 @@
-import { accountChangeSchema, type AccountChange } from '@glosa/core/account';
+import { accountChangeSchema, deletionQuerySchema, type AccountChange } from '@glosa/core/account';
 import type { IRouter } from 'express';
 import { Op } from 'sequelize';
 
 import { requireUser } from '../auth/identity';
 import type { ApiContext } from '../context';
 import { parseInput } from '../http/errors';
-import { deleteAccount } from './deletion';
+import { deleteAccount, wasDeleted } from './deletion';
 import { describeUser } from './user';
 
 async function changeAccount({ db, clock }: ApiContext, id: string, change: AccountChange) {
@@ -37,5 +37,10 @@ export function accountRoutes(router: IRouter, context: ApiContext): void {
   router.delete('/account', async (request, response) => {
     await deleteAccount(context, await requireUser(request));
     response.sendStatus(204);
+  });
+
+  router.get('/account/deleted', async (request, response) => {
+    const { userId } = parseInput(deletionQuerySchema, request.query);
+    response.set('Cache-Control', 'no-store').json({ deleted: await wasDeleted(context, userId) });
   });
 }

@@ -2,18 +2,24 @@ import type { LibraryItem } from '@glosa/core/library';
 import { importEntry, libraryRules } from '@glosa/core/sync/library-rules';
 import { Op, type Transaction } from 'sequelize';
 
+import type { WorkerContext } from '../context';
 import type { Database } from '../db/database';
-import { readEntry, takeTurn, writeEntry, type SyncContext } from '../sync/entries';
+import { readEntry, soundEntries, takeTurn, writeEntry, type SyncContext } from '../sync/entries';
 
 export const libraryOf = (userId: string) => ({ userId, rules: libraryRules });
 
-export async function listLibrary(db: Database, userId: string): Promise<LibraryItem[]> {
+export async function listLibrary(
+  { db, logger }: WorkerContext,
+  userId: string,
+): Promise<LibraryItem[]> {
   const rows = await db.ReaderEntry.findAll({
     where: { userId, collection: libraryRules.name },
     order: ['key'],
     raw: true,
   });
-  return rows.flatMap(({ entry }) => libraryRules.show(libraryRules.schema.parse(entry)) ?? []);
+  return soundEntries(logger, libraryRules, rows).flatMap(
+    (entry) => libraryRules.show(entry) ?? [],
+  );
 }
 
 /** Finds a removed item too, for as long as its removal can be undone. */

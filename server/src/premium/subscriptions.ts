@@ -1,17 +1,29 @@
+import { setTimeout } from 'node:timers/promises';
+
+import { HOUR_MS } from '@glosa/core/time';
 import { Op } from 'sequelize';
 
 import type { ApiContext } from '../context';
+import type { UserColumns } from '../db/models/accounts';
 import { HttpError } from '../http/errors';
 
 type Context = Pick<ApiContext, 'db' | 'clock' | 'logger' | 'purchaseVerifier'>;
 
+const STORE_TIMEOUT_MS = 5000;
+const RECHECK_MS = HOUR_MS;
+
 /** What the store says of one subscription. */
 type Verdict = { id: string; proof: string; expiresAt: Date };
+
+async function giveUpOnStore(): Promise<never> {
+  await setTimeout(STORE_TIMEOUT_MS, null, { ref: false });
+  throw new Error('The store did not answer in time.');
+}
 
 async function askStore({ purchaseVerifier, logger }: Context, proof: string) {
   if (!purchaseVerifier) return 'unavailable';
   try {
-    const purchase = await purchaseVerifier.verify(proof);
+    const purchase = await Promise.race([purchaseVerifier.verify(proof), giveUpOnStore()]);
     if (!purchase) return 'rejected';
     return { id: purchase.subscriptionId, proof, expiresAt: purchase.expiresAt };
   } catch (error) {
@@ -81,4 +93,14 @@ export async function checkEntitlement(
   const offered = proof === null ? [] : [await verifyNew(context, proof)];
   const verdicts = [...offered, ...(await verifyHeld(context, user.id, offered))];
   return verdicts.length > 0 ? record(context, user.id, verdicts) : user.premiumExpiresAt;
+}
+
+/** The same, if the last such check is old. A refund thus counts even when no phone reports it. */
+export async function checkEntitlementIfDue(context: Context, user: UserColumns) {
+  const now = context.clock.now();
+  const isRecent = now - (user.premiumCheckedAt?.getTime() ?? 0) < RECHECK_MS;
+  if (!user.premiumExpiresAt || isRecent) return user.premiumExpiresAt;
+  // Noted first, so that a store's outage slows one sync and not every one.
+  await context.db.User.update({ premiumCheckedAt: new Date(now) }, { where: { id: user.id } });
+  return checkEntitlement(context, user, null);
 }

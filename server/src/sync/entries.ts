@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { CLOCK_TOLERANCE_MS, type Change, type ChangeKind } from '@glosa/core/sync/changes';
 import type { Collection } from '@glosa/core/sync/collection';
+import type { Logger } from 'pino';
 import { Op, QueryTypes, type Transaction } from 'sequelize';
 
 import type { WorkerContext } from '../context';
@@ -47,6 +48,21 @@ export async function readEntry<Entry, Kind extends ChangeKind>(
   const where = { userId, collection: rules.name, key };
   const row = await db.ReaderEntry.findOne({ where, transaction, raw: true });
   return row ? rules.schema.parse(row.entry) : undefined;
+}
+
+/** One collection's entries among these rows. A damaged one must not hold back the rest. */
+export function soundEntries<Entry, Kind extends ChangeKind>(
+  logger: Logger,
+  rules: Collection<Entry, Kind, unknown>,
+  rows: { userId: string; collection: string; revision: number; entry: unknown }[],
+): Entry[] {
+  return rows.flatMap(({ userId, collection, revision, entry }) => {
+    if (collection !== rules.name) return [];
+    const parsed = rules.schema.safeParse(entry);
+    if (parsed.success) return [parsed.data];
+    logger.error({ userId, revision }, 'A row of reader_entries is damaged');
+    return [];
+  });
 }
 
 export async function writeEntry<Entry, Kind extends ChangeKind>(

@@ -1,41 +1,50 @@
-import { syncPageSchema, type SyncPage } from '@glosa/core/sync/requests';
+import { factRules } from '@glosa/core/sync/fact-rules';
+import { libraryRules, positionRules } from '@glosa/core/sync/library-rules';
+import type { SyncPage } from '@glosa/core/sync/requests';
+import { wordRules } from '@glosa/core/sync/word-rules';
 import { Op } from 'sequelize';
+import { z } from 'zod';
 
-import type { SyncContext } from './entries';
+import type { WorkerContext } from '../context';
+import { soundEntries } from './entries';
 
 export const ENTRIES_PER_PAGE = 500;
 
+const READ_HEAD = `
+  SELECT epoch, coalesce(revision, 0) AS latest,
+    coalesce(last_change_at, to_timestamp(0)) AS "lastChangeAt"
+  FROM sync_epoch LEFT JOIN reader_revisions ON user_id = $1`;
+const headSchema = z.object({ epoch: z.string(), latest: z.int(), lastChangeAt: z.date() });
+
 /** The entries that changed after a revision, in the order in which they did. */
 export async function readPage(
-  { db, clock }: SyncContext,
+  { db, clock, logger }: WorkerContext,
   userId: string,
   since: number,
-): Promise<SyncPage> {
-  const head = await db.ReaderRevision.findByPk(userId, { raw: true });
-  const latest = head?.revision ?? 0;
-  // A phone is ahead of a database that was restored from a backup, and then starts again.
-  const after = since > latest ? 0 : since;
+): Promise<Omit<SyncPage, 'account'>> {
+  const { epoch, latest, lastChangeAt } = headSchema.parse(
+    await db.sequelize.query(READ_HEAD, { bind: [userId], plain: true }),
+  );
   const rows =
-    after === latest
+    since >= latest
       ? []
       : await db.ReaderEntry.findAll({
-          where: { userId, revision: { [Op.gt]: after, [Op.lte]: latest } },
+          where: { userId, revision: { [Op.gt]: since, [Op.lte]: latest } },
           order: ['revision'],
           limit: ENTRIES_PER_PAGE,
           raw: true,
         });
   const revision = rows[ENTRIES_PER_PAGE - 1]?.revision ?? latest;
-  const entriesOf = (name: string) =>
-    rows.filter(({ collection }) => collection === name).map(({ entry }) => entry);
 
-  return syncPageSchema.parse({
+  return {
+    epoch,
     revision,
     more: revision < latest,
     serverTime: new Date(clock.now()).toISOString(),
-    lastChangeAt: new Date(head?.lastChangeAt ?? 0).toISOString(),
-    library: entriesOf('library'),
-    positions: entriesOf('positions'),
-    words: entriesOf('words'),
-    facts: entriesOf('facts'),
-  });
+    lastChangeAt: lastChangeAt.toISOString(),
+    library: soundEntries(logger, libraryRules, rows),
+    positions: soundEntries(logger, positionRules, rows),
+    words: soundEntries(logger, wordRules, rows),
+    facts: soundEntries(logger, factRules, rows),
+  };
 }

@@ -1,11 +1,13 @@
 import { MAX_FACTS } from '@glosa/core/sync/changes';
 import { factRules } from '@glosa/core/sync/fact-rules';
-import { factRequestSchema, syncRequestSchema } from '@glosa/core/sync/requests';
+import { factRequestSchema, syncRequestSchema, type SyncPage } from '@glosa/core/sync/requests';
 import type { IRouter } from 'express';
 
+import { describePremium } from '../account/user';
 import { requireUser } from '../auth/identity';
 import type { ApiContext } from '../context';
 import { HttpError, parseInput } from '../http/errors';
+import { checkEntitlementIfDue } from '../premium/subscriptions';
 import { applyChange, counted } from './entries';
 import { readPage } from './pull';
 
@@ -13,7 +15,12 @@ export function syncRoutes(router: IRouter, context: ApiContext): void {
   router.get('/sync', async (request, response) => {
     const user = await requireUser(request);
     const { since } = parseInput(syncRequestSchema, request.query);
-    response.set('Cache-Control', 'no-store').json(await readPage(context, user.id, since));
+    const premium = describePremium(await checkEntitlementIfDue(context, user), context.clock);
+    const page: SyncPage = {
+      ...(await readPage(context, user.id, since)),
+      account: { ...premium, reminderTime: user.reminderTime },
+    };
+    response.set('Cache-Control', 'no-store').json(page);
   });
 
   router.put('/facts/:key', async (request, response) => {

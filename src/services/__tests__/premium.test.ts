@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import { DAY_MS } from '@glosa/core/time';
-import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
+import { afterAll, afterEach, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 
 import { openLedger } from '../../../dev/server/store/ledger';
+import { startBadNetwork } from '../../../test/support/bad-network';
 import { sessionOf, startPhone } from '../../../test/support/phone';
 import { startTestApi } from '../../../test/support/test-api';
 
@@ -92,6 +93,40 @@ test('a second phone whose store knows nothing is premium too', async () => {
   const second = await phoneOf((await subscriber()).user);
   await second.account.premium.refresh();
   expect(isActive(second)).toBe(true);
+});
+
+test('a purchase and a refund on one phone reach the other with its next sync', async () => {
+  const user = await api.signUp();
+  const [buyer, other] = [await phoneOf(user), await phoneOf(user)];
+  await buyer.account.premium.purchase('month');
+  await other.account.sync.now();
+  await soon(other).toBe(true);
+
+  store.apply('refund', newestId());
+  buyer.device.resume();
+  await soon(buyer).toBe(false);
+  await other.account.sync.now();
+  await soon(other).toBe(false);
+});
+
+test('with nothing new, launch, resume and reconnection ask the store, and only pull from the server', async () => {
+  const { phone } = await subscriber();
+  const network = await startBadNetwork(api.url);
+  onTestFinished(network.stop);
+  const requests = vi.spyOn(network, 'fateOf');
+  const questions = vi.spyOn(phone.device.billing, 'getEntitlement');
+  phone.device.apiUrl = network.url;
+  const reconnect = () => [false, true].forEach(phone.device.setConnected);
+
+  for (const [index, event] of [phone.restart, phone.device.resume, reconnect].entries()) {
+    await event();
+    await vi.waitUntil(
+      () => network.log.length > index && !phone.account.sync.status.get().syncing,
+      15_000,
+    );
+  }
+  expect(requests.mock.calls.flat()).toEqual(Array(3).fill('GET /sync?since=0'));
+  expect(questions).toHaveBeenCalledTimes(3);
 });
 
 test('Restore finds a subscription that the store did not volunteer', async () => {

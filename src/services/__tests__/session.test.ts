@@ -1,7 +1,9 @@
-import { afterAll, beforeAll, expect, test, vi } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 
 import { confirmStore } from '@/stores/confirm-store';
+import { toastStore } from '@/stores/toast-store';
 
+import { startBadNetwork } from '../../../test/support/bad-network';
 import { sessionOf, startPhone } from '../../../test/support/phone';
 import { openSignIn } from '../../../test/support/sign-in';
 import { startTestApi } from '../../../test/support/test-api';
@@ -17,6 +19,9 @@ afterAll(() => api.stop());
 const soon = (read) => expect.poll(read, { timeout: 15_000 });
 const stateOf = (phone) => phone.services.session.state.get();
 const statusOf = async (user) => (await user.call('GET', '/account')).status;
+
+const storedOn = ({ device: { disk } }) =>
+  JSON.stringify([...disk.rows, ...disk.files, ...disk.secrets]);
 
 async function signedInPhone(apiUrl = api.url) {
   const user = await api.signUp();
@@ -99,16 +104,55 @@ test('a full phone can still sign out', async () => {
 
 test('deleting the account erases nothing while offline, and all of it once online', async () => {
   const { user, phone } = await signedInPhone(OFFLINE);
-  const { rows, files, secrets } = phone.device.disk;
-  const stored = () => JSON.stringify([...rows, ...files, ...secrets]);
   await phone.account.words.save(testWord('cazuela'));
   await expect(Promise.all([answer(true), deleteEverything(phone.services)])).rejects.toThrow();
-  expect(stored()).toContain('cazuela');
+  expect(storedOn(phone)).toContain('cazuela');
 
   phone.device.apiUrl = api.url;
   await phone.restart();
   await Promise.all([answer(true), deleteEverything(phone.services)]);
   expect(stateOf(phone)).toEqual({ mode: 'signed-out', expired: false });
-  for (const trace of ['cazuela', user.id, user.email]) expect(stored()).not.toContain(trace);
+  for (const trace of ['cazuela', user.id, user.email])
+    expect(storedOn(phone)).not.toContain(trace);
   expect(await api.db.User.findByPk(user.id)).toBeNull();
+});
+
+test('a phone that never heard the answer to its deletion erases its copy at the next sync', async () => {
+  const network = await startBadNetwork(api.url);
+  onTestFinished(network.stop);
+  network.fateOf = (line) => (line === 'DELETE /account' ? 'unanswered' : 'lost');
+  const { user, phone } = await signedInPhone(network.url);
+  await phone.account.words.save(testWord('cazuela'));
+  await expect(Promise.all([answer(true), deleteEverything(phone.services)])).rejects.toThrow();
+
+  network.mend();
+  toastStore.set(null);
+  phone.device.resume();
+  await soon(() => stateOf(phone)).toEqual({ mode: 'signed-out', expired: false });
+  expect(toastStore.get().message).toBe('Your account has been deleted.');
+  expect(storedOn(phone)).not.toContain(user.id);
+});
+
+test.each([
+  ['signed in', () => {}],
+  ['signed out', (phone) => phone.services.session.signOut()],
+])('another phone of a deleted account erases its copy while %s', async (_name, leave) => {
+  const { user, phone } = await signedInPhone(OFFLINE);
+  await phone.account.words.save(testWord('cazuela'));
+  await phone.device.files.write(`accounts/${user.id}/books/mine/copy.json`, '{}');
+  await leave(phone);
+  await user.call('DELETE', '/account');
+  phone.device.apiUrl = api.url;
+  await phone.restart();
+  await soon(() => storedOn(phone)).not.toContain(user.id);
+});
+
+test("a new account at a deleted one's address starts empty", async () => {
+  const { user, phone } = await signedInPhone(OFFLINE);
+  await phone.account.words.save(testWord('cazuela'));
+  await phone.services.session.signOut();
+  await user.call('DELETE', '/account');
+  phone.device.apiUrl = api.url;
+  expect(await signIn(phone, user.email)).toEqual([]);
+  await soon(() => storedOn(phone)).not.toContain('cazuela');
 });

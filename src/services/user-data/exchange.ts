@@ -1,3 +1,4 @@
+import type { AccountState } from '@glosa/core/account';
 import type { Change } from '@glosa/core/sync/changes';
 import type { Clock } from '@glosa/core/time';
 
@@ -6,6 +7,8 @@ import type { UserDataApi } from '@/api/user-data';
 import type { Unsent } from '@/db/outbox';
 
 import type { LocalData } from './local-data';
+import { queueLostChanges } from './lost-changes';
+import { wasRestored } from './sync-clock';
 import type { Words } from './words';
 
 type Parts = {
@@ -14,6 +17,7 @@ type Parts = {
   words: Words;
   phoneClock: Clock;
   onRefused(change: Change, reason: string): void;
+  onAccount(state: AccountState): void;
 };
 
 /** These changes, and later ones to the same thing, wait for the next exchange. */
@@ -32,9 +36,12 @@ const isFault = (error: ApiError | undefined) => error !== undefined && error.st
 const isDeletion = ({ change }: Unsent) => Number(change.kind === 'remove-word');
 
 /** Returns the function that sends the queue and pulls the news. It rejects if work is left. */
-export function createExchange({ api, data, words, phoneClock, onRefused }: Parts) {
-  /** These stay in the queue, and so on the screen, until a pull has brought their effect. */
-  const accepted = new Set<Unsent>();
+export function createExchange({ api, data, words, phoneClock, onRefused, onAccount }: Parts) {
+  /**
+   * Changes that were taken, or refused with this reason. They stay in the queue, and so on the
+   * screen, until a pull has brought their effect and shown that the server has lost nothing.
+   */
+  const answered = new Map<Unsent, string | null>();
 
   async function sendable(setbacks: Setbacks): Promise<Unsent[]> {
     if (data.queue().some(({ change }) => data.words.owns(change))) await words.load();
@@ -46,20 +53,17 @@ export function createExchange({ api, data, words, phoneClock, onRefused }: Part
       held.has(change.key) || (data.words.owns(change) && words.waiting.get().has(change.key));
     // A deletion goes first, since it may make room for a word saved before it.
     return queue
-      .filter((unsent) => !accepted.has(unsent) && !waits(unsent))
+      .filter((unsent) => !answered.has(unsent) && !waits(unsent))
       .sort((a, b) => isDeletion(b) - isDeletion(a));
   }
 
   async function send(unsent: Unsent, setbacks: Setbacks): Promise<void> {
     try {
       await api.send(unsent.change);
-      accepted.add(unsent);
+      answered.set(unsent, null);
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
-      if (FINAL_STATUSES.has(error.status)) {
-        await data.dequeue([unsent]);
-        return onRefused(unsent.change, error.message);
-      }
+      if (FINAL_STATUSES.has(error.status)) return void answered.set(unsent, error.message);
       const faults = [...setbacks.values()].filter(isFault).length;
       if (!SETBACK_STATUSES.has(error.status) || faults >= MAX_FAULTS) throw error;
       setbacks.set(unsent, error);
@@ -77,17 +81,34 @@ export function createExchange({ api, data, words, phoneClock, onRefused }: Part
     }
   }
 
+  async function fetchPage(since: number) {
+    const askedAt = phoneClock.now();
+    const page = await api.pull(since);
+    onAccount(page.account);
+    return { page, trip: { askedAt, answeredAt: phoneClock.now() } };
+  }
+
+  /** The phone's copy is replaced only once all that the server lost is safe in the queue. */
+  async function recover(): Promise<void> {
+    answered.clear();
+    let last = await fetchPage(0);
+    const pulls = [last];
+    while (last.page.more) pulls.push((last = await fetchPage(last.page.revision)));
+    const pages = pulls.map(({ page }) => page);
+    await queueLostChanges(data, pages);
+    for (const { page, trip } of pulls) await data.receive(page, trip);
+  }
+
   async function pull(): Promise<void> {
     let more = true;
     while (more) {
-      const since = await data.revisionToPullFrom();
-      const askedAt = phoneClock.now();
-      const page = await api.pull(since);
-      await data.receive(page, { askedAt, answeredAt: phoneClock.now() });
+      const { page, trip } = await fetchPage(await data.revisionToPullFrom());
+      await (wasRestored(data.checkpoint.get(), page) ? recover() : data.receive(page, trip));
       more = page.more || data.damaged.get();
     }
-    await data.dequeue([...accepted]);
-    accepted.clear();
+    await data.dequeue([...answered.keys()]);
+    for (const [{ change }, reason] of answered) if (reason !== null) onRefused(change, reason);
+    answered.clear();
   }
 
   return async function exchange(): Promise<void> {

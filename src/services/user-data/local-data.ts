@@ -107,6 +107,14 @@ export async function openLocalData({ device, storage, user }: AccountContext) {
     /** For a change that depends on the data: nothing else is written while `decide` runs. */
     decide: <T>(decide: (write: typeof record) => Promise<T>) => inTurn(() => decide(record)),
 
+    /** Queues changes that were made before, with their own dates. */
+    requeue: (changes: Change[]) =>
+      inTurn(async () => {
+        const again = changes.map((change) => ({ slot: device.randomUuid(), change }));
+        await outbox.put(again);
+        show(again);
+      }),
+
     dequeue: (changes: Unsent[]) =>
       inTurn(async () => {
         await outbox.remove(changes);

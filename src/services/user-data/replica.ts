@@ -91,6 +91,19 @@ export function createReplica<Entry, Kind extends ChangeKind, Value>(
     if (countsDifferently) recounted.set(recounted.get() + 1);
   }
 
+  /** The changes that the phone's copy holds and these entries do not. */
+  async function missingFrom(entries: Entry[]): Promise<Change<Kind>[]> {
+    await load();
+    const theirs = new Map(entries.map((entry) => [rules.keyOf(entry), entry]));
+    return copy
+      .all()
+      .flatMap(rules.changesOf)
+      .filter((change) => {
+        const held = theirs.get(change.key);
+        return JSON.stringify(rules.apply(held, change)) !== JSON.stringify(held);
+      });
+  }
+
   return {
     name: rules.name,
     all: onDemand(all),
@@ -99,6 +112,7 @@ export function createReplica<Entry, Kind extends ChangeKind, Value>(
     load,
     owns,
     receive,
+    missingFrom,
     serverEntry: copy.get,
 
     /** Shows that these changes have joined or left the outbox. */

@@ -6,6 +6,7 @@ import type { Unsent } from '@/db/outbox';
 
 /** What the phone learned at its last pull. Times are the server's, in milliseconds. */
 export const checkpointSchema = z.object({
+  epoch: z.string().nullable(),
   revision: z.int32().nonnegative(),
   syncedAt: z.number().nullable(),
   lastChangeAt: z.number(),
@@ -15,6 +16,7 @@ export const checkpointSchema = z.object({
 type Checkpoint = z.infer<typeof checkpointSchema>;
 
 export const NEVER_SYNCED: Checkpoint = {
+  epoch: null,
   revision: 0,
   syncedAt: null,
   lastChangeAt: 0,
@@ -29,11 +31,17 @@ export function nextCheckpoint(before: Checkpoint, page: SyncPage, trip: RoundTr
   // The offset moves no further than it must, so an answer that was long on its way does no harm.
   const atMost = Math.min(before.clockOffset, syncedAt - trip.askedAt);
   return {
+    epoch: page.epoch,
     revision: page.revision,
     syncedAt,
     lastChangeAt: Math.min(Date.parse(page.lastChangeAt), syncedAt + CLOCK_TOLERANCE_MS),
     clockOffset: Math.max(atMost, syncedAt - trip.answeredAt),
   };
+}
+
+/** Whether the server has gone back to a backup since the last pull. */
+export function wasRestored({ epoch, revision }: Checkpoint, page: SyncPage): boolean {
+  return (epoch !== null && page.epoch !== epoch) || page.revision < revision;
 }
 
 const timeOf = ({ change }: Unsent) => Date.parse(change.updatedAt);

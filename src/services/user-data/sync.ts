@@ -1,3 +1,4 @@
+import type { AccountState } from '@glosa/core/account';
 import type { Change } from '@glosa/core/sync/changes';
 import { MINUTE_MS, type Clock } from '@glosa/core/time';
 
@@ -27,6 +28,8 @@ type Sync = {
   now(): Promise<boolean>;
   /** The phone's clock, corrected by the server's. */
   clock: Clock;
+  /** The account as the last pull had it, which may be older than what this phone knows. */
+  pulledAccount: Store<AccountState | null>;
 };
 
 const AFTER_CHANGE_MS = 1000;
@@ -51,12 +54,14 @@ export function startSync(context: AccountContext, data: LocalData, words: Words
   const { device, online, onClose } = context;
   const closing = new AbortController();
   const api = createUserDataApi(context.api, device.region, closing.signal);
+  const pulledAccount = createStore<AccountState | null>(null);
   const exchange = createExchange({
     api,
     data,
     words,
     phoneClock: device.clock,
     onRefused: tellOfRefusal,
+    onAccount: pulledAccount.set,
   });
   const isActive = () => context.user.get() !== null && !closing.signal.aborted;
 
@@ -128,5 +133,5 @@ export function startSync(context: AccountContext, data: LocalData, words: Words
   });
   void now();
 
-  return { status, now, clock: data.clock };
+  return { status, now, clock: data.clock, pulledAccount };
 }

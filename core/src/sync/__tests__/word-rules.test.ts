@@ -72,7 +72,7 @@ test("a deletion keeps none of the reader's text", () => {
   expect(JSON.stringify(tombstone)).not.toMatch(/hierve|pot|clay/);
 });
 
-test('changes give the same word in any order, however often they are repeated', () => {
+test('changes give the same word in any order, repeated, or rebuilt from its entry', () => {
   const change = fc.oneof(
     fc.string().map(save),
     fc.record({ translation: fc.string(), note: fc.string() }, { requiredKeys: [] }).map(edit),
@@ -88,6 +88,8 @@ test('changes give the same word in any order, however often they are repeated',
   fc.assert(
     fc.property(orders, ([inOrder, shuffled]) => {
       expect(merged(shuffled)).toEqual(merged(inOrder));
+      const rebuilt = merged(wordRules.changesOf(merged(inOrder)));
+      expect(rebuilt && wordRules.show(rebuilt)).toEqual(wordRules.show(merged(inOrder)));
     }),
     { seed: 1, numRuns: 500 },
   );

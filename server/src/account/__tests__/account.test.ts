@@ -65,7 +65,7 @@ async function readerWithEverything() {
 
 test("deleting an account leaves every table as it was before, and others' rows whole", async () => {
   const snapshot = async () =>
-    (await dumpRows(api.db)).filter((row) => !row.includes('codesPerClient')).sort();
+    (await dumpRows(api.db)).filter((row) => !/codesPerClient|deleted_accounts/.test(row)).sort();
   await readerWithEverything();
   const before = await snapshot();
 
@@ -82,4 +82,14 @@ test("deleting an account leaves every table as it was before, and others' rows 
   expect((await user.call('DELETE', '/account')).status).toBe(204);
   expect(await snapshot()).toEqual(before);
   expect((await user.call('GET', '/account')).status).toBe(401);
+});
+
+test('only a deleted account is reported as deleted, and its id is not kept', async () => {
+  const [gone, staying] = [await api.signUp(), await api.signUp()];
+  await gone.call('DELETE', '/account');
+  const isDeleted = async (id) =>
+    (await api.guest('GET', `/account/deleted?userId=${id}`)).body.deleted;
+  const answers = await Promise.all([gone.id, staying.id, randomUUID()].map(isDeleted));
+  expect(answers).toEqual([true, false, false]);
+  expect((await dumpRows(api.db)).join()).not.toContain(gone.id);
 });

@@ -5,9 +5,13 @@ CREATE TABLE users (
   created_at timestamptz NOT NULL,
   country text,
   premium_expires_at timestamptz,
+  premium_checked_at timestamptz,
   reminder_time text,
   reminder_updated_at timestamptz
 );
+
+-- All that outlives an account: the hash of its random id, by which phones know to erase it.
+CREATE TABLE deleted_accounts (id_hash bytea PRIMARY KEY);
 
 CREATE TABLE sessions (
   token_hash text PRIMARY KEY,

@@ -21,4 +21,7 @@ CREATE TABLE reader_entries (
 CREATE INDEX ON reader_entries (user_id, collection, counted_since, key)
   WHERE counted_since IS NOT NULL;
 CREATE INDEX ON reader_entries (undo_until) WHERE undo_until IS NOT NULL;
+
+-- A dump holds this view's query and not its row, so each restore gets an epoch of its own.
+CREATE MATERIALIZED VIEW sync_epoch AS SELECT left(md5(random()::text), 12) AS epoch;
 `;

@@ -8,6 +8,7 @@ export type UserColumns = {
   createdAt: Date;
   country: string | null;
   premiumExpiresAt: Date | null;
+  premiumCheckedAt: Date | null;
   reminderTime: string | null;
   reminderUpdatedAt: Date | null;
 };
@@ -40,6 +41,7 @@ export function defineAccountModels(sequelize: Sequelize) {
     createdAt: DataTypes.DATE,
     country: DataTypes.TEXT,
     premiumExpiresAt: DataTypes.DATE,
+    premiumCheckedAt: DataTypes.DATE,
     reminderTime: DataTypes.TEXT,
     reminderUpdatedAt: DataTypes.DATE,
   });

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { HOUR_MS } from '@glosa/core/time';
 import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
 
 import { openLedger } from '../../../../dev/server/store/ledger';
@@ -86,6 +87,16 @@ test.each(['expire', 'refund'])(
     expect((await report(user, null)).body.isPremium).toBe(true);
   },
 );
+
+test('a refund that no phone reports is found by a sync within the hour', async () => {
+  const { user, id } = await subscriber();
+  const pull = async () => (await user.call('GET', '/sync')).body.account.isPremium;
+  await pull();
+  store.apply('refund', id);
+  expect(await pull()).toBe(true);
+  api.clock.advance(HOUR_MS);
+  expect([await pull(), await isPremium(user)]).toEqual([false, false]);
+});
 
 test('an old subscription does not shorten a newer one', async () => {
   const { user, id, proof } = await subscriber();
