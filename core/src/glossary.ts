@@ -7,26 +7,28 @@ export const WORDS_PER_SHARD = 500;
 
 const GLOSSARY_FORMAT = 1;
 
-const entrySchema = z.tuple([
+/** One reading of a written word. `rank` is its place among that word's readings. */
+const inflectionSchema = z.tuple([
+  z.string().describe('word'),
+  z.int().describe('rank'),
+  z.int().describe('index in forms'),
+  z.array(z.string()).describe('a gloss for each sense'),
+]);
+
+const headSchema = z.tuple([
   z.string().describe('lemma'),
   partOfSpeechSchema,
   readingSchema.shape.gender,
   z.int().describe('band'),
-  z.array(z.string()).describe('sense ids'),
-  z.int().describe('meanings'),
+  z.array(z.string()).describe('an id for each sense'),
+  z.array(z.string()).describe('a meaning for each sense'),
 ]);
 
-/** The readings of many words, with all that they share stored once and cited by its index. */
+/** The readings of many words, grouped by lemma so that what they share is stored once. */
 export const glossarySchema = z.object({
   format: z.literal(GLOSSARY_FORMAT),
-  words: z.array(z.string()),
-  /** For each word, its readings as an entry, a form and a list of glosses. */
-  readings: z.array(z.array(z.tuple([z.int(), z.int(), z.int()]))),
-  entries: z.array(entrySchema),
-  /** A form's code and its explanation. */
-  forms: z.array(z.tuple([z.string(), z.string()])),
-  /** Lists of meanings and of glosses, with an item for each sense. */
-  english: z.array(z.array(z.string())),
+  forms: z.array(z.tuple([z.string().describe('code'), z.string().describe('explanation')])),
+  entries: z.array(z.tuple([headSchema, z.array(inflectionSchema)])),
 });
 export type Glossary = z.infer<typeof glossarySchema>;
 
@@ -43,56 +45,57 @@ export const glossaryOutlineSchema = z.object({
 });
 export type GlossaryOutline = z.infer<typeof glossaryOutlineSchema>;
 
-function createTable<Row>() {
-  const rows: Row[] = [];
-  const indexes = new Map<string, number>();
-  function cite(row: Row): number {
-    const key = JSON.stringify(row);
-    const index = indexes.get(key) ?? rows.push(row) - 1;
-    indexes.set(key, index);
-    return index;
-  }
-  return { rows, cite };
+function headOf({ lemma, pos, gender, band, senses }: Reading): z.infer<typeof headSchema> {
+  return [
+    lemma,
+    pos,
+    gender,
+    band,
+    senses.map(({ id }) => id),
+    senses.map(({ meaning }) => meaning),
+  ];
 }
 
 export function packGlossary(words: ReadonlyMap<string, Reading[]>): Glossary {
-  const entries = createTable<Glossary['entries'][number]>();
-  const forms = createTable<Glossary['forms'][number]>();
-  const english = createTable<string[]>();
+  const forms: Glossary['forms'] = [];
+  const entries = new Map<string, Glossary['entries'][number]>();
 
-  function packReading(reading: Reading): [number, number, number] {
-    const { lemma, pos, gender, band, form, explanation, senses } = reading;
-    const meanings = english.cite(senses.map((sense) => sense.meaning));
-    return [
-      entries.cite([lemma, pos, gender, band, senses.map((sense) => sense.id), meanings]),
-      forms.cite([form, explanation]),
-      english.cite(senses.map((sense) => sense.gloss)),
-    ];
+  function indexOfForm({ form, explanation }: Reading): number {
+    const index = forms.findIndex((known) => known[0] === form && known[1] === explanation);
+    return index === -1 ? forms.push([form, explanation]) - 1 : index;
   }
 
-  return {
-    format: GLOSSARY_FORMAT,
-    words: [...words.keys()],
-    readings: [...words.values()].map((readings) => readings.map(packReading)),
-    entries: entries.rows,
-    forms: forms.rows,
-    english: english.rows,
-  };
+  for (const [word, readings] of words) {
+    for (const [rank, reading] of readings.entries()) {
+      const head = headOf(reading);
+      const key = JSON.stringify(head);
+      const inflections = entries.get(key)?.[1] ?? [];
+      inflections.push([
+        word,
+        rank,
+        indexOfForm(reading),
+        reading.senses.map(({ gloss }) => gloss),
+      ]);
+      entries.set(key, [head, inflections]);
+    }
+  }
+  return { format: GLOSSARY_FORMAT, forms, entries: [...entries.values()] };
 }
 
-/** Undefined when the glossary lacks the word. */
-export function readingsIn(glossary: Glossary, word: string): Reading[] | undefined {
-  const { words, readings, entries, forms, english } = glossary;
-  return readings[words.indexOf(word)]?.flatMap(([entryIndex, formIndex, glosses]) => {
-    const entry = entries[entryIndex];
-    if (!entry) return [];
-    const [lemma, pos, gender, band, ids, meanings] = entry;
-    const [form = '', explanation = ''] = forms[formIndex] ?? [];
-    const senses = ids.map((id, index) => ({
-      id,
-      meaning: english[meanings]?.[index] ?? '',
-      gloss: english[glosses]?.[index] ?? '',
-    }));
-    return { lemma, pos, form, explanation, gender, band, senses };
-  });
+export function readingsIn({ forms, entries }: Glossary, word: string): Reading[] {
+  const ranked = entries
+    .filter((entry) => entry[1].some((inflection) => inflection[0] === word))
+    .flatMap(([[lemma, pos, gender, band, ids, meanings], inflections]) =>
+      inflections.flatMap(([written, rank, formIndex, glosses]) => {
+        if (written !== word) return [];
+        const [form = '', explanation = ''] = forms[formIndex] ?? [];
+        const senses = ids.map((id, at) => ({
+          id,
+          meaning: meanings[at] ?? '',
+          gloss: glosses[at] ?? '',
+        }));
+        return { rank, reading: { lemma, pos, form, explanation, gender, band, senses } };
+      }),
+    );
+  return ranked.sort((a, b) => a.rank - b.rank).map(({ reading }) => reading);
 }

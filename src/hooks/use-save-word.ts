@@ -23,6 +23,7 @@ function toWordToSave({ bookId, word, reading, sense }: ChosenWord): WordToSave 
     lemma: reading.lemma,
     pos: reading.pos,
     gender: reading.gender,
+    band: reading.band,
     surface,
     translation: sense.meaning,
     contextSentence: word.sentence.text,

@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+
 import { hasPremium, MAX_SENTENCE_CHARS } from '@glosa/core/limits';
 import {
   SENTENCE_TIMEOUT_MS,
@@ -26,15 +28,20 @@ const unavailable = () =>
 
 export function createSentenceAnswers(context: ApiContext) {
   const { sentenceEngine, clock, logger } = context;
-  const queue = new PQueue({ concurrency: 1 });
+  const queue = new PQueue({ concurrency: 1, timeout: SENTENCE_TIMEOUT_MS });
 
   async function translateInTurn(passage: Passage, signal: AbortSignal): Promise<string> {
     if (queue.size >= MAX_WAITING_SENTENCES) throw unavailable();
+    // An abandoned sentence keeps its turn until the engine is done, or work would pile up there.
+    const turn = queue.add(async () => {
+      signal.throwIfAborted();
+      return translatePassage(sentenceEngine, await context.spanish, passage);
+    });
     try {
-      return await queue.add(
-        async () => translatePassage(sentenceEngine, await context.spanish, passage),
-        { signal },
-      );
+      return await Promise.race([
+        turn,
+        once(signal, 'abort').then(() => Promise.reject(signal.reason)),
+      ]);
     } catch (error) {
       if (!signal.aborted) logger.warn({ err: error }, 'The sentence engine failed');
       throw unavailable();

@@ -35,7 +35,7 @@ export function SentenceSheet({ bookId, word, before, after, onClose }: Sentence
   }
 
   return (
-    <Sheet label={t('sentence.title')} onClose={onClose}>
+    <Sheet undimmed label={t('sentence.title')} onClose={onClose}>
       <Row>
         <Fill>
           <AppText role="heading" variant="small" color="textSecondary">

@@ -20,7 +20,7 @@ export function WordCardSheet({ bookId, word: tapped, onClose }: WordCardSheetPr
   const link = <ExpressionLink word={tapped} alone={alone} onPress={() => setAlone(!alone)} />;
 
   return (
-    <Sheet label={t('card.title')} onClose={onClose}>
+    <Sheet undimmed label={t('card.title')} onClose={onClose}>
       {gloss?.kind === 'found' ? (
         <WordCard key={String(alone)} bookId={bookId} word={word} gloss={gloss} link={link} />
       ) : (

@@ -67,6 +67,10 @@ export function createSentenceTranslator({ api, device, storage, user }: Account
       ...passage,
       source: { bookId: held.bookId, place: placeOf(held.sentence) },
       timeZone: device.timeZone(),
+    }).catch(async (error: unknown) => {
+      // Another phone has used the rest, so this one's count is wrong.
+      if (outcomeOfFailure(error).kind === 'limit') await allowanceRecord.remove();
+      throw error;
     });
     void cache.set(key, { translated, truncated, engine });
     if (allowance) await allowanceRecord.write(allowance).catch(() => {});

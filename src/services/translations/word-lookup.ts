@@ -73,10 +73,10 @@ export function createWordLookup({ api, device, storage }: AccountContext, gloss
       for (const term of terms) stored.push(await fromPhone(bookId, term));
       const missing = new Set(terms.filter((_, index) => !stored[index]).map(({ key }) => key));
       const fetched = missing.size > 0 && (await fetchWords(api, [...missing]).catch(() => null));
-      return terms.map((term, index) => {
-        const readings = fetched && readingsIn(fetched, term.key);
-        return stored[index] ?? (readings ? closestGloss(term, readings) : OFFLINE);
-      });
+      return terms.map(
+        (term, index) =>
+          stored[index] ?? (fetched ? closestGloss(term, readingsIn(fetched, term.key)) : OFFLINE),
+      );
     },
 
     /** Loads the cache in the background, so that `peek` can answer. */

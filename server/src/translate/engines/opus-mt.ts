@@ -1,21 +1,18 @@
 import { existsSync } from 'node:fs';
-import { createRequire } from 'node:module';
 import path from 'node:path';
-import { pathToFileURL } from 'node:url';
 
 import { Piscina } from 'piscina';
 
+import { WITH_TYPESCRIPT } from '../../threads/typescript';
 import type { Engine, EngineContext } from './engine';
 import type { ModelSource, TranslationTask } from './opus-mt-worker';
-
-const TYPESCRIPT_LOADER = pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href;
 
 function startThread() {
   // The library sets this too, but only in the thread's copy, which ONNX Runtime does not read.
   process.env.ORT_DISABLE_TELEMETRY = '1';
   return new Piscina<TranslationTask, string>({
     filename: new URL('opus-mt-worker.ts', import.meta.url).href,
-    execArgv: ['--import', TYPESCRIPT_LOADER],
+    execArgv: WITH_TYPESCRIPT,
     minThreads: 1,
     maxThreads: 1,
   });
