@@ -3,6 +3,7 @@ import type { SourceBlock } from '../source';
 import type { FlowBlock } from './flow';
 
 const FULL_LINE = 55;
+const STARTS_WITH_STOP = /^(?:[,;]|\.(?!\.))/;
 /** Analysis holds a whole block in memory, so a book without paragraphs is given some. */
 const LONGEST_BLOCK = 50_000;
 
@@ -13,39 +14,39 @@ function runsOn(previous: FlowBlock, next: FlowBlock, isFromPdf: boolean): boole
   const [before, after] = [previous.text, next.text];
   if (startsInLowerCase(after))
     return !endsSentence(before) || (isFromPdf && !before.endsWith('.'));
-  if (/^(?:[,;]|\.(?!\.))/.test(after)) return true;
+  if (STARTS_WITH_STOP.test(after)) return true;
   if (/^[—–-]/.test(after) && !/^.\p{Ll}/u.test(after)) return false;
   if (/[,;]/.test(before.slice(-1)))
     return isFromPdf || Math.max(before.length, after.length) < FULL_LINE;
   return isFromPdf && before.length >= FULL_LINE && /\p{Ll}/u.test(before.slice(-1));
 }
 
-function joinRun(run: [FlowBlock, ...FlowBlock[]]): SourceBlock {
-  const [{ kind, text }] = run;
-  if (run.length === 1) return { kind, text };
-  const lines = run.map((block) => block.text);
-  return looksLikeVerse(lines)
-    ? { kind: 'verse', text: lines.join('\n') }
-    : { kind, text: lines.join(' ') };
+type Run = { last: FlowBlock; lines: string[]; notes: SourceBlock[]; isInterrupted: boolean };
+
+function joinRun({ last: { kind }, lines, isInterrupted }: Run): SourceBlock {
+  if (!isInterrupted && looksLikeVerse(lines)) return { kind: 'verse', text: lines.join('\n') };
+  const spaced = lines.map((line, index) =>
+    index === 0 || STARTS_WITH_STOP.test(line) ? line : ` ${line}`,
+  );
+  return { kind, text: spaced.join('') };
 }
 
 /** Rejoins paragraphs that a page, a file or a note cut in mid-sentence. Notes follow the whole. */
 export function mendParagraphs(blocks: FlowBlock[], isFromPdf: boolean): SourceBlock[] {
-  const groups: { run: [FlowBlock, ...FlowBlock[]]; notes: SourceBlock[] }[] = [];
-  for (const [index, block] of blocks.entries()) {
-    const group = groups.at(-1);
-    const previous = group?.run.at(-1);
-    if (group && block.kind === 'note') {
-      group.notes.push({ kind: 'note', text: block.text });
-    } else if (!group || !previous || !runsOn(previous, block, isFromPdf)) {
-      groups.push({ run: [block], notes: [] });
-    } else if (blocks[index - 1] === previous && !/^[,;.]/.test(block.text)) {
-      group.run.push(block);
+  const runs: Run[] = [];
+  for (const block of blocks) {
+    const run = runs.at(-1);
+    if (run && block.kind === 'note') {
+      run.notes.push({ kind: 'note', text: block.text });
+    } else if (run && runsOn(run.last, block, isFromPdf)) {
+      run.last = block;
+      run.lines.push(block.text);
+      run.isInterrupted = run.notes.length > 0;
     } else {
-      previous.text += block.text.replace(/^(?![,;.])/, ' ');
+      runs.push({ last: block, lines: [block.text], notes: [], isInterrupted: false });
     }
   }
-  return groups.flatMap(({ run, notes }) => [joinRun(run)].concat(notes));
+  return runs.flatMap((run) => [joinRun(run)].concat(run.notes));
 }
 
 export function splitOverlong({ kind, text }: SourceBlock): SourceBlock[] {

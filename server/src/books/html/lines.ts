@@ -4,6 +4,8 @@ export const LONGEST_VERSE = 100;
 const USUAL_VERSE = 52;
 
 const INVISIBLE = /[^\P{Cc}\s]|[\p{Cs}\u200b\u2060\ufeff]|\u00ad\s*/gu;
+/** Normalising a pile of accents takes time by its square. */
+const PILED_ACCENTS = /(\p{M}{8})\p{M}+/gu;
 const LIGATURE = /[\ufb00-\ufb06]/g;
 const SPACES_TO_COLLAPSE = /\s{2,}|[^\S ]/g;
 /** Most lines hold only printable Latin-1 and common punctuation, and need little cleaning. */
@@ -16,6 +18,7 @@ export function cleanLine(text: string): string {
     .replace(INVISIBLE, '')
     .replace(LIGATURE, (ligature) => ligature.normalize('NFKC'))
     .replace(SPACES_TO_COLLAPSE, ' ')
+    .replace(PILED_ACCENTS, '$1')
     .trim()
     .normalize('NFC');
 }
