@@ -309,3 +309,10 @@ export function linkScore(before: Candidate, after: Candidate): number {
   const needsBaseForm = before.roleAhead === 'haber' || before.roleAhead === 'neuter';
   return needsBaseForm && (after.plural || after.gender === 'f') ? score + DISAGREEMENT : score;
 }
+
+/** The same for two readings with punctuation between them. */
+export function pauseScore(before: Candidate, pause: number, after: Candidate): number {
+  const score = affinity(before.roleAheadIndex, pause) + affinity(pause, after.roleIndex);
+  const hasNoAntecedent = after.role === 'relative' && (before.person || before.pos === 'adverb');
+  return hasNoAntecedent ? score + LOOSE_DISAGREEMENT : score;
+}

@@ -1,5 +1,6 @@
 import type { PartOfSpeech } from '@glosa/core/translation';
 
+import { hasCue } from '../dictionary/entry';
 import type { Inflection } from '../morphology/inflection';
 import { wordSet } from '../text/word-set';
 
@@ -120,6 +121,10 @@ const CLASS_NAMES: Partial<Record<Role, string[]>> = {
   all: ['det'],
 };
 
-export function classNamesOf(role: Role, { person }: Inflection): string[] {
-  return person ? ['verb', person] : (CLASS_NAMES[role] ?? []);
+export function classNamesOf(role: Role, { person, entry }: Inflection): string[] {
+  if (!person) return CLASS_NAMES[role] ?? [];
+  const hasPronominalSense = entry.senses.some(
+    (sense) => sense.cues.length === 1 && hasCue(sense, 'se'),
+  );
+  return entry.isPronominal || hasPronominalSense ? ['verb', person, 'vr'] : ['verb', person];
 }

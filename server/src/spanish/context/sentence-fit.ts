@@ -1,20 +1,33 @@
 import { isContentWord } from '../dictionary/entry';
 import { agree, modifiesNoun } from './affinities';
 import { cueStrength } from './cues';
+import type { Role } from './roles';
 import { verbFit } from './verb-fit';
 import { isReflexive } from './verb-pronouns';
 import { wordAfter, wordBefore, type Candidate, type Word } from './word';
 
 const MAX_CUE_SCORE = 6;
+const NOT_AFTER_BARE_NOUN = new Set<Role>([
+  'clitic',
+  'not',
+  'article',
+  'determiner',
+  'quantifier',
+  'adverb',
+]);
 
 /** Like joins like: alto y seco, come y calla. */
 function parallelScore(words: Word[], index: number, candidate: Candidate): number {
   const isListed = words[index]?.gap === 'comma';
   const isJoined = wordBefore(words, index)?.chosen.role === 'and';
-  const partner = isJoined || isListed ? words[index - (isJoined ? 2 : 1)]?.chosen : undefined;
-  if (partner?.role !== candidate.role || !isContentWord(candidate)) return 0;
+  const partner = isJoined || isListed ? words[index - (isJoined ? 2 : 1)] : undefined;
+  if (candidate.tense === 'imp' && partner?.gap === 'opening') {
+    return partner.candidates.some(({ tense }) => tense === 'imp') ? 2.5 : 0;
+  }
+  const other = partner?.chosen;
+  if (other?.role !== candidate.role) return 0;
   const isAlike =
-    partner.role === 'noun' || (partner.person === candidate.person && agree(partner, candidate));
+    other.role === 'noun' || (other.person === candidate.person && agree(other, candidate));
   return isAlike ? (isJoined ? 1.2 : 0.5) : 0;
 }
 
@@ -33,10 +46,10 @@ function strandedScore(words: Word[], index: number, adjective: Candidate): numb
 function bareNounScore(words: Word[], index: number): number {
   const before = wordBefore(words, index)?.chosen;
   const isAlsoAdverb = words[index]?.candidates.some(({ pos }) => pos === 'adverb');
-  if (isAlsoAdverb && !(before && modifiesNoun(before))) return -2.5;
+  if (isAlsoAdverb && !(before && (modifiesNoun(before) || before.lemma === 'haber'))) return -2.5;
   if (words[index]?.gap !== 'opening') return 0;
   const next = wordAfter(words, index)?.chosen;
-  return next && (next.person === '3s' || next.role === 'clitic' || next.role === 'not') ? -3 : 0;
+  return next && (next.person === '3s' || NOT_AFTER_BARE_NOUN.has(next.role)) ? -3 : 0;
 }
 
 /** Oye, mira, anda: a verb that stands alone is nearly always a command. */

@@ -1,4 +1,4 @@
-import { affinity, linkScore } from './affinities';
+import { affinity, linkScore, pauseScore } from './affinities';
 import { ROLES } from './roles';
 import { sentenceFit } from './sentence-fit';
 import type { Candidate, Word } from './word';
@@ -11,8 +11,7 @@ const COMMA = ROLES.indexOf('comma');
 
 function stepScore(before: Candidate, word: Word, candidate: Candidate): number {
   if (word.gap === 'space') return linkScore(before, candidate);
-  const pause = word.gap === 'comma' ? COMMA : OPENING;
-  return affinity(before.roleAheadIndex, pause) + affinity(pause, candidate.roleIndex);
+  return pauseScore(before, word.gap === 'comma' ? COMMA : OPENING, candidate);
 }
 
 function extend(paths: Path[], word: Word, candidate: Candidate, fit: number): Path {

@@ -35,6 +35,7 @@ const SUBJUNCTIVE_TRIGGERS = wordSet(
 const CLAUSE_REACH = 12;
 const CLAUSE_OPENERS = new Set<Role>(['and', 'conjunction', 'relative']);
 const SUBJECT_STARTS = new Set<Role>(['article', 'determiner', 'name', 'title', 'subject']);
+const AFTER_A_NOUN = new Set<Role>(['of', 'adjective', 'relative']);
 const SUBJECT_ENDS = new Set<Role>(['noun', 'name', 'adjective', 'subject']);
 
 function subjectScore(subject: Word | undefined, verb: Candidate): number {
@@ -52,52 +53,45 @@ function moodScore(words: Word[], start: number, index: number): number {
   return words.slice(start, index).some(({ key }) => key === 'no') ? 0.5 : -3;
 }
 
-/** What comes first on one side of a word: a finite verb, the sentence's edge or another clause. */
-function scanClause(
-  words: Word[],
-  index: number,
-  direction: Direction,
-): 'verb' | 'edge' | 'clause' {
-  for (let at = index; Math.abs(at - index) < CLAUSE_REACH; at += direction) {
-    const word = wordBeside(words, at, direction);
-    if (!word) return at === (direction === 1 ? words.length - 1 : 0) ? 'edge' : 'clause';
-    if (word.chosen.person) return 'verb';
-    if (CLAUSE_OPENERS.has(word.chosen.role)) break;
+/** The index of the clause's outermost word on one side, or null if a finite verb comes first. */
+function clauseEdge(words: Word[], index: number, direction: Direction): number | null {
+  let at = index;
+  for (; Math.abs(at - index) < CLAUSE_REACH; at += direction) {
+    const beside = wordBeside(words, at, direction)?.chosen;
+    if (beside?.person) return null;
+    if (!beside || CLAUSE_OPENERS.has(beside.role)) break;
   }
-  return 'clause';
+  return at;
+}
+
+/** Fragments such as Primera parte or Qué lugar para vivir have no subject and need no verb. */
+function isSubject(phrase: Word[], verb: Candidate): boolean {
+  const [first, last] = [phrase[0]?.chosen, phrase.at(-1)?.chosen];
+  if (!first || !last || first.lemma === 'qué' || verb.tense === 'subj') return false;
+  return (
+    SUBJECT_STARTS.has(first.role) &&
+    SUBJECT_ENDS.has(last.role) &&
+    verb.person === (first.plural ? '3p' : '3s')
+  );
 }
 
 /** A clause has one finite verb. In el pato nada solo, only nada can be it. */
 function clauseScore(words: Word[], index: number, verb: Candidate): number {
-  const behind = scanClause(words, index, -1);
-  // Lo que quería era dormir.
-  if (
-    behind === 'verb' &&
-    verb.lemma === 'ser' &&
-    !isSubjunctive(verb.tense) &&
-    wordBefore(words, index)?.chosen.person
-  )
-    return 1.5;
-  if (behind === 'verb' || scanClause(words, index, 1) === 'verb') return -1.5;
+  const start = clauseEdge(words, index, -1);
   const before = wordBefore(words, index)?.chosen;
+  // Lo que quería era dormir.
+  if (before?.person && verb.lemma === 'ser' && !isSubjunctive(verb.tense)) return 1.5;
+  if (start === null || clauseEdge(words, index, 1) === null) return -1.5;
   const next = wordAfter(words, index)?.chosen.role;
-  const isOnlyVerb =
-    behind === 'edge' &&
-    !words.slice(index + 1, index + CLAUSE_REACH).some(({ chosen }) => chosen.person);
-  if (before && SUBJECT_ENDS.has(before.role)) {
-    if (verb.person !== (before.plural ? '3p' : '3s') || verb.tense === 'subj') return 0.5;
-    // Fragments such as Primera parte or Qué lugar para vivir have no subject and need no verb.
-    if (
-      behind !== 'edge' ||
-      !SUBJECT_STARTS.has(words[0]?.chosen.role ?? 'noun') ||
-      words[0]?.key === 'qué'
-    )
-      return 0.5;
-    return isOnlyVerb && next !== 'degree' ? 6 : 2.5;
+  if (isSubject(words.slice(start, index), verb) && next !== 'degree') {
+    if (start > 0) return 1;
+    const hasLaterVerb = words
+      .slice(index + 1, index + CLAUSE_REACH)
+      .some(({ chosen }) => chosen.person);
+    return hasLaterVerb ? 2.5 : 6;
   }
-  const opensSentence =
-    behind === 'edge' && next && next !== 'of' && next !== 'adjective' && next !== 'relative';
-  return opensSentence ? 2.5 : 0.5;
+  const opensSentence = start === 0 && !(before && SUBJECT_ENDS.has(before.role));
+  return opensSentence && next && !AFTER_A_NOUN.has(next) ? 2.5 : 0.5;
 }
 
 /** How well a finite verb suits its subject, its pronouns and its clause. */

@@ -37,7 +37,7 @@ const SELVES: Record<Person, [self: string, possessive: string]> = {
   vos: ['yourself', 'your'],
 };
 const TAKES_TO = wordSet(`
-  say speak talk seem appear happen occur explain reply respond listen belong return confess declare
+  say write speak talk seem appear happen occur explain reply respond listen belong return confess declare
   describe propose suggest announce repeat whisper shout reveal dedicate add come lie matter`);
 /** In romperle la cabeza, le is the head's owner, which English would not put after the verb. */
 const AFFECTS_OWNER = wordSet('break cut tear remove open close shut put place lift like get be');

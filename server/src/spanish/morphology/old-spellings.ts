@@ -13,8 +13,11 @@ const OLD_VERB_FORMS: Respelling[] = [
 /** Sounds that old or rustic texts spell in another way. */
 const OLD_SOUNDS: Respelling[] = [
   [/ss/g, 's'], // assí
-  [/ç/g, 'z'], // cabeça
-  [/[çz](?=[eiéí])/g, 'c'], // hazer
+  [/ç|s(?=[aouáó])/g, 'z'], // cabeça
+  [/z/g, 's'], // muzgo
+  [/^e(?=scur)/g, 'o'], // escurecer
+  [/^(?=es)/g, 'd'], // esfogar
+  [/[çzs](?=[eiéí])/g, 'c'], // hazer
   [/x|g(?=[eiéí])/g, 'j'], // dixo, muger
   [/j(?=[eiéí])/g, 'g'], // jente
   [/q(?=[uü][aeoáé])/g, 'c'], // quando

@@ -61,10 +61,9 @@ export function createWordParser(dictionary: LearnerDictionary, lexicon: Lexicon
       );
       return [...exact, ...respelledForms([listed]).filter(isOwnWord)];
     }
-    if (!forms.some((form) => isOwnWord(form) && !form.suffix)) {
-      forms.push(...respelledForms(modernVerbSpellings(word)).filter(({ tense }) => tense));
-    }
-    return forms.length > 0 ? forms : guessedForms(word);
+    if (forms.some((form) => isOwnWord(form) && !form.suffix)) return forms;
+    const oldVerbs = respelledForms(modernVerbSpellings(word)).filter(({ tense }) => tense);
+    return oldVerbs.concat(forms.length > 0 ? forms : guessedForms(word));
   }
 
   function toParse(form: Inflection): Parse {

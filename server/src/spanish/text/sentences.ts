@@ -5,7 +5,7 @@ type Range = { start: number; end: number };
 
 /** These stand before a name or a number, so they never end a sentence. */
 const LEADING_ABBREVIATIONS = wordSet(`
-  sr sra srta sres sras srs d dn dña da dª dr dra dres fr sto sta mr mrs mme mlle lic lcdo ldo ing
+  sr sra srta sres sras srs d dn dña dª dr dra dres fr sto sta mr mrs mme mlle lic lcdo ldo ing
   prof profa gral cnel tte excmo excma ilmo ilma rdo rvdo rev mons pág págs pp núm cap art vol fig
   av avda tel ej cf cfr vs aprox ee`);
 /** The others may end a sentence, as an initial may. */
@@ -50,7 +50,7 @@ function endsSentence(text: string, mark: Range, isCommonWord: (word: string) =>
   if (lead === '') {
     if (!/^\p{Ll}{3}/u.test(word) || !/^\p{Lu}\p{Ll}/u.test(nextWord)) return false;
   }
-  if (LEADING_ABBREVIATIONS.has(key) && word !== 'da') return false;
+  if (LEADING_ABBREVIATIONS.has(key) || word === 'Da') return false;
   if (!ABBREVIATIONS.has(key) && !/^\p{L}$/u.test(word)) return true;
   if (lead?.trim()) return true;
   const isAbbreviated = nextWord.length <= 4 && text[NEXT_START.lastIndex] === '.';
