@@ -14,10 +14,7 @@ export const contentSettingsSchema = z.object({
   CONTENT_MIRROR: z.string().optional(),
   CONTENT_CACHE: z.string().default(fromRoot('.cache/content')),
   CONTENT_DOWNLOADS: z.stringbool().default(true),
-  SENTENCE_ENGINES: list
-    .pipe(z.array(z.enum(['opus-mt', 'apertium', 'none'])))
-    .default(['opus-mt', 'apertium']),
-  SENTENCE_MODEL: z.string().default('Xenova/opus-mt-es-en'),
+  SENTENCE_ENGINES: list.pipe(z.array(z.enum(['apertium', 'none']))).default(['apertium']),
 });
 export type ContentSettings = z.infer<typeof contentSettingsSchema>;
 

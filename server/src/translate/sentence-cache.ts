@@ -43,7 +43,7 @@ async function scopeOf(db: Database, { userId, passage, source }: Lookup): Promi
 
 /** Answers from the database, or else from `translate`, whose answer is then kept. */
 export async function cachedTranslation(
-  { db, clock, logger, settings, spanish }: WorkerContext,
+  { db, clock, logger, spanish }: WorkerContext,
   lookup: Lookup,
   translate: () => Promise<string>,
 ): Promise<string> {
@@ -51,7 +51,7 @@ export async function cachedTranslation(
   // A sentence of a deleted book could outlive it, since no deletion would reach it.
   if (lookup.source && scope.bookId === null) return translate();
 
-  const madeBy = [lookup.engine, settings.SENTENCE_MODEL, (await spanish).version];
+  const madeBy = [lookup.engine, (await spanish).version];
   const key = createHash('sha256')
     .update(JSON.stringify([scope, madeBy, lookup.passage]))
     .digest('base64url');

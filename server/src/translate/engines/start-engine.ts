@@ -3,11 +3,10 @@ import { MINUTE_MS } from '@glosa/core/time';
 import type { SentenceEngine } from '../../services';
 import { createApertium } from './apertium';
 import type { Engine, EngineContext } from './engine';
-import { createOpusMt } from './opus-mt';
 
 export const RETRY_MS = 10 * MINUTE_MS;
 
-const ENGINES = { 'opus-mt': createOpusMt, apertium: createApertium };
+const ENGINES = { apertium: createApertium };
 const TRIAL_SENTENCE = 'La casa es grande.';
 
 type Candidate = { name: string; engine: Engine; isReady: boolean; retry?: NodeJS.Timeout };
