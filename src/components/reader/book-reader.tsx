@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { BookFinished } from '@/components/tutor/book-finished';
 import { Fill } from '@/components/ui/row';
 import { LoadingState } from '@/components/ui/states';
 import { usePageFormat } from '@/hooks/reader/use-page-format';
@@ -16,7 +17,7 @@ import { PageSurface } from './page-surface';
 import { ReaderFooter } from './reader-footer';
 import { ReaderHeader } from './reader-header';
 import { ReaderPanel } from './reader-panel';
-import { EndOfBook, ProblemState } from './reader-states';
+import { ProblemState } from './reader-states';
 import { ReadingHint } from './reading-hint';
 import { SpokenPage } from './spoken-page';
 import { WordBubble } from './word-bubble';
@@ -26,26 +27,32 @@ export function BookReader(params: RootParams['Reader']) {
   const reading = useReading(params);
   const { session } = reading;
   const { panel, actions } = useReaderActions(reading);
-  const title = useStoreSelector(session.state, ({ view }) => view?.book.outline.title ?? null);
-  const finished = useStoreSelector(session.state, (state) => state.finished);
+  const isLoaded = useStoreSelector(session.state, ({ view }) => view !== null);
+  const finalView = useStoreSelector(session.state, ({ view, finished }) =>
+    finished ? view : null,
+  );
   const problem = useStoreSelector(session.state, (state) => state.problem);
   const measurePage = usePageFormat(session);
   const hasScreenReader = useScreenReader();
   const palette = usePalette();
   usePageKeys(actions, panel === null || panel.name === 'progress');
 
-  const showsPage = title !== null && !finished;
+  const showsPage = isLoaded && !finalView;
   return (
     <SafeAreaView style={[styles.screen, { backgroundColor: palette.page }]}>
       <Fill>
         <ReaderHeader session={session} actions={actions} />
         <Fill onLayout={measurePage}>
-          {title === null && !problem && <LoadingState />}
+          {!isLoaded && !problem && <LoadingState />}
           {problem && <ProblemState problem={problem} onRetry={session.retry} />}
           {showsPage && <PageSurface reading={reading} panel={panel} actions={actions} />}
           {showsPage && hasScreenReader && <SpokenPage session={session} actions={actions} />}
-          {title !== null && finished && (
-            <EndOfBook title={title} onTurnBack={() => actions.turn(-1)} />
+          {finalView && (
+            <BookFinished
+              view={finalView}
+              onShowLookUps={() => actions.open({ name: 'look-ups' })}
+              onTurnBack={() => actions.turn(-1)}
+            />
           )}
         </Fill>
         <ReaderFooter session={session} actions={actions} />

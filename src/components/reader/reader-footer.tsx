@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { ChapterOffer } from '@/components/tutor/chapter-offer';
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
@@ -39,6 +40,7 @@ export function ReaderFooter({ session, actions }: ReaderFooterProps) {
           </AppText>
         </Touchable>
       )}
+      <ChapterOffer view={view} onOpen={(name) => actions.open({ name })} />
       <Touchable
         aria-label={t('progress.summary', { pagesLeft, percent })}
         onPress={() => actions.open({ name: 'progress' })}

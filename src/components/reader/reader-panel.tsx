@@ -1,5 +1,6 @@
 import { SentenceSheet } from '@/components/lookup/sentence-sheet';
 import { WordCardSheet } from '@/components/lookup/word-card-sheet';
+import { ChapterWordsSheet } from '@/components/tutor/chapter-words-sheet';
 import type { Panel, ReaderActions } from '@/hooks/reader/use-reader-actions';
 import { useStoreSelector } from '@/hooks/use-store';
 import type { ReadingSession } from '@/services/reading/session';
@@ -28,6 +29,9 @@ export function ReaderPanel({ panel, session, actions }: ReaderPanelProps) {
       return <AppearanceSheet overPage onClose={actions.close} />;
     case 'progress':
       return <ProgressPanel view={view} actions={actions} />;
+    case 'key-words':
+    case 'look-ups':
+      return <ChapterWordsSheet list={panel.name} view={view} onClose={actions.close} />;
     case 'word-card':
       return <WordCardSheet word={panel.word} {...lookup} />;
     case 'translation':

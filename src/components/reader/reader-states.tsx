@@ -39,18 +39,6 @@ export function ProblemState({ problem, onRetry }: { problem: Problem; onRetry()
   );
 }
 
-export function EndOfBook({ title, onTurnBack }: { title: string; onTurnBack(): void }) {
-  const { t } = useTranslation('reader', { keyPrefix: 'end' });
-  return (
-    <ScreenBody>
-      <EmptyState icon="check" title={t('title')} message={t('message', { title })}>
-        <CatalogButton />
-        <Button variant="plain" label={t('turnBack')} onPress={onTurnBack} />
-      </EmptyState>
-    </ScreenBody>
-  );
-}
-
 /** An import that is still being prepared, or that could not be. */
 export function UnreadyBook({ item }: { item: LibraryItem }) {
   const { t } = useTranslation('reader');

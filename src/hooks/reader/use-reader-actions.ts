@@ -12,7 +12,7 @@ import { useGate } from '../use-gate';
 
 /** What is open over the page. `held` only marks a sentence, until its sheet may open. */
 export type Panel =
-  | { name: 'contents' | 'appearance' | 'progress' }
+  | { name: 'contents' | 'appearance' | 'progress' | 'key-words' | 'look-ups' }
   | { name: 'word-card' | 'sentence-menu' | 'held'; word: WordInSentence }
   | { name: 'translation'; word: WordInSentence; before?: string; after?: string };
 

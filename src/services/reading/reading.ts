@@ -1,7 +1,9 @@
+import { createStore } from '@/stores/store';
 import type { Unsubscribe } from '@/types/device';
 import type { RootParams } from '@/types/navigation';
 
 import type { Services } from '../compose';
+import { recordReading } from '../tutor/record-reading';
 import { keepPosition, storedPlace } from './keep-position';
 import { createReadingSession } from './session';
 import { createWordTaps } from './word-taps';
@@ -33,6 +35,7 @@ export function createReading(
     const stops = [
       keepPosition(session, account, { atChosenPlace: place !== undefined }),
       closeBubbleWithItsPage(),
+      recordReading({ session, taps, speaking: createStore(false), account, clock: device.clock }),
       online.subscribe(() => {
         if (online.get() && session.state.get().problem === 'offline') void session.retry();
       }),

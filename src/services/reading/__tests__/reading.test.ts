@@ -33,6 +33,7 @@ function createAccount({ mode = 'signed-in', atSentence = undefined } = {}) {
     catalog: { refresh() {}, listing: createStore({ books: [{ id: 'libro' }] }) },
     library: { items: createStore([]), add: vi.fn() },
     sync: { now: vi.fn() },
+    tutor: { noteLookUp: vi.fn(async () => {}), notePage: vi.fn(async () => {}) },
   };
 }
 
@@ -40,7 +41,7 @@ async function open(reader, { place = undefined, fontSize = 20 } = {}) {
   const services = {
     account: createStore(reader),
     online: createStore(true),
-    device: { reportError: vi.fn() },
+    device: { reportError: vi.fn(), clock: Date },
   };
   const { session, taps, start } = createReading(services, { bookId: 'libro', place });
   start();
