@@ -6,5 +6,7 @@ const { name, slug, version, scheme, orientation, userInterfaceStyle, experiment
 module.exports = {
   ...{ name, slug, version, scheme, orientation, userInterfaceStyle, experiments },
   platforms: ['ios', 'android', 'web'],
+  // Expo Go takes this from the manifest, and a release from the expo-localization plugin.
+  extra: { supportsRTL: false },
   web: { output: 'single', favicon: '../assets/images/icon.png' },
 };

@@ -22,23 +22,25 @@ import { CrashScreen } from './screens/crash-screen';
 
 void preventAutoHideAsync();
 
-/** Services start once, however often the screens recover. Only a failed start is tried again. */
-function createLauncher(device: Device): () => Promise<Services> {
-  let starting: Promise<Services> | undefined;
-  return async () => {
-    starting ??= startServices(device).catch((error: unknown) => {
-      starting = undefined;
-      throw error;
-    });
-    const [services] = await Promise.all([starting, loadAsync(FONT_FILES)]);
-    return services;
-  };
+// Android remounts the root in the same JavaScript runtime when it recreates the activity (after a
+// font scale change, for example). Two service instances would overwrite each other's storage.
+let servicesPromise: Promise<Services> | undefined;
+
+async function launchApp(device: Device): Promise<Services> {
+  servicesPromise ??= startServices(device).catch((error: unknown) => {
+    servicesPromise = undefined;
+    throw error;
+  });
+  const [services] = await Promise.all([servicesPromise, loadAsync(FONT_FILES)]);
+  return services;
 }
 
-function LaunchedApp({ launch }: { launch(): Promise<Services> }) {
+type RootProps = { device: Device };
+
+function LaunchedApp({ device }: RootProps) {
   const [services, setServices] = useState<Services>();
   const { showBoundary } = useErrorBoundary();
-  useEffect(() => void launch().then(setServices, showBoundary), [launch, showBoundary]);
+  useEffect(() => void launchApp(device).then(setServices, showBoundary), [device, showBoundary]);
   useEffect(() => services && hide(), [services]);
 
   if (!services) return null;
@@ -51,8 +53,7 @@ function LaunchedApp({ launch }: { launch(): Promise<Services> }) {
   );
 }
 
-export function Root({ device }: { device: Device }) {
-  const [launch] = useState(() => createLauncher(device));
+export function Root({ device }: RootProps) {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
@@ -61,7 +62,7 @@ export function Root({ device }: { device: Device }) {
           <ErrorBoundary
             FallbackComponent={CrashScreen}
             onError={(error) => device.reportError(error)}>
-            <LaunchedApp launch={launch} />
+            <LaunchedApp device={device} />
           </ErrorBoundary>
         </ThemeContext>
       </SafeAreaProvider>

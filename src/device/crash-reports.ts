@@ -7,10 +7,16 @@ export function startCrashReports(dsn: string | undefined): (error: unknown) => 
   if (!dsn) return () => {};
   init({
     dsn,
-    sendDefaultPii: false,
-    // Breadcrumbs hold addresses and touched text, and native crashes bypass `beforeSend`.
-    maxBreadcrumbs: 0,
     beforeSend: withoutReaderData,
+    sendDefaultPii: false,
+    enableAutoSessionTracking: false,
+    // Events created by the native SDKs bypass `beforeSend`, and a native crash report can contain
+    // strings from memory. The native SDKs therefore only queue and transmit JavaScript events.
+    maxBreadcrumbs: 0,
+    enableNativeCrashHandling: false,
+    enableNdk: false,
+    enableAppHangTracking: false,
+    enableWatchdogTerminationTracking: false,
   });
   return (error) => void captureException(error);
 }

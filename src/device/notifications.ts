@@ -28,12 +28,12 @@ setNotificationHandler({
   }),
 });
 
-/** Android neither asks for permission nor notifies without a channel. iOS ignores this. */
+/** Android only. If creation fails, as in Expo Go, the library uses its fallback channel. */
 const createChannel = () =>
   setNotificationChannelAsync(channelId, {
     name: i18n.t('settings:reminder.channel'),
     importance: AndroidImportance.DEFAULT,
-  });
+  }).catch(() => null);
 
 export const phoneNotifications: Notifications = {
   isAllowed: async () => (await getPermissionsAsync()).granted,

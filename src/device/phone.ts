@@ -2,13 +2,13 @@ import { countrySchema } from '@glosa/core/catalog';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { getCalendars, getLocales } from 'expo-localization';
-import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
 
 import type { Device } from '@/types/device';
 
 import { phoneDocuments } from './documents';
 import { phoneFiles } from './files';
+import { onNetworkChange } from './network';
 import { phoneNotifications } from './notifications';
 import { phoneSecrets } from './secrets';
 import { phoneSharing } from './sharing';
@@ -30,10 +30,7 @@ export const phone: Omit<Device, 'apiUrl' | 'billing' | 'reportError'> = {
   // A region can also be wider than a country, as "419" is for Latin America.
   region: () => countrySchema.safeParse(getLocales()[0].regionCode).data ?? null,
   timeZone: () => getCalendars()[0].timeZone ?? 'UTC',
-  onNetworkChange(listener) {
-    const subscription = addNetworkStateListener((state) => listener(state.isConnected !== false));
-    return () => subscription.remove();
-  },
+  onNetworkChange,
   onResume(listener) {
     const subscription = AppState.addEventListener('change', (state) => {
       if (state === 'active') listener();

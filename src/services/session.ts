@@ -1,5 +1,5 @@
 import type { User } from '@glosa/core/account';
-import { SIGN_IN_PATH } from '@glosa/core/auth';
+import { SIGN_IN_PATH, type SignInGrant } from '@glosa/core/auth';
 
 import { openSession, reachServer, revokeSession } from '@/api/account';
 import { ApiError, createApiClient } from '@/api/client';
@@ -79,19 +79,28 @@ export async function restoreSession(device: Device): Promise<Session> {
     return now.mode === 'signed-in' ? now : null;
   }
 
+  async function exchangeGrant(grant: SignInGrant): Promise<void> {
+    const newSession = await openSession(createApiClient({ baseUrl: device.apiUrl }), grant);
+    await leftAccounts.prepareFor(newSession.user);
+    await inTurn(() => enter({ mode: 'signed-in', ...newSession }));
+  }
+
+  // `signIn` has already resolved, so no caller can display the failure.
+  function exchangeLateGrant(grant: SignInGrant): void {
+    exchangeGrant(grant).catch(() => showToast(i18n.t('welcome:problem.failed')));
+  }
+
   return {
     state,
     browseAsGuest: () => inTurn(() => enter({ mode: 'guest' })),
     signOut: () => inTurn(() => enter({ mode: 'signed-out', expired: false })),
 
     async signIn() {
-      const grant = await device.signInBrowser.authorize(device.apiUrl + SIGN_IN_PATH);
-      const api = createApiClient({ baseUrl: device.apiUrl });
-      // The reader also closes a page that could not load, and that is a failure to explain.
-      if (!grant) return void (await reachServer(api));
-      const opened = await openSession(api, grant);
-      await leftAccounts.prepareFor(opened.user);
-      await inTurn(() => enter({ mode: 'signed-in', ...opened }));
+      const pageUrl = device.apiUrl + SIGN_IN_PATH;
+      const grant = await device.signInBrowser.authorize(pageUrl, exchangeLateGrant);
+      if (grant) return exchangeGrant(grant);
+      // A page that failed to load is also reported as dismissed. This rejects in that case.
+      await reachServer(createApiClient({ baseUrl: device.apiUrl }));
     },
 
     expire: (token) =>
