@@ -3,6 +3,7 @@ import { z } from 'zod';
 export const FONT_FAMILIES = ['serif', 'sans', 'dyslexic'] as const;
 export const MARGINS = ['narrow', 'normal', 'wide'] as const;
 export const READING_THEMES = ['light', 'sepia', 'dark'] as const;
+export const SPEECH_RATES = [0.6, 0.8, 1, 1.2, 1.5] as const;
 
 export const SETTING_RANGES = {
   fontSize: { min: 14, max: 32, decimals: 0 },
@@ -19,6 +20,8 @@ export const readerSettingsSchema = z.object({
   margin: z.enum(MARGINS).default('normal'),
   /** Null follows the system's light or dark setting. */
   theme: z.enum(READING_THEMES).nullable().default(null),
+  underlineSavedWords: z.boolean().default(true),
+  speechRate: z.literal(SPEECH_RATES).default(1),
 });
 export type ReaderSettings = z.infer<typeof readerSettingsSchema>;
 

@@ -1,10 +1,13 @@
 import * as ExpoSpeech from 'expo-speech';
+import { AppState, Platform } from 'react-native';
 
-import type { Speech, SpeechOutcome } from '@/types/speech';
+import type { Speech, SpeechOptions, SpeechOutcome } from '@/types/speech';
 
 const LANGUAGE = 'es-ES';
 /** A browser that has no voices never answers. */
 const VOICE_LIST_TIMEOUT_MS = 3000;
+/** On iOS, rates from 1 to 2 give about one to four times the normal speed. */
+const IOS_SPEED_PER_RATE = 3;
 
 function rank({ identifier, language, quality }: ExpoSpeech.Voice): number {
   // Android's network voices are silent offline, and iOS's Eloquence voices sound robotic.
@@ -14,7 +17,6 @@ function rank({ identifier, language, quality }: ExpoSpeech.Voice): number {
   return 4 * Number(!isLastResort) + 2 * Number(isFromSpain) + Number(isEnhanced);
 }
 
-/** Asked each time, since the reader may just have installed or removed a voice. */
 async function findSpanishVoice(): Promise<ExpoSpeech.Voice | undefined> {
   const voices = await Promise.race([
     ExpoSpeech.getAvailableVoicesAsync().catch(() => []),
@@ -27,6 +29,20 @@ async function findSpanishVoice(): Promise<ExpoSpeech.Voice | undefined> {
     .sort((a, b) => rank(b) - rank(a))[0];
 }
 
+let cachedVoice: ExpoSpeech.Voice | undefined;
+// Voices are installed and removed in the system settings, so only while the app is inactive.
+AppState.addEventListener('change', () => (cachedVoice = undefined));
+
+/** Cached, so that consecutive utterances do not each wait for the list of voices. */
+async function getSpanishVoice(): Promise<ExpoSpeech.Voice | undefined> {
+  cachedVoice ??= await findSpanishVoice();
+  return cachedVoice;
+}
+
+function toPlatformRate(rate: number): number {
+  return Platform.OS === 'ios' && rate > 1 ? 1 + (rate - 1) / IOS_SPEED_PER_RATE : rate;
+}
+
 let finishCurrent: ((outcome: SpeechOutcome) => void) | undefined;
 
 function stop(): void {
@@ -35,20 +51,26 @@ function stop(): void {
   void ExpoSpeech.stop();
 }
 
-function speak(text: string, rate = 1): Promise<SpeechOutcome> {
+function speak(
+  text: string,
+  { rate = 1, onWordStart }: SpeechOptions = {},
+): Promise<SpeechOutcome> {
   stop();
   return new Promise((finish) => {
     finishCurrent = finish;
-    void findSpanishVoice().then((voice) => {
+    void getSpanishVoice().then((voice) => {
       if (finishCurrent !== finish) return;
       if (!voice) return finish('no-voice');
       ExpoSpeech.speak(text.slice(0, ExpoSpeech.maxSpeechInputLength), {
         language: LANGUAGE,
         // Given only a language, Android may read Spanish in the phone's own.
         voice: voice.identifier,
-        rate,
+        rate: toPlatformRate(rate),
         // The app's audio session would obey the silent switch on iOS.
         useApplicationAudioSession: false,
+        onBoundary: ({ charIndex }: { charIndex: number }) => {
+          if (finishCurrent === finish) onWordStart?.(charIndex);
+        },
         onDone: () => finish('done'),
         onStopped: () => finish('stopped'),
         // Android lists voices whose data is not installed, and then fails to speak with them.

@@ -19,9 +19,9 @@ export function useSpeak(): Speech['speak'] {
     [speech],
   );
 
-  return async (text, rate) => {
+  return async (text, options) => {
     utterances.current += 1;
-    const outcome = await speech.speak(text, rate);
+    const outcome = await speech.speak(text, options);
     utterances.current -= 1;
     if (outcome === 'no-voice') showToast(t('noVoice'));
     return outcome;

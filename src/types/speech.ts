@@ -1,7 +1,14 @@
 export type SpeechOutcome = 'done' | 'stopped' | 'no-voice';
 
+export type SpeechOptions = {
+  /** A multiple of the normal speed. */
+  rate?: number;
+  /** Called with each word's offset in the text. Some Android engines never call it. */
+  onWordStart?(charIndex: number): void;
+};
+
 export type Speech = {
-  /** Speaks in Spanish, in place of whatever was being spoken. A `rate` of 1 is normal. */
-  speak(text: string, rate?: number): Promise<SpeechOutcome>;
+  /** Speaks `text` in Spanish. An utterance in progress resolves to "stopped". */
+  speak(text: string, options?: SpeechOptions): Promise<SpeechOutcome>;
   stop(): void;
 };

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Choice } from '@/components/ui/choice';
+import { SwitchRow } from '@/components/ui/list-row';
 import { Fill, Row } from '@/components/ui/row';
 import { Sheet } from '@/components/ui/sheet';
 import { Space } from '@/constants/theme';
@@ -35,7 +36,7 @@ export function AppearanceSheet({ onClose, overPage }: AppearanceSheetProps) {
           compact
           variant="plain"
           label={t('reset')}
-          onPress={() => change(DEFAULT_READER_SETTINGS)}
+          onPress={() => change({ ...DEFAULT_READER_SETTINGS, speechRate: settings.speechRate })}
         />
       </Row>
       {!overPage && <AppearanceSample settings={settings} theme={theme} />}
@@ -66,6 +67,12 @@ export function AppearanceSheet({ onClose, overPage }: AppearanceSheetProps) {
         onChange={(margin) => change({ margin })}
       />
       <ThemeChoice value={theme} onChange={(chosen) => change({ theme: chosen })} />
+      <SwitchRow
+        icon="format-underline"
+        label={t('underlineSavedWords')}
+        value={settings.underlineSavedWords}
+        onChange={(underlineSavedWords) => change({ underlineSavedWords })}
+      />
     </Sheet>
   );
 }

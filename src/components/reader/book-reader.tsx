@@ -2,8 +2,10 @@ import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { BookFinished } from '@/components/tutor/book-finished';
+import { FocusLayer } from '@/components/ui/focus-layer';
 import { Fill } from '@/components/ui/row';
 import { LoadingState } from '@/components/ui/states';
+import { useNarrationLifecycle } from '@/hooks/reader/use-narration-lifecycle';
 import { usePageFormat } from '@/hooks/reader/use-page-format';
 import { usePageKeys } from '@/hooks/reader/use-page-keys';
 import { useReaderActions } from '@/hooks/reader/use-reader-actions';
@@ -36,34 +38,40 @@ export function BookReader(params: RootParams['Reader']) {
   const hasScreenReader = useScreenReader();
   const palette = usePalette();
   usePageKeys(actions, panel === null || panel.name === 'progress');
+  useNarrationLifecycle(reading.narrator);
 
   const showsPage = isLoaded && !finalView;
+  const isSearching = panel?.name === 'search';
+  const openPanel = panel && <ReaderPanel panel={panel} reading={reading} actions={actions} />;
   return (
-    <SafeAreaView style={[styles.screen, { backgroundColor: palette.page }]}>
-      <Fill>
-        <ReaderHeader session={session} actions={actions} />
-        <Fill onLayout={measurePage}>
-          {!isLoaded && !problem && <LoadingState />}
-          {problem && <ProblemState problem={problem} onRetry={session.retry} />}
-          {showsPage && <PageSurface reading={reading} panel={panel} actions={actions} />}
-          {showsPage && hasScreenReader && <SpokenPage session={session} actions={actions} />}
-          {finalView && (
-            <BookFinished
-              view={finalView}
-              onShowLookUps={() => actions.open({ name: 'look-ups' })}
-              onTurnBack={() => actions.turn(-1)}
-            />
-          )}
-        </Fill>
-        <ReaderFooter session={session} actions={actions} />
-        {showsPage && !panel && <ReadingHint />}
-        <WordBubble
-          reading={reading}
-          onPress={(word) => actions.open({ name: 'word-card', word })}
-        />
-        {panel && <ReaderPanel panel={panel} session={session} actions={actions} />}
-      </Fill>
-    </SafeAreaView>
+    <Fill style={{ backgroundColor: palette.page }}>
+      <SafeAreaView style={styles.screen}>
+        <FocusLayer covered={isSearching} style={styles.screen}>
+          <ReaderHeader reading={reading} actions={actions} />
+          <Fill onLayout={measurePage}>
+            {!isLoaded && !problem && <LoadingState />}
+            {problem && <ProblemState problem={problem} onRetry={session.retry} />}
+            {showsPage && <PageSurface reading={reading} panel={panel} actions={actions} />}
+            {showsPage && hasScreenReader && <SpokenPage reading={reading} actions={actions} />}
+            {finalView && (
+              <BookFinished
+                view={finalView}
+                onShowLookUps={() => actions.open({ name: 'look-ups' })}
+                onTurnBack={() => actions.turn(-1)}
+              />
+            )}
+          </Fill>
+          <ReaderFooter reading={reading} actions={actions} />
+          {showsPage && !panel && <ReadingHint />}
+          <WordBubble
+            reading={reading}
+            onPress={(word) => actions.open({ name: 'word-card', word })}
+          />
+          {!isSearching && openPanel}
+        </FocusLayer>
+      </SafeAreaView>
+      {isSearching && openPanel}
+    </Fill>
   );
 }
 

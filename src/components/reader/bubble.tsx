@@ -22,6 +22,7 @@ export function BubbleBody({ text, muted }: BubbleProps) {
         variant={muted ? 'small' : 'strong'}
         color="onAccent"
         maxFontSizeMultiplier={1.4}
+        numberOfLines={2}
         centered
         style={styles.text}>
         {text}

@@ -5,13 +5,16 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
-import { Fill } from '@/components/ui/row';
+import { Fill, Row } from '@/components/ui/row';
 import { Sheet } from '@/components/ui/sheet';
 import { Touchable } from '@/components/ui/touchable';
 import { Radius, Space } from '@/constants/theme';
+import type { ReaderActions } from '@/hooks/reader/use-reader-actions';
 import { usePalette } from '@/hooks/use-palette';
 import { useAccount } from '@/hooks/use-services';
 import type { PageView } from '@/services/reading/view';
+
+import { ChapterLink } from './chapter-link';
 
 const ROW_HEIGHT = 58;
 const MAX_FONT_SCALE = 1.6;
@@ -55,15 +58,20 @@ function ChapterRow({ title, wordCount, height, current, locked, onPress }: Chap
   );
 }
 
-type ContentsSheetProps = { view: PageView; onChoose(place: number): void; onClose(): void };
+type ContentsSheetProps = { view: PageView; actions: ReaderActions };
 
-export function ContentsSheet({ view: { book, page }, onChoose, onClose }: ContentsSheetProps) {
+export function ContentsSheet({ view: { book, page }, actions }: ContentsSheetProps) {
   const { t } = useTranslation('reader', { keyPrefix: 'contents' });
   const { chapters } = book.outline;
   const open = useAccount().mode === 'guest' ? guestChapterCount(book.outline) : chapters.length;
   const { fontScale } = useWindowDimensions();
   const height = ROW_HEIGHT * Math.min(Math.max(1, fontScale), MAX_FONT_SCALE);
   const isLong = chapters.length > SHORT_LIST;
+
+  function openChapter(position: number) {
+    actions.close();
+    actions.jumpTo(position);
+  }
 
   const renderRow = ({ item, index }: { item: (typeof chapters)[number]; index: number }) => (
     <ChapterRow
@@ -73,15 +81,19 @@ export function ContentsSheet({ view: { book, page }, onChoose, onClose }: Conte
       height={height}
       current={index === page.chapter}
       locked={index >= open}
-      onPress={() => onChoose(item.place)}
+      onPress={() => openChapter(item.place)}
     />
   );
 
   return (
-    <Sheet label={t('title')} holdsList={isLong} onClose={onClose}>
+    <Sheet label={t('title')} holdsList={isLong} onClose={actions.close}>
       <AppText role="heading" variant="heading">
         {t('title')}
       </AppText>
+      <Row gap="xl" style={styles.links}>
+        <ChapterLink list="key-words" actions={actions} />
+        <ChapterLink list="look-ups" actions={actions} />
+      </Row>
       {isLong ? (
         <BottomSheetFlatList
           data={chapters}
@@ -98,6 +110,7 @@ export function ContentsSheet({ view: { book, page }, onChoose, onClose }: Conte
 }
 
 const styles = StyleSheet.create({
+  links: { marginVertical: -Space.sm },
   list: { marginHorizontal: -Space.md },
   row: {
     flexDirection: 'row',

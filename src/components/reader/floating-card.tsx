@@ -1,7 +1,9 @@
 import { StyleSheet, type ViewProps } from 'react-native';
 
 import { Card } from '@/components/ui/card';
-import { COLUMN_WIDTH, Space, TOUCH_TARGET } from '@/constants/theme';
+import { COLUMN_WIDTH, Space } from '@/constants/theme';
+
+import { FOOTER_HEIGHT } from './dimensions';
 
 /** Lies over the foot of the page, just above the footer. */
 export function FloatingCard({ style, ...rest }: ViewProps) {
@@ -11,7 +13,7 @@ export function FloatingCard({ style, ...rest }: ViewProps) {
 const styles = StyleSheet.create({
   card: {
     position: 'absolute',
-    bottom: TOUCH_TARGET,
+    bottom: FOOTER_HEIGHT + Space.xs,
     alignSelf: 'center',
     width: '94%',
     maxWidth: COLUMN_WIDTH,

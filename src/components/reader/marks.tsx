@@ -1,18 +1,20 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Radius } from '@/constants/theme';
+import { Radius, type ColorName } from '@/constants/theme';
 import type { Panel } from '@/hooks/reader/use-reader-actions';
 import { usePalette } from '@/hooks/use-palette';
-import { useStore } from '@/hooks/use-store';
-import { sentenceBoxes, wordBoxes } from '@/services/layout/geometry';
-import type { Page } from '@/services/layout/page';
+import { useStore, useStoreSelector } from '@/hooks/use-store';
+import { boxesBetween, sentenceBoxes, wordBoxes } from '@/services/layout/geometry';
+import { findWordAtPosition, type Page } from '@/services/layout/page';
 import type { Box } from '@/services/layout/page-format';
-import type { WordTaps } from '@/services/reading/word-taps';
+import type { Reading } from '@/services/reading/reading';
 
 const BLEED = 2;
 
-function Highlight({ boxes, testID }: { boxes: Box[]; testID: string }) {
-  const backgroundColor = usePalette().highlight;
+type HighlightProps = { boxes: Box[]; testID: string; color?: ColorName };
+
+function Highlight({ boxes, testID, color = 'highlight' }: HighlightProps) {
+  const backgroundColor = usePalette()[color];
   return boxes.map(({ x, y, width, height }, index) => (
     <View
       key={index}
@@ -25,16 +27,52 @@ function Highlight({ boxes, testID }: { boxes: Box[]; testID: string }) {
   ));
 }
 
-type MarksProps = { page: Page; taps: WordTaps; panel: Panel | null };
+type MarkProps = { page: Page; reading: Reading };
+type MarksProps = MarkProps & { panel: Panel | null };
 
-/** Highlights, under the text, whatever the bubble or the open sheet is about. */
-export function Marks({ page, taps, panel }: MarksProps) {
-  const tapped = useStore(taps.tapped);
+function NarrationMark({ page, reading }: MarkProps) {
+  const sentence = useStore(reading.narrator.sentence);
+  if (!sentence) return null;
+  return <Highlight testID="narration-mark" color="tint" boxes={sentenceBoxes(page, sentence)} />;
+}
+
+function SearchMark({ page, reading }: MarkProps) {
+  const selection = useStore(reading.search.selection);
+  const match = selection?.matches[selection.index];
+  if (!match) return null;
+  return (
+    <Highlight testID="search-mark" boxes={boxesBetween(page.lines, match.start, match.end)} />
+  );
+}
+
+/** Marks the word that a link opened the book at, until the first move. */
+function LinkMark({ page, reading: { session, linkedPosition } }: MarkProps) {
+  const hasMoved = useStoreSelector(session.lastMove, (move) => move !== null);
+  if (hasMoved || linkedPosition === undefined) return null;
+  const word = findWordAtPosition(page, linkedPosition);
+  return word && <Highlight testID="link-mark" boxes={wordBoxes(page, word)} />;
+}
+
+/** Marks the subject of the bubble or of the open sheet. */
+function LookUpMark({ page, reading, panel }: MarksProps) {
+  const tapped = useStore(reading.taps.tapped);
   if (panel && 'word' in panel && panel.name !== 'word-card') {
     return <Highlight testID="sentence-mark" boxes={sentenceBoxes(page, panel.word.sentence)} />;
   }
   const word = panel?.name === 'word-card' ? panel.word : tapped?.word;
   return word && <Highlight testID="word-mark" boxes={wordBoxes(page, word)} />;
+}
+
+/** The highlights under the text, from the bottom layer up. */
+export function Marks({ page, reading, panel }: MarksProps) {
+  return (
+    <>
+      <NarrationMark page={page} reading={reading} />
+      <SearchMark page={page} reading={reading} />
+      <LinkMark page={page} reading={reading} />
+      <LookUpMark page={page} reading={reading} panel={panel} />
+    </>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,27 +1,24 @@
 import { indexAtPlace } from '@glosa/core/book';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { IconButton } from '@/components/ui/icon-button';
 import { Fill, Row } from '@/components/ui/row';
-import { Space, TOUCH_TARGET } from '@/constants/theme';
+import { Space } from '@/constants/theme';
 import type { ReaderActions } from '@/hooks/reader/use-reader-actions';
-import { useBackButton } from '@/hooks/use-back-button';
 import { percentRead, type PageView } from '@/services/reading/view';
 
-import { FloatingCard } from './floating-card';
+import { FooterPopover } from './footer-popover';
 import { ProgressSlider } from './progress-slider';
-import { HEADER_HEIGHT } from './reader-header';
 
 type ProgressPanelProps = { view: PageView; actions: ReaderActions };
 
 /** While the slider is held, this names the chapter under it. The page moves on release. */
 export function ProgressPanel({ view, actions }: ProgressPanelProps) {
-  const { t } = useTranslation(['reader', 'common']);
+  const { t } = useTranslation('reader');
   const [held, setHeld] = useState<number | null>(null);
-  useBackButton(actions.close);
 
   const { chapters, length } = view.book.outline;
   const placeAt = (percent: number) => Math.round((length * percent) / 100);
@@ -36,45 +33,36 @@ export function ProgressPanel({ view, actions }: ProgressPanelProps) {
   }
 
   return (
-    <>
-      <Pressable
-        role="button"
-        aria-label={t('common:close')}
-        onPress={actions.close}
-        style={styles.overPage}
-      />
-      <FloatingCard>
-        <Row style={styles.titles}>
-          <Fill>
-            <AppText variant="smallStrong" numberOfLines={1}>
-              {chapters[chapter]?.title}
-            </AppText>
-          </Fill>
-          <AppText variant="small" color="textSecondary">
-            {t('percent', { percent: Math.floor(percent) })}
+    <FooterPopover onClose={actions.close}>
+      <Row style={styles.titles}>
+        <Fill>
+          <AppText variant="smallStrong" numberOfLines={1}>
+            {chapters[chapter]?.title}
           </AppText>
-        </Row>
-        <Row gap="xs">
-          <IconButton
-            icon="page-first"
-            label={t('progress.previous')}
-            disabled={!previous}
-            onPress={() => previous && actions.jumpTo(previous.place)}
-          />
-          <ProgressSlider percent={percent} onSlide={setHeld} onRelease={release} />
-          <IconButton
-            icon="page-last"
-            label={t('progress.next')}
-            disabled={!next}
-            onPress={() => next && actions.jumpTo(next.place)}
-          />
-        </Row>
-      </FloatingCard>
-    </>
+        </Fill>
+        <AppText variant="small" color="textSecondary">
+          {t('percent', { percent: Math.floor(percent) })}
+        </AppText>
+      </Row>
+      <Row gap="xs">
+        <IconButton
+          icon="page-first"
+          label={t('progress.previous')}
+          disabled={!previous}
+          onPress={() => previous && actions.jumpTo(previous.place)}
+        />
+        <ProgressSlider percent={percent} onSlide={setHeld} onRelease={release} />
+        <IconButton
+          icon="page-last"
+          label={t('progress.next')}
+          disabled={!next}
+          onPress={() => next && actions.jumpTo(next.place)}
+        />
+      </Row>
+    </FooterPopover>
   );
 }
 
 const styles = StyleSheet.create({
-  overPage: { position: 'absolute', top: HEADER_HEIGHT, bottom: TOUCH_TARGET, left: 0, right: 0 },
   titles: { paddingHorizontal: Space.md, paddingTop: Space.sm },
 });

@@ -28,7 +28,7 @@ export function ProgressSlider({ percent, onSlide, onRelease }: ProgressSliderPr
   return (
     <Fill
       accessible
-      role="slider"
+      accessibilityRole="adjustable"
       aria-label={t('progress.slider')}
       aria-valuemin={0}
       aria-valuemax={100}

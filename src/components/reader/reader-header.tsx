@@ -7,11 +7,13 @@ import { Row } from '@/components/ui/row';
 import { Space, TOUCH_TARGET } from '@/constants/theme';
 import type { ReaderActions } from '@/hooks/reader/use-reader-actions';
 import { useRootNavigation } from '@/hooks/use-root-navigation';
-import { useStoreSelector } from '@/hooks/use-store';
+import { useStore, useStoreSelector } from '@/hooks/use-store';
 import type { ReadingState } from '@/services/reading/page-display';
-import type { ReadingSession } from '@/services/reading/session';
+import type { Reading } from '@/services/reading/reading';
 
-export const HEADER_HEIGHT = 48;
+import { BAR_TEXT_PROPS, HEADER_HEIGHT } from './dimensions';
+import { MatchBar } from './match-bar';
+
 /** A longer title would leave the chapter no room. */
 const MAX_TITLE_CHARS = 20;
 
@@ -24,12 +26,13 @@ function runningTitle({ view }: ReadingState): string | null {
   return `${cut === -1 ? title : `${title.slice(0, cut)}…`} · ${chapter}`;
 }
 
-type ReaderHeaderProps = { session: ReadingSession; actions: ReaderActions };
+type ReaderHeaderProps = { reading: Reading; actions: ReaderActions };
 
-export function ReaderHeader({ session, actions }: ReaderHeaderProps) {
+export function ReaderHeader({ reading: { session, search }, actions }: ReaderHeaderProps) {
   const { t } = useTranslation(['reader', 'common']);
   const navigation = useRootNavigation();
   const title = useStoreSelector(session.state, runningTitle);
+  const selection = useStore(search.selection);
   return (
     <Row style={styles.header}>
       <IconButton
@@ -38,7 +41,14 @@ export function ReaderHeader({ session, actions }: ReaderHeaderProps) {
         label={t('common:back')}
         onPress={() => navigation.goBack()}
       />
-      {title !== null && (
+      {selection && (
+        <MatchBar
+          selection={selection}
+          actions={actions}
+          onClose={() => search.selection.set(null)}
+        />
+      )}
+      {title !== null && !selection && (
         <>
           <Row style={styles.middle}>
             <Row style={styles.counterweight} />
@@ -46,12 +56,17 @@ export function ReaderHeader({ session, actions }: ReaderHeaderProps) {
               role="heading"
               variant="caption"
               color="textSecondary"
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.5}
-              style={styles.title}>
+              style={styles.title}
+              {...BAR_TEXT_PROPS}>
               {title}
             </AppText>
           </Row>
+          <IconButton
+            icon="magnify"
+            color="textSecondary"
+            label={t('search.title')}
+            onPress={() => actions.open({ name: 'search' })}
+          />
           <IconButton
             icon="format-list-bulleted"
             color="textSecondary"
@@ -73,7 +88,7 @@ export function ReaderHeader({ session, actions }: ReaderHeaderProps) {
 const styles = StyleSheet.create({
   header: { height: HEADER_HEIGHT, gap: 0, paddingHorizontal: Space.sm },
   middle: { flex: 1, gap: 0, justifyContent: 'center' },
-  // Centres a short title between one button and two, and gives way to a long one.
-  counterweight: { width: TOUCH_TARGET, flexShrink: 1 },
+  // Centres a short title between one button and three, and gives way to a long one.
+  counterweight: { width: 2 * TOUCH_TARGET, flexShrink: 1 },
   title: { maxWidth: '100%', flexShrink: 0 },
 });

@@ -1,14 +1,15 @@
 import type { Sentence } from '@glosa/core/book';
 import { useEffect, useRef, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { Platform, Pressable, StyleSheet, View } from 'react-native';
 
 import { Space } from '@/constants/theme';
 import type { ReaderActions } from '@/hooks/reader/use-reader-actions';
 import { useStoreSelector } from '@/hooks/use-store';
 import { sentenceBoxes } from '@/services/layout/geometry';
 import { sentencesOn, type Page } from '@/services/layout/page';
-import type { ReadingSession } from '@/services/reading/session';
+import type { Reading } from '@/services/reading/reading';
+import { moveAccessibilityFocus, recordActivatedControl } from '@/utils/accessibility-focus';
 
 import { IN_SPANISH } from './sentence-menu';
 
@@ -41,18 +42,24 @@ function SpokenSentence({ page, sentence, actions, translateLabel, ref }: Spoken
       role="button"
       aria-label={sentence.text}
       accessibilityActions={[{ name: 'translate', label: translateLabel }]}
-      onAccessibilityAction={() => actions.translate(word)}
-      onPress={() => actions.open({ name: 'sentence-menu', word })}
+      onAccessibilityAction={(event) => {
+        recordActivatedControl(event.currentTarget);
+        actions.translate(word);
+      }}
+      onPress={(event) => {
+        recordActivatedControl(event.currentTarget);
+        actions.open({ name: 'sentence-menu', word });
+      }}
       style={[styles.unseen, frameOf(page, sentence)]}
       {...IN_SPANISH}
     />
   );
 }
 
-type SpokenPageProps = { session: ReadingSession; actions: ReaderActions };
+type SpokenPageProps = { reading: Reading; actions: ReaderActions };
 
 /** The page as a screen reader or a keyboard meets it: sentences, between two page-turn buttons. */
-export function SpokenPage({ session, actions }: SpokenPageProps) {
+export function SpokenPage({ reading: { session, narrator }, actions }: SpokenPageProps) {
   const { t } = useTranslation('reader', { keyPrefix: 'spoken' });
   const page = useStoreSelector(session.state, ({ view }) => view?.page);
   const translateLabel = t('translate');
@@ -63,11 +70,11 @@ export function SpokenPage({ session, actions }: SpokenPageProps) {
     () =>
       session.lastMove.subscribe(() => {
         if (Platform.OS === 'web' || session.lastMove.get()?.by === 'jump') return;
-        requestAnimationFrame(() => {
-          if (opening.current) AccessibilityInfo.sendAccessibilityEvent(opening.current, 'focus');
-        });
+        // Moving the focus would make the screen reader speak over the narration.
+        if (narrator.active.get()) return;
+        requestAnimationFrame(() => moveAccessibilityFocus(opening.current));
       }),
-    [session],
+    [session, narrator],
   );
 
   if (!page) return null;

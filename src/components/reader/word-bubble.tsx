@@ -2,13 +2,16 @@ import type { WordInSentence } from '@glosa/core/book';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { Announcement } from '@/components/ui/announcement';
 import { Touchable } from '@/components/ui/touchable';
 import { Space } from '@/constants/theme';
+import { useAccount } from '@/hooks/use-services';
 import { useStore, useStoreSelector } from '@/hooks/use-store';
 import type { Reading } from '@/services/reading/reading';
+import { findSavedTranslation } from '@/services/reading/saved-words';
 
 import { BUBBLE_TAIL, BubbleBody, BubbleTail } from './bubble';
-import { HEADER_HEIGHT } from './reader-header';
+import { HEADER_HEIGHT } from './dimensions';
 
 const SCREEN_GAP = Space.xs;
 
@@ -31,16 +34,20 @@ export function WordBubble({ reading: { session, taps }, onPress }: WordBubblePr
   const { t } = useTranslation('reader', { keyPrefix: 'bubble' });
   const tapped = useStore(taps.tapped);
   const gloss = useStore(taps.gloss);
+  const savedWords = useStore(useAccount().words.all);
   const width = useStoreSelector(session.state, ({ view }) => view?.page.format.width);
   if (!tapped || !width) return null;
 
-  const muted = gloss?.kind !== 'found';
-  const text = gloss?.kind === 'found' ? gloss.text : t(gloss?.kind ?? 'loading');
+  const savedTranslation = findSavedTranslation(tapped.word, gloss, savedWords);
+  const glossText = gloss?.kind === 'found' ? gloss.text : t(gloss?.kind ?? 'loading');
+  const text = savedTranslation ?? glossText;
+  const muted = savedTranslation === null && gloss?.kind !== 'found';
   const middle = tapped.box.x + tapped.box.width / 2;
   const bottom = Math.floor(HEADER_HEIGHT + tapped.box.y - BUBBLE_TAIL);
   return (
     <>
-      <View aria-live="polite" style={[styles.lane, lane(middle, width), { minHeight: bottom }]}>
+      {(gloss || savedTranslation !== null) && <Announcement message={text} />}
+      <View style={[styles.lane, lane(middle, width), { minHeight: bottom }]}>
         <Touchable
           testID="bubble"
           aria-label={text}

@@ -17,7 +17,7 @@ const DRAG_SHARE = 0.35;
 const ENTRY = { distance: 24, duration: 140 };
 
 /** The one gesture of a page, and the style that lets its text follow a swipe. */
-export function usePageGesture({ session, taps }: Reading, actions: ReaderActions) {
+export function usePageGesture({ session, taps, narrator }: Reading, actions: ReaderActions) {
   const { appearance } = useServices();
   const offset = useSharedValue(0);
   const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
@@ -38,11 +38,15 @@ export function usePageGesture({ session, taps }: Reading, actions: ReaderAction
     const page = session.state.get().view?.page;
     if (!page) return;
     const placed = wordAt(page, point);
-    if (placed) return void taps.tap(placed);
+    if (placed) {
+      narrator.pause();
+      return void taps.tap(placed);
+    }
     const hasBubble = taps.tapped.get() !== null;
     const edge = edgeAt(page.format, point.x, { marginOnly: hasBubble });
     if (edge) actions.turn(edge);
     else if (hasBubble) taps.clear();
+    else if (narrator.speaking.get()) narrator.pause();
     else actions.open({ name: 'progress' });
   }
 

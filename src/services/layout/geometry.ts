@@ -9,6 +9,9 @@ const TOUCH_SLOP = 8;
 /** In ems. */
 const MARK_HEIGHT = 1.45;
 const BASELINE_BELOW_MIDDLE = 0.3;
+const UNDERLINE_BELOW_MIDDLE = 0.57;
+/** The fraction of the page's height that the tallest sentence sheet leaves uncovered. */
+const UNCOVERED_FRACTION = 0.3;
 
 export type Point = { x: number; y: number };
 
@@ -19,8 +22,8 @@ function xAt(line: PlacedLine, offset: number): number {
   return line.x + line.ruler(line.from, offset) * line.setting.em;
 }
 
-/** A box for each line that shows some of the text between two places. */
-function boxesBetween(lines: PlacedLine[], start: number, end: number): Box[] {
+/** A box for each line that shows some of the text between the positions `start` and `end`. */
+export function boxesBetween(lines: PlacedLine[], start: number, end: number): Box[] {
   return lines.flatMap((line) => {
     const from = Math.max(line.from, start - line.block.place);
     const to = Math.min(line.to, end - line.block.place);
@@ -45,6 +48,29 @@ export function wordBoxes(page: Page, word: WordInSentence): Box[] {
     start = marked.includes(index) ? (start ?? token.start) : undefined;
     if (start === undefined || marked.includes(index + 1)) return [];
     return boxesBetween(page.lines, place + start, place + token.end);
+  });
+}
+
+/** Returns how far `page` must move up for `boxes` to clear a sheet, keeping the first in view. */
+export function getLiftDistance({ format: { column } }: Page, boxes: Box[]): number {
+  const [first, last] = [boxes.at(0), boxes.at(-1)];
+  if (!first || !last) return 0;
+  const coveredHeight = last.y + last.height - UNCOVERED_FRACTION * column.height;
+  return Math.max(0, Math.min(coveredHeight, first.y - column.y));
+}
+
+type Underline = Point & { width: number };
+
+/** Returns, in whole points, one segment for each line that shows a part of one of `spans`. */
+export function getUnderlines(page: Page, spans: { start: number; end: number }[]): Underline[] {
+  return page.lines.flatMap((line) => {
+    const { em, lineHeight } = line.setting;
+    const y = Math.round(line.y + lineHeight / 2 + UNDERLINE_BELOW_MIDDLE * em);
+    const lineEnd = line.block.place + line.to;
+    return spans
+      .filter(({ start, end }) => start < lineEnd && end > line.place)
+      .flatMap(({ start, end }) => boxesBetween([line], start, end))
+      .map((box) => ({ x: Math.round(box.x), y, width: Math.round(box.width) }));
   });
 }
 

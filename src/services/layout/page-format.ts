@@ -41,7 +41,9 @@ export type PageFormat = {
   note: TextSetting;
 };
 
-export function pageFormat(settings: Omit<ReaderSettings, 'theme'>, surface: Surface): PageFormat {
+type LayoutSettings = Pick<ReaderSettings, 'fontFamily' | 'fontSize' | 'lineSpacing' | 'margin'>;
+
+export function pageFormat(settings: LayoutSettings, surface: Surface): PageFormat {
   const { fontFamily, lineSpacing, margin } = settings;
   const ratio = surface.fontPixelRatio;
   const bodySize = settings.fontSize * Math.min(surface.fontScale, MAX_FONT_SCALE);

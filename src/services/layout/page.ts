@@ -1,4 +1,4 @@
-import { placeOf, type Sentence } from '@glosa/core/book';
+import { placeOf, type Sentence, type WordInSentence } from '@glosa/core/book';
 
 import { heightOf } from './fill';
 import type { Line } from './lines';
@@ -34,4 +34,12 @@ export function sentencesOn({ lines, start, end }: Page): Sentence[] {
     .flatMap((block) => block.sentences)
     .filter((sentence) => placeOf(sentence) < end)
     .filter((sentence) => placeOf(sentence) + sentence.text.length > start);
+}
+
+export function findWordAtPosition(page: Page, position: number): WordInSentence | null {
+  const sentence = sentencesOn(page).findLast((candidate) => placeOf(candidate) <= position);
+  if (!sentence) return null;
+  const offset = position - placeOf(sentence);
+  const token = sentence.tokens.findIndex(({ start, end }) => start <= offset && offset < end);
+  return token === -1 ? null : { sentence, token };
 }

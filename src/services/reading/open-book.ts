@@ -6,6 +6,7 @@ import type { PageFormat } from '../layout/page-format';
 import { createPager, type Pager } from '../layout/pager';
 
 const CHUNKS_KEPT = 5;
+const CONTEXT_SENTENCE_COUNT = 5;
 
 /** A book's outline and the text around the reader. `books` gives the present account's. */
 export async function openBook(bookId: string, books: () => Pick<Books, 'outline' | 'chunk'>) {
@@ -27,18 +28,19 @@ export async function openBook(bookId: string, books: () => Pick<Books, 'outline
     return pager;
   }
 
-  /** The texts on either side of a sentence, which help to translate a fragment. */
-  async function neighboursOf(sentence: Sentence): Promise<{ before?: string; after?: string }> {
+  /** Returns the sentences before `sentence` in its chunk, as context for translating it. */
+  async function getPrecedingText(sentence: Sentence): Promise<string> {
     const blocks = await blocksOf(indexAtPlace(outline.chunks, placeOf(sentence)));
-    const sentences = blocks
+    return blocks
       .filter(({ kind }) => kind === 'paragraph' || kind === 'verse')
-      .flatMap((block) => block.sentences);
-    const index = sentences.findIndex(({ id }) => id === sentence.id);
-    if (index === -1) return {};
-    return { before: sentences[index - 1]?.text, after: sentences[index + 1]?.text };
+      .flatMap((block) => block.sentences)
+      .filter((candidate) => placeOf(candidate) < placeOf(sentence))
+      .slice(-CONTEXT_SENTENCE_COUNT)
+      .map(({ text }) => text)
+      .join(' ');
   }
 
-  return { outline, pagerFor, neighboursOf };
+  return { outline, pagerFor, getPrecedingText };
 }
 
 export type OpenBook = Awaited<ReturnType<typeof openBook>>;

@@ -1,5 +1,4 @@
-import { indexAtPlace, type BookOutline } from '@glosa/core/book';
-import { guestChapterCount } from '@glosa/core/catalog';
+import { indexAtPlace } from '@glosa/core/book';
 
 import { createStore, type Store } from '@/stores/store';
 
@@ -7,7 +6,7 @@ import type { Account } from '../compose';
 import type { PageFormat } from '../layout/page-format';
 import { openBook, type OpenBook } from './open-book';
 import { isStale, problemOf, type Problem } from './problem';
-import type { PageView } from './view';
+import { requiresAccount, type PageView } from './view';
 
 /** Long enough for the page to be drawn before any other work is done. */
 const PREFETCH_DELAY_MS = 200;
@@ -53,17 +52,12 @@ export function createPageDisplay({ bookId, account, openAt, reportError }: Disp
   let format: PageFormat | undefined;
   let requests = 0;
 
-  function isLocked(outline: BookOutline, place: number): boolean {
-    const chapter = indexAtPlace(outline.chapters, place);
-    return account.get().mode !== 'signed-in' && chapter >= guestChapterCount(outline);
-  }
-
   function prefetchAround({ book, page }: PageView): void {
     const { chunks } = book.outline;
     const here = indexAtPlace(chunks, page.start);
     for (const index of [here + 1, here - 1]) {
       const chunk = chunks[index];
-      if (!chunk || isLocked(book.outline, chunk.place)) continue;
+      if (!chunk || requiresAccount(account.get().mode, book.outline, chunk.place)) continue;
       // A failure is met again, and reported, if the reader gets there.
       book
         .pagerFor(page.format)
@@ -94,7 +88,7 @@ export function createPageDisplay({ bookId, account, openAt, reportError }: Disp
   async function viewAt(wanted: number | null, pageFormat: PageFormat): Promise<PageView | null> {
     async function viewIn(book: OpenBook) {
       const place = wanted ?? book.outline.storyStart;
-      if (isLocked(book.outline, place)) return null;
+      if (requiresAccount(account.get().mode, book.outline, place)) return null;
       return { book, place, page: await book.pagerFor(pageFormat).pageAt(place) };
     }
     try {

@@ -1,8 +1,9 @@
-import { createStore } from '@/stores/store';
 import type { Unsubscribe } from '@/types/device';
 import type { RootParams } from '@/types/navigation';
 
 import type { Services } from '../compose';
+import { createNarrator } from '../listen/narrator';
+import { createBookSearch } from '../search/book-search';
 import { recordReading } from '../tutor/record-reading';
 import { keepPosition, storedPlace } from './keep-position';
 import { createReadingSession } from './session';
@@ -10,7 +11,12 @@ import { createWordTaps } from './word-taps';
 
 /** All that goes on while one book is open. Nothing is watched or written until `start`. */
 export function createReading(
-  { account, device, online }: Pick<Services, 'account' | 'device' | 'online'>,
+  {
+    account,
+    appearance,
+    device,
+    online,
+  }: Pick<Services, 'account' | 'appearance' | 'device' | 'online'>,
   { bookId, place }: RootParams['Reader'],
 ) {
   const openAt = place ?? storedPlace(account.get(), bookId);
@@ -21,6 +27,12 @@ export function createReading(
     reportError: device.reportError,
   });
   const taps = createWordTaps(bookId, account);
+  const narrator = createNarrator({
+    session,
+    speech: device.speech,
+    settings: appearance.settings,
+  });
+  const search = createBookSearch(account);
 
   function closeBubbleWithItsPage(): Unsubscribe {
     let { view } = session.state.get();
@@ -35,7 +47,8 @@ export function createReading(
     const stops = [
       keepPosition(session, account, { atChosenPlace: place !== undefined }),
       closeBubbleWithItsPage(),
-      recordReading({ session, taps, speaking: createStore(false), account, clock: device.clock }),
+      narrator.start(),
+      recordReading({ session, taps, speaking: narrator.speaking, account, clock: device.clock }),
       online.subscribe(() => {
         if (online.get() && session.state.get().problem === 'offline') void session.retry();
       }),
@@ -43,7 +56,7 @@ export function createReading(
     return () => stops.forEach((stop) => stop());
   }
 
-  return { session, taps, start };
+  return { session, taps, narrator, search, linkedPosition: place, start };
 }
 
 export type Reading = ReturnType<typeof createReading>;

@@ -1,6 +1,8 @@
-import { placeOf, type BookOutline } from '@glosa/core/book';
+import { indexAtPlace, placeOf, type BookOutline } from '@glosa/core/book';
+import { guestChapterCount } from '@glosa/core/catalog';
 import type { ReadingPosition } from '@glosa/core/library';
 
+import type { Account } from '../compose';
 import { sentencesOn, type Page } from '../layout/page';
 import type { OpenBook } from './open-book';
 
@@ -9,6 +11,15 @@ export type PageView = { book: OpenBook; page: Page; place: number };
 
 export function isLastPage({ book, page }: PageView): boolean {
   return page.end > book.outline.length;
+}
+
+export function requiresAccount(
+  mode: Account['mode'],
+  outline: BookOutline,
+  position: number,
+): boolean {
+  const chapterIndex = indexAtPlace(outline.chapters, position);
+  return mode !== 'signed-in' && chapterIndex >= guestChapterCount(outline);
 }
 
 export function percentAt({ length }: BookOutline, place: number): number {

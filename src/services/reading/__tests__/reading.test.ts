@@ -2,53 +2,23 @@ import { placeOf } from '@glosa/core/book';
 import { describe, expect, test, vi } from 'vitest';
 
 import { ApiError } from '@/api/client';
-import { createStore } from '@/stores/store';
 
 import { paragraphs, sampleBook, sampleFormat } from '../../layout/__tests__/sample-book';
 import { wordsOn } from '../../layout/geometry';
 import { sentencesOn } from '../../layout/page';
-import { createReading } from '../reading';
+import { createFakeAccount, openReading } from './fixtures';
 
 const BOOK = sampleBook([paragraphs(100), paragraphs(150)], 30);
 const SECOND_CHAPTER = BOOK.outline.chapters[1].place;
 const OFFLINE = new ApiError(null, 'offline', '');
 
 const placeOfSentence = (index) => placeOf(BOOK.sentences[index]);
+const createAccount = (options?) => createFakeAccount(BOOK, options);
 
-function createAccount({ mode = 'signed-in', atSentence = undefined } = {}) {
-  const all = createStore(new Map());
-  const store = (position) => all.set(new Map([['libro', position]]));
-  const pull = (index) => store({ sentenceId: BOOK.sentences[index].id, offset: 0 });
-  if (atSentence !== undefined) pull(atSentence);
-  return {
-    mode,
-    pull,
-    stored: () => all.get().get('libro'),
-    positions: { all, save: vi.fn(async (position) => store(position)) },
-    books: {
-      outline: vi.fn(async () => BOOK.outline),
-      chunk: vi.fn(async (_, index) => BOOK.chunks[index]),
-    },
-    translations: { warm() {}, peek: vi.fn(), gloss: vi.fn() },
-    catalog: { refresh() {}, listing: createStore({ books: [{ id: 'libro' }] }) },
-    library: { items: createStore([]), add: vi.fn() },
-    sync: { now: vi.fn() },
-    tutor: { noteLookUp: vi.fn(async () => {}), notePage: vi.fn(async () => {}) },
-  };
-}
-
-async function open(reader, { place = undefined, fontSize = 20 } = {}) {
-  const services = {
-    account: createStore(reader),
-    online: createStore(true),
-    device: { reportError: vi.fn(), clock: Date },
-  };
-  const { session, taps, start } = createReading(services, { bookId: 'libro', place });
-  start();
-  await session.setFormat(sampleFormat({ fontSize }));
-  const page = () => session.state.get().view.page;
-  const shows = (index) => sentencesOn(page()).includes(BOOK.sentences[index]);
-  return { ...services, session, taps, page, shows };
+async function open(account, options?) {
+  const reading = await openReading(account, options);
+  const shows = (index) => sentencesOn(reading.getPage()).includes(BOOK.sentences[index]);
+  return { ...reading, page: reading.getPage, shows };
 }
 
 async function readOn(session) {
@@ -92,7 +62,7 @@ describe('the position', () => {
     while (page().pagesLeft.count > 0) await session.turn(1);
     const { to, block } = page().lines.at(-1);
     expect(block.place + to).toBe(BOOK.outline.length);
-    expect(reader.stored()).toMatchObject({ chapterIndex: 1, percent: 100 });
+    expect(reader.getStoredPosition()).toMatchObject({ chapterIndex: 1, percent: 100 });
 
     await session.turn(1);
     expect(session.state.get().finished).toBe(true);
@@ -103,13 +73,13 @@ describe('the position', () => {
   test("follows another phone's until a page is turned, and opening writes none", async () => {
     const reader = createAccount({ atSentence: 20 });
     const { session, page, shows } = await open(reader);
-    reader.pull(200);
+    reader.syncPosition(200);
     await expect.poll(() => shows(200)).toBe(true);
     expect(reader.positions.save).not.toHaveBeenCalled();
 
     await session.turn(1);
     const { end } = page();
-    reader.pull(20);
+    reader.syncPosition(20);
     await session.turn(1);
     expect(page().start).toBe(end);
   });
@@ -128,7 +98,10 @@ describe('jumping', () => {
     const { start } = page();
     await session.jumpTo(placeOfSentence(200));
     await session.jumpTo(SECOND_CHAPTER);
-    expect(reader.stored()).toMatchObject({ sentenceId: String(SECOND_CHAPTER), offset: 0 });
+    expect(reader.getStoredPosition()).toMatchObject({
+      sentenceId: String(SECOND_CHAPTER),
+      offset: 0,
+    });
     await session.jumpBack();
     expect([page().start, session.returnPlace.get()]).toEqual([start, null]);
   });
@@ -176,13 +149,13 @@ describe('a guest', () => {
     account.set(reader);
     expect(await session.turn(1)).toBe('shown');
     await expect.poll(() => reader.library.add).toHaveBeenCalledWith({ id: 'libro' });
-    expect(reader.stored().sentenceId).toBe(String(SECOND_CHAPTER));
+    expect(reader.getStoredPosition().sentenceId).toBe(String(SECOND_CHAPTER));
   });
 
   test('who signs in can return to where the account had read to', async () => {
     const { session, account } = await open(createAccount({ mode: 'guest' }));
     const reader = createAccount();
-    reader.sync.now.mockImplementation(async () => reader.pull(200));
+    reader.sync.now.mockImplementation(async () => reader.syncPosition(200));
     account.set(reader);
     await expect.poll(session.returnPlace.get).toBe(placeOfSentence(200));
   });
