@@ -6,6 +6,7 @@ import { createLexicon } from './dictionary/lexicon';
 import { loadReference } from './dictionary/reference';
 import { toReading } from './english/reading';
 import { parseExpression } from './expressions/look-up';
+import { findExpressions } from './expressions/matcher';
 import { indexPatterns } from './expressions/patterns';
 import { modernizeSentence } from './modernize';
 import { createWordParser } from './morphology/word-parser';
@@ -14,7 +15,7 @@ import type { Spanish } from './types';
 import { conjugationTable } from './verbs/conjugation-table';
 
 /** Raise this with any change to the code that alters an analysis or a reading. */
-const RULES_VERSION = 1;
+const RULES_VERSION = 2;
 
 export async function loadSpanish(context: ContentContext): Promise<Spanish> {
   const [dictionary, reference] = await Promise.all([
@@ -30,6 +31,11 @@ export async function loadSpanish(context: ContentContext): Promise<Spanish> {
     version: `${RULES_VERSION}-${dictionary.hash}-${reference ? 'full' : 'own'}`,
     hasReference: reference !== null,
     analyze: (paragraph) => analyzeParagraph(paragraph, findCandidates, patterns),
+    tag(sentence) {
+      const words = tagSentence(sentence, findCandidates);
+      return { words, expressions: findExpressions(words, patterns) };
+    },
+    groups: dictionary.groups,
     readings(key) {
       const parses = key.includes(' ') ? parseExpression(key, patterns, parseWord) : parseWord(key);
       return parses.map((parse) => toReading(parse, key, lexicon));

@@ -1,6 +1,11 @@
 import type { Sentence } from '@glosa/core/book';
 import type { Conjugation, Reading } from '@glosa/core/translation';
 
+import type { Word } from './context/word';
+import type { FoundExpression } from './expressions/matcher';
+
+export type TaggedSentence = { words: Word[]; expressions: FoundExpression[] };
+
 /** `start` is the sentence's offset in its paragraph. */
 export type AnalyzedSentence = Omit<Sentence, 'id'> & { start: number };
 
@@ -12,6 +17,10 @@ export type Spanish = {
   hasReference: boolean;
   /** The sentences cover every character of the paragraph but the white space between them. */
   analyze(paragraph: string): AnalyzedSentence[];
+  /** One sentence with its full readings, for the sentence engine. */
+  tag(sentence: string): TaggedSentence;
+  /** The word groups that cues may name, such as @clothes. */
+  groups: Map<string, string[]>;
   /** Takes a `normalizeWord` key. Includes every reading and sense that `analyze` can give it. */
   readings(key: string): Reading[];
   conjugate(lemma: string): Conjugation | null;

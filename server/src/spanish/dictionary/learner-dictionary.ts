@@ -15,6 +15,7 @@ export type LearnerDictionary = {
   hash: string;
   words: Entry[];
   expressions: Entry[];
+  groups: Map<string, string[]>;
   /** Rows of lemma, part of speech and forms. */
   irregularForms: string[][];
   /** Rows of lemma, part of speech and count in the catalog, commonest first. */
@@ -54,6 +55,7 @@ export async function readLearnerDictionary(): Promise<LearnerDictionary> {
     hash: hash.digest('hex').slice(0, 12),
     words: rowsOf('words').map((row) => parseEntry(row, groups)),
     expressions: rowsOf('expressions').map((row) => parseEntry(row, groups)),
+    groups,
     irregularForms: rowsOf('forms'),
     frequencies: rowsOf('frequency'),
     spellings: new Map(rowsOf('spellings').map(([from = '', to = '']) => [from, to])),

@@ -6,7 +6,7 @@ import { countWords, fitBubble, MAX_BUBBLE_WORDS, synonymsOf } from './bubble';
 import { toPlural } from './nominals';
 import { inflectVerb } from './verbs';
 
-const NOUN_QUALIFIERS: Record<Suffix, string> = {
+export const NOUN_QUALIFIERS: Record<Suffix, string> = {
   dim: 'little',
   aug: 'big',
   pej: 'wretched',
@@ -36,12 +36,12 @@ const SELVES: Record<Person, [self: string, possessive: string]> = {
   '3p': ['themselves', 'their'],
   vos: ['yourself', 'your'],
 };
-const TAKES_TO = wordSet(`
+export const TAKES_TO = wordSet(`
   say write speak talk seem appear happen occur explain reply respond listen belong return confess declare
   describe propose suggest announce repeat whisper shout reveal dedicate add come lie matter`);
 /** In romperle la cabeza, le is the head's owner, which English would not put after the verb. */
 const AFFECTS_OWNER = wordSet('break cut tear remove open close shut put place lift like get be');
-const PARTICLE = / (?:up|down|out|off|away|back|aside)$/;
+export const PARTICLE = / (?:up|down|out|off|away|back|aside)$/;
 
 function withObjects(phrase: string, base: string, pronouns: readonly string[]): string {
   const [first, second] = pronouns.map((pronoun) => OBJECTS.get(pronoun));

@@ -3,7 +3,7 @@ import pluralize from 'pluralize';
 import { wordSet } from '../text/word-set';
 
 /** English has no everyday plural for these, though Spanish has. */
-const MASS_NOUNS = wordSet(`
+export const MASS_NOUNS = wordSet(`
   anger anguish applause baggage bread clothing courage dirt dust evidence filth foliage
   fun furniture gossip gold grief harm hatred help jealousy knowledge laughter
   lightning luck mud nonsense offspring praise progress rubbish rubble scorn silver

@@ -45,7 +45,7 @@ function patternsOf(listed: Entry, band: number): Pattern[] {
   );
 }
 
-export function indexPatterns(expressions: Entry[], lexicon: Lexicon): PatternIndex {
+export function indexPatterns(expressions: Entry[], lexicon: Pick<Lexicon, 'band'>): PatternIndex {
   const index: PatternIndex = new Map();
   for (const pattern of expressions.flatMap((entry) =>
     patternsOf(entry, lexicon.band(entry.lemma)),
