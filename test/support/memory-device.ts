@@ -83,7 +83,10 @@ export function createMemoryDevice(overrides = {}) {
       },
       stop() {},
     },
-    sharing: { shareFile: async (file) => void shared.push(file) },
+    sharing: {
+      shareFile: async (file) => void shared.push(file),
+      removeSharedFiles: () => void shared.splice(0),
+    },
     randomUuid: randomUUID,
     region: () => 'US',
     timeZone: () => 'America/New_York',

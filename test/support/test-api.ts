@@ -22,6 +22,7 @@ export const TEST_ENVIRONMENT = {
   MAIL_FROM: 'Glosa <hello@glosa.example>',
   CONTENT_DOWNLOADS: 'false',
   CONTENT_CACHE: '.cache/tests',
+  ANALYSIS_THREADS: '0',
   SENTENCE_ENGINES: 'none',
 };
 
