@@ -1,5 +1,4 @@
 import { wordEditSchema, type SavedWord } from '@glosa/core/words';
-import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,6 +6,7 @@ import { describeFailure } from '@/services/failure';
 import { askToConfirm } from '@/stores/confirm-store';
 import { showToast } from '@/stores/toast-store';
 
+import { useConfirmLeave } from './use-confirm-leave';
 import { useRootNavigation } from './use-root-navigation';
 import { useAccount } from './use-services';
 
@@ -32,10 +32,7 @@ export function useWordForm(word: SavedWord) {
   });
   const fail = (error: unknown) => setFailure(describeFailure(error));
 
-  usePreventRemove(changed && !done, async ({ data }) => {
-    const question = t('edit.discard', { returnObjects: true });
-    if (await askToConfirm(question)) navigation.dispatch(data.action);
-  });
+  useConfirmLeave(changed && !done, t('edit.discard', { returnObjects: true }));
   useEffect(() => {
     if (done) navigation.goBack();
   }, [done, navigation]);

@@ -107,3 +107,20 @@ test('a guest who adds a book signs in, and goes on into it', async ({ page, bac
   await openTab(page, 'Library');
   await expect(bookRow(page, STORY)).toContainText('Not started');
 });
+
+test('a search that empties the list before its rows are measured breaks nothing', async ({
+  page,
+}) => {
+  await openAsGuest(page);
+  await catalogSearch(page).fill('zz');
+  await expect(page.getByText('No books match')).toBeVisible();
+  await catalogSearch(page).evaluate(async (input) => {
+    const nextFrame = () => new Promise((done) => requestAnimationFrame(() => setTimeout(done)));
+    for (const query of ['a', 'zz', 'e', 'zz']) {
+      input.select();
+      document.execCommand('insertText', false, query);
+      await nextFrame();
+    }
+  });
+  await expect(page.getByText('No books match')).toBeVisible();
+});

@@ -1,12 +1,16 @@
+import type { Level } from '../catalog';
 import { inBand, sumOf, type ByBand } from './bands';
 import type { Vocabulary } from './estimate';
 
-type Text = { bandCounts: ByBand };
+/** Only catalog books have a `level`. */
+export type TextProfile = { bandCounts: ByBand; level?: Level };
 
 /** Few enough new words to follow the story, and enough to learn from. */
 const IDEAL_COVERAGE = 96;
 /** A next book up to this many times longer is no leap. Each doubling beyond costs a point. */
 const EASY_GROWTH = 4;
+/** Lemma counts miss long sentences and archaic forms: by them alone, Don Quijote is easy. */
+const C1_PENALTY_POINTS = 3;
 
 const VERDICT_FLOORS = [
   ['easy', 98],
@@ -16,20 +20,27 @@ const VERDICT_FLOORS = [
 
 export type Fit = { percent: number; verdict: 'easy' | 'good' | 'stretch' | 'hard' };
 
-const wordsIn = ({ bandCounts }: Text) => sumOf(bandCounts, (count) => count);
+const wordsIn = ({ bandCounts }: TextProfile) => sumOf(bandCounts, (count) => count);
+
+const getLevelPenalty = ({ level }: TextProfile) => (level === 'C1' ? C1_PENALTY_POINTS : 0);
 
 /** The percentage of a text's running words that the reader knows, names and figures aside. */
-export function coverage(known: ByBand, text: Text): number {
+export function coverage(known: ByBand, text: TextProfile): number {
   const knownWords = sumOf(text.bandCounts, (count, band) => count * inBand(known, band));
   return (100 * knownWords) / Math.max(1, wordsIn(text));
 }
 
 /** Null while too little is known of the reader or the text. It never promises every word. */
-export function fitOf({ known, grounded }: Vocabulary, text: Text): Fit | null {
+export function fitOf({ known, grounded }: Vocabulary, text: TextProfile): Fit | null {
   if (!grounded || wordsIn(text) === 0) return null;
   const percent = Math.min(99, Math.round(coverage(known, text)));
-  return { percent, verdict: VERDICT_FLOORS.find(([, floor]) => percent >= floor)?.[0] ?? 'hard' };
+  const easeScore = percent - getLevelPenalty(text);
+  const verdict = VERDICT_FLOORS.find(([, floor]) => easeScore >= floor)?.[0] ?? 'hard';
+  return { percent, verdict };
 }
+
+const getEaseScore = (known: ByBand, text: TextProfile) =>
+  coverage(known, text) - getLevelPenalty(text);
 
 /** Too hard is twice as bad as too easy. */
 function misfit(percent: number, target: number): number {
@@ -43,21 +54,21 @@ function lowestFirst<Book>(books: readonly Book[], costOf: (book: Book) => numbe
     .map(({ book }) => book);
 }
 
-export function sortByFit<Book extends Text>(
+export function sortByFit<Book extends TextProfile>(
   books: readonly Book[],
   { known }: Vocabulary,
 ): Book[] {
-  return lowestFirst(books, (book) => misfit(coverage(known, book), IDEAL_COVERAGE));
+  return lowestFirst(books, (book) => misfit(getEaseScore(known, book), IDEAL_COVERAGE));
 }
 
 /** With no estimate yet, the best guide to what fits is the book just finished. */
-export function nextBook<Book extends Text>(
+export function nextBook<Book extends TextProfile>(
   unread: readonly Book[],
-  finished: Text,
+  finished: TextProfile,
   { known, grounded }: Vocabulary,
 ): Book | undefined {
   const target = grounded ? IDEAL_COVERAGE : coverage(known, finished);
   const easyLength = EASY_GROWTH * Math.max(1, wordsIn(finished));
   const leap = (book: Book) => Math.max(0, Math.log2(wordsIn(book) / easyLength));
-  return lowestFirst(unread, (book) => misfit(coverage(known, book), target) + leap(book))[0];
+  return lowestFirst(unread, (book) => misfit(getEaseScore(known, book), target) + leap(book))[0];
 }

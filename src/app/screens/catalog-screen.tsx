@@ -1,62 +1,19 @@
-import { sortByFit } from '@glosa/core/vocabulary/fit';
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 
-import { CardList } from '@/components/books/card-list';
-import { ListSearch } from '@/components/books/list-search';
 import { OfflineBadge } from '@/components/books/offline-badge';
-import { CatalogFilters } from '@/components/catalog/catalog-filters';
-import { CatalogRow } from '@/components/catalog/catalog-row';
-import { BooksArriving, CatalogPending, NoBooks } from '@/components/catalog/catalog-states';
+import { CatalogBrowser } from '@/components/catalog/catalog-browser';
 import { TabHeader } from '@/components/ui/headers';
 import { Screen } from '@/components/ui/screen';
-import { useVocabulary } from '@/hooks/tutor/use-vocabulary';
-import { useFreshListing } from '@/hooks/use-catalog';
-import { useRootNavigation } from '@/hooks/use-root-navigation';
-import { useAccount } from '@/hooks/use-services';
-import { filterBooks, NO_FILTER } from '@/utils/catalog-filter';
+import type { TabParams } from '@/types/navigation';
 
-export function CatalogScreen() {
-  const { t } = useTranslation('catalog');
-  const { catalog } = useAccount();
-  const navigation = useRootNavigation();
-  const vocabulary = useVocabulary();
-  const listing = useFreshListing();
-  const [filter, setFilter] = useState(NO_FILTER);
-  const books = filterBooks(listing?.books ?? [], filter);
+export function CatalogScreen({ route }: BottomTabScreenProps<TabParams, 'Catalog'>) {
   return (
     <Screen inTabs>
       <TabHeader tab="Catalog">
         <OfflineBadge />
       </TabHeader>
-      <ListSearch
-        label={t('search')}
-        value={filter.query}
-        onChangeText={(query) => setFilter({ ...filter, query })}
-      />
-      {listing ? (
-        <CardList
-          data={filter.byFit && vocabulary ? sortByFit(books, vocabulary) : books}
-          keyExtractor={(book) => book.id}
-          renderItem={({ item }) => (
-            <CatalogRow
-              book={item}
-              onPress={() => navigation.navigate('BookDetail', { bookId: item.id })}
-            />
-          )}
-          view={filter}
-          onPull={catalog.refresh}
-          ListHeaderComponent={<CatalogFilters filter={filter} onChange={setFilter} />}
-          ListFooterComponent={listing.filling ? <BooksArriving /> : null}
-          ListEmptyComponent={
-            listing.filling ? null : (
-              <NoBooks filtered={listing.books.length > 0} onClear={() => setFilter(NO_FILTER)} />
-            )
-          }
-        />
-      ) : (
-        <CatalogPending />
-      )}
+      {/* The key resets a search that would otherwise list only the finished book. */}
+      <CatalogBrowser key={route.params?.finishedBookId} />
     </Screen>
   );
 }

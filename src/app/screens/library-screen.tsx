@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { OfflineBadge } from '@/components/books/offline-badge';
 import { EmptyLibrary } from '@/components/library/empty-library';
 import { LibraryList } from '@/components/library/library-list';
 import { Button } from '@/components/ui/button';
@@ -22,7 +23,7 @@ export function LibraryScreen() {
   return (
     <Screen inTabs>
       <TabHeader tab="Library">
-        {hasBooks && (
+        {hasBooks ? (
           <Button
             compact
             variant="secondary"
@@ -30,6 +31,8 @@ export function LibraryScreen() {
             label={t('import')}
             onPress={importBook}
           />
+        ) : (
+          <OfflineBadge />
         )}
       </TabHeader>
       {hasBooks ? (

@@ -1,7 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState } from 'react';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { RefreshControl, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { Space } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
@@ -25,6 +25,18 @@ type CardListProps<Item> = Pick<
   /** The list returns to its top whenever this changes. */
   view?: unknown;
 };
+
+/** Drops layout events that arrive after unmount: FlashList throws on their stale row index. */
+function ListCell({ onLayout, ...viewProps }: ViewProps) {
+  const onLayoutRef = useRef(onLayout);
+  useLayoutEffect(() => {
+    onLayoutRef.current = onLayout;
+    return () => {
+      onLayoutRef.current = undefined;
+    };
+  }, [onLayout]);
+  return <View {...viewProps} onLayout={(event) => onLayoutRef.current?.(event)} />;
+}
 
 function Gap() {
   return <View style={styles.gap} />;
@@ -54,6 +66,7 @@ export function CardList<Item>({ data, onPull, view, ...rows }: CardListProps<It
       onEndReached={() => count < data.length && setReached({ view, count: count * 2 })}
       onEndReachedThreshold={3}
       contentContainerStyle={styles.content}
+      CellRendererComponent={ListCell}
       ItemSeparatorComponent={Gap}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

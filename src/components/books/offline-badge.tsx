@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Announcement } from '@/components/ui/announcement';
 import { Badge } from '@/components/ui/badge';
 import { useServices } from '@/hooks/use-services';
 import { useStore } from '@/hooks/use-store';
@@ -8,9 +9,11 @@ import { useStore } from '@/hooks/use-store';
 export function OfflineBadge() {
   const { t } = useTranslation();
   const online = useStore(useServices().online);
+  if (online) return null;
   return (
-    <View aria-live="polite">
-      {!online && <Badge tone="notice" icon="cloud-off-outline" label={t('offline')} />}
+    <View>
+      <Badge tone="notice" icon="cloud-off-outline" label={t('offline')} />
+      <Announcement message={t('offline')} />
     </View>
   );
 }

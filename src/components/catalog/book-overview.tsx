@@ -2,14 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { BookCover } from '@/components/books/book-cover';
+import { Figures } from '@/components/books/figures';
 import { FitCard } from '@/components/tutor/book-fit';
 import { AppText } from '@/components/ui/app-text';
 import { Banner } from '@/components/ui/banner';
 import { Space, Typefaces } from '@/constants/theme';
 import { formatReadingTime } from '@/i18n/reading-time';
 import type { ListedBook } from '@/types/catalog';
-
-import { Figures } from '@/components/books/figures';
 
 export function BookOverview({ book }: { book: ListedBook }) {
   const { t } = useTranslation('catalog');

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Touchable } from '@/components/ui/touchable';
@@ -8,6 +8,8 @@ import type { CatalogFilter } from '@/utils/catalog-filter';
 
 type Kind = CatalogFilter['kind'];
 const KINDS: Kind[] = [null, 'story', 'novel'];
+/** iOS has no accessibility trait for the "tab" role. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 type LengthTabsProps = { value: Kind; onChange(kind: Kind): void };
 
@@ -21,7 +23,7 @@ export function LengthTabs({ value, onChange }: LengthTabsProps) {
         return (
           <Touchable
             key={kind}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={chosen}
             onPress={() => onChange(kind)}
             style={[styles.tab, { borderColor: chosen ? palette.accent : palette.border }]}>

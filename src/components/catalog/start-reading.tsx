@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Space } from '@/constants/theme';
-import { useFocusedStore } from '@/hooks/use-focused-store';
 import { useGate } from '@/hooks/use-gate';
 import { usePalette } from '@/hooks/use-palette';
+import { useReadingStatus } from '@/hooks/use-reading-status';
 import { useRootNavigation } from '@/hooks/use-root-navigation';
 import { useAccount } from '@/hooks/use-services';
 import { showFailure } from '@/services/failure';
@@ -18,15 +18,16 @@ export function StartReading({ book }: { book: ListedBook }) {
   const navigation = useRootNavigation();
   const gate = useGate();
   const { library, mode } = useAccount();
-  const inLibrary = useFocusedStore(library.items).some((item) => item.id === book.id);
+  const status = useReadingStatus(book.id);
   const [adding, setAdding] = useState(false);
-  const read = () => navigation.replace('Reader', { bookId: book.id });
+  const openReader = () => navigation.replace('Reader', { bookId: book.id });
+  const openFirstPage = () => navigation.replace('Reader', { bookId: book.id, place: 0 });
 
   async function addAndRead() {
     const account = await gate.requireAccount('add-book');
     if (!account) return;
     await account.library.add(book);
-    read();
+    openReader();
   }
 
   async function add() {
@@ -38,16 +39,18 @@ export function StartReading({ book }: { book: ListedBook }) {
   const isGuest = mode === 'guest';
   return (
     <View style={[styles.actions, { borderColor: usePalette().border }]}>
-      {isGuest && <Button label={t('readFirstChapter')} onPress={read} />}
-      {inLibrary && !adding ? (
-        <Button label={t('continueReading')} onPress={read} />
-      ) : (
+      {isGuest && <Button label={t('readFirstChapter')} onPress={openReader} />}
+      {status === 'notAdded' || adding ? (
         <Button
           variant={isGuest ? 'secondary' : 'primary'}
           label={t('add')}
           busy={adding}
           onPress={add}
         />
+      ) : status === 'finished' ? (
+        <Button label={t('readAgain')} onPress={openFirstPage} />
+      ) : (
+        <Button label={t('continueReading')} onPress={openReader} />
       )}
     </View>
   );

@@ -20,18 +20,20 @@ const ICONS = {
 
 type DownloadButtonProps = { item: LibraryItem; onPress(): void };
 
-/** Shows how a book's downloads stand, and opens their menu. */
+/** Opens the downloads menu. Shows a check mark only when word taps also work offline. */
 export function DownloadButton({ item, onPress }: DownloadButtonProps) {
   const { t } = useTranslation('downloads');
   const { downloads } = useAccount();
   const text = useFocusedStore(downloads.state(item.id, 'text'));
   const translations = useFocusedStore(downloads.state(item.id, 'translations'));
-  const state = text.status === 'stored' && translations.status !== 'absent' ? translations : text;
+  const state = text.status === 'stored' ? translations : text;
+  const label = t('button', {
+    title: item.title,
+    text: t(`status.${text.status}`),
+    translations: t(`status.${translations.status}`),
+  });
   return (
-    <Touchable
-      aria-label={t('button', { title: item.title, status: t(`status.${state.status}`) })}
-      onPress={onPress}
-      style={[useCardStyle(), styles.button]}>
+    <Touchable aria-label={label} onPress={onPress} style={[useCardStyle(), styles.button]}>
       {state.status === 'downloading' ? (
         <ProgressRing percent={state.percent} />
       ) : (

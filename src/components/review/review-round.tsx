@@ -74,6 +74,7 @@ const styles = StyleSheet.create({
     gap: Space.sm,
     minHeight: 64,
     marginHorizontal: Space.lg,
+    marginTop: Space.xs,
     marginBottom: Space.lg,
   },
   reveal: { flex: 1 },

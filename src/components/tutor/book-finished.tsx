@@ -30,6 +30,8 @@ export function BookFinished({ view, onShowLookUps, onTurnBack }: BookFinishedPr
   const lookUps = useLookUpCount(outline.id, WHOLE_BOOK);
   const lastLookUps = useLookUpCount(outline.id, chapterSpan(outline, view.page.chapter));
   const next = useNextBook(outline);
+  const openCatalog = () =>
+    navigation.popTo('Tabs', { screen: 'Catalog', params: { finishedBookId: outline.id } });
   return (
     <ScreenBody>
       <View style={styles.column}>
@@ -72,7 +74,7 @@ export function BookFinished({ view, onShowLookUps, onTurnBack }: BookFinishedPr
           <Button
             variant={next ? 'secondary' : 'primary'}
             label={t('finish.browse')}
-            onPress={() => navigation.popTo('Tabs', { screen: 'Catalog' })}
+            onPress={openCatalog}
           />
           <Button variant="plain" label={t('finish.turnBack')} onPress={onTurnBack} />
         </View>

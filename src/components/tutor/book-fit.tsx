@@ -1,6 +1,5 @@
-import type { BookOutline } from '@glosa/core/book';
 import type { LibraryItem } from '@glosa/core/library';
-import type { Fit } from '@glosa/core/vocabulary/fit';
+import type { Fit, TextProfile } from '@glosa/core/vocabulary/fit';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/app-text';
@@ -18,7 +17,7 @@ const VERDICT_COLORS: Record<Fit['verdict'], ColorName> = {
   hard: 'textSecondary',
 };
 
-type FitProps = { book: Pick<BookOutline, 'bandCounts'> };
+type FitProps = { book: TextProfile };
 
 /** For a book's row. It says nothing until the reader's vocabulary is known. */
 export function FitLine({ book }: FitProps) {
@@ -48,6 +47,11 @@ export function FitCard({ book }: FitProps) {
       <AppText variant="small" color={VERDICT_COLORS[fit.verdict]}>
         {t(`fit.verdicts.${fit.verdict}`, { every: Math.round(100 / (100 - fit.percent)) })}
       </AppText>
+      {book.level === 'C1' && (
+        <AppText variant="small" color="textSecondary">
+          {t('fit.advancedLevel')}
+        </AppText>
+      )}
     </Card>
   );
 }

@@ -23,7 +23,7 @@ function DayAxis({ days, today }: { days: DayValue[]; today: number }) {
           centered
           maxFontSizeMultiplier={1.1}
           style={[isWeek && styles.weekday, day === today && styles.today]}>
-          {t(isWeek ? 'weekday' : 'day', { day })}
+          {t(isWeek ? 'weekday' : 'day', { date: day })}
         </AppText>
       ))}
     </View>
@@ -42,7 +42,7 @@ export function ChartCard({ subject, series: { days, overall }, today, ...plot }
   const spoken = days.flatMap(({ day, value }) =>
     value === null
       ? []
-      : `${day === today ? t('progress.today') : t('progress.day', { day })}: ${t('number', { value })}`,
+      : `${day === today ? t('progress.today') : t('progress.day', { date: day })}: ${t('number', { value })}`,
   );
   return (
     <Card style={styles.card}>

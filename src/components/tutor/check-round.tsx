@@ -14,6 +14,7 @@ import { ScreenBody } from '@/components/ui/screen';
 import { Touchable } from '@/components/ui/touchable';
 import { Space } from '@/constants/theme';
 import type { VocabularyCheck } from '@/hooks/tutor/use-vocabulary-check';
+import { useConfirmLeave } from '@/hooks/use-confirm-leave';
 import { usePalette } from '@/hooks/use-palette';
 
 function WordTile({ text, claimed, onPress }: CheckAnswer & { onPress(): void }) {
@@ -46,6 +47,7 @@ export function CheckRound({
   check: VocabularyCheck;
 }) {
   const { t } = useTranslation('tutor', { keyPrefix: 'check' });
+  useConfirmLeave(round > 1, t('leave', { returnObjects: true }));
   return (
     <>
       <BackHeader closes>
@@ -70,7 +72,7 @@ export function CheckRound({
           </AppText>
           <AppText color="textSecondary">{t('hint')}</AppText>
         </View>
-        <Row wrap role="group" aria-label={t('question')}>
+        <Row wrap role="group" aria-label={t('question')} style={styles.grid}>
           {words.map((word) => (
             <WordTile key={word.text} {...word} onPress={() => toggle(word.text)} />
           ))}
@@ -89,14 +91,15 @@ const styles = StyleSheet.create({
   count: { marginLeft: Space.sm, fontVariant: ['tabular-nums'] },
   previous: { marginRight: -Space.md },
   heading: { gap: Space.xs },
+  grid: { flexGrow: 1, alignItems: 'stretch', alignContent: 'stretch' },
   tile: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
     flexGrow: 1,
     minWidth: '48%',
-    minHeight: 56,
-    paddingHorizontal: Space.md,
+    paddingLeft: Space.md,
+    paddingRight: Space.sm,
   },
   advance: { marginHorizontal: Space.lg, marginVertical: Space.md },
 });

@@ -10,7 +10,7 @@ import { excerpt } from '@/utils/excerpt';
 const BLANK = '______';
 
 type ContextSentenceProps = ComponentProps<typeof AppText> & {
-  word: Encounter;
+  word: Pick<Encounter, 'contextSentence' | 'contextSpans'>;
   /** How many characters to show on each side of the word. */
   reach?: number;
   blanked?: boolean;

@@ -18,11 +18,11 @@ export function PracticeSheet({ onClose }: { onClose(): void }) {
   const titles = useBookTitles();
   const choices = [
     { bookId: null, label: t('practice.all'), count: live.length },
-    ...countByBook(live).map(([bookId, count]) => ({
-      bookId,
-      label: titles.get(bookId) ?? t('practice.removedBook'),
-      count,
-    })),
+    // A removed import has no title, so its words are offered only under "All words".
+    ...countByBook(live).flatMap(([bookId, count]) => {
+      const label = titles.get(bookId);
+      return label === undefined ? [] : { bookId, label, count };
+    }),
   ];
 
   function practise(bookId: string | null) {

@@ -1,6 +1,5 @@
-import type { BookOutline } from '@glosa/core/book';
 import type { Vocabulary } from '@glosa/core/vocabulary/estimate';
-import { fitOf, type Fit } from '@glosa/core/vocabulary/fit';
+import { fitOf, type Fit, type TextProfile } from '@glosa/core/vocabulary/fit';
 
 import { useFocusedStore } from '../use-focused-store';
 import { useAccount } from '../use-services';
@@ -10,7 +9,7 @@ export function useVocabulary(): Vocabulary | null {
   return useFocusedStore(useAccount().tutor.vocabulary);
 }
 
-export function useFit(book: Pick<BookOutline, 'bandCounts'>): Fit | null {
+export function useFit(book: TextProfile): Fit | null {
   const vocabulary = useVocabulary();
   return vocabulary && fitOf(vocabulary, book);
 }

@@ -22,6 +22,8 @@ const ANKI_DECK = 'Glosa';
 const BYTE_ORDER_MARK = '\ufeff';
 /** Papa's own pattern misses a formula that follows a space or runs over several lines. */
 const FORMULA = /^[\t\r\n]|^\s*[=+\-@＝＋－＠]/;
+/** Where the list separator is ";", Excel ignores our quotes and starts a cell at these too. */
+const DELIMITER_BEFORE_FORMULA = /[;\t\r\n](?="*[=+\-@＝＋－＠])/g;
 
 /** Covers "[" too, since Anki plays "[sound:…]". */
 function ankiText(text: string): string {
@@ -53,16 +55,20 @@ function localDate(time: string): string {
   return parts.map((part) => String(part).padStart(2, '0')).join('-');
 }
 
-function csvRows(words: ExportedWord[]): Record<string, string | null>[] {
+function escapeEmbeddedFormulas(text: string): string {
+  return text.replace(DELIMITER_BEFORE_FORMULA, (delimiter) => `${delimiter}'`);
+}
+
+function buildCsvRows(words: ExportedWord[]): Record<string, string>[] {
   const columns = i18n.t('tutor:export.columns', { returnObjects: true });
   return words.map((word) => ({
-    [columns.word]: word.lemma,
-    [columns.translation]: word.translation,
+    [columns.word]: escapeEmbeddedFormulas(word.lemma),
+    [columns.translation]: escapeEmbeddedFormulas(word.translation),
     [columns.pos]: formatWordClass(word),
-    [columns.surface]: word.surface,
-    [columns.sentence]: word.contextSentence,
-    [columns.book]: word.book,
-    [columns.note]: word.note,
+    [columns.surface]: escapeEmbeddedFormulas(word.surface),
+    [columns.sentence]: escapeEmbeddedFormulas(word.contextSentence),
+    [columns.book]: escapeEmbeddedFormulas(word.book),
+    [columns.note]: escapeEmbeddedFormulas(word.note ?? ''),
     [columns.added]: localDate(word.createdAt),
     [columns.due]: localDate(word.dueAt),
   }));
@@ -80,7 +86,9 @@ export const WORD_FILES = {
   csv: (words: ExportedWord[]) => ({
     name: 'glosa-words.csv',
     mimeType: 'text/csv',
-    text: BYTE_ORDER_MARK + Papa.unparse(csvRows(words), { quotes: true, escapeFormulae: FORMULA }),
+    text:
+      BYTE_ORDER_MARK +
+      Papa.unparse(buildCsvRows(words), { quotes: true, escapeFormulae: FORMULA }),
   }),
 };
 

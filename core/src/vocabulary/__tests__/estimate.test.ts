@@ -112,6 +112,22 @@ describe('choosing books', () => {
     expect(order).toEqual([book(96), book(100), book(93), book(80)]);
   });
 
+  test('a C1 book keeps its coverage but gets a harder verdict', () => {
+    expect(fitOf(reader, { ...book(94), level: 'B2' })).toEqual({ percent: 94, verdict: 'good' });
+    expect(fitOf(reader, { ...book(94), level: 'C1' })).toEqual({
+      percent: 94,
+      verdict: 'stretch',
+    });
+  });
+
+  test('a C1 book is sorted after a B1 book of slightly lower coverage', () => {
+    const books = [
+      { ...book(95), level: 'C1' },
+      { ...book(94), level: 'B1' },
+    ];
+    expect(sortByFit(books, reader).map(({ level }) => level)).toEqual(['B1', 'C1']);
+  });
+
   test('a first story is not followed by a long novel', () => {
     expect(nextBook([book(96, 20_000), book(95, 300)], book(96), reader)).toEqual(book(95, 300));
   });

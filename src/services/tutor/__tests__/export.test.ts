@@ -66,3 +66,16 @@ test.each(['=1+1', '+1', '-Hola', '@SUM(A1)', '=1+1\nx', ' =1+1', '\t=1', '＝1'
     expect(csvRows(word('olla', { note }))[0].Note).toBe(`'${note}`);
   },
 );
+
+test.each([
+  ['a;=1+1;b', "a;'=1+1;b"],
+  ['a\n@SUM(A1)', "a\n'@SUM(A1)"],
+  ['a;"=1+1', `a;'"=1+1`],
+])('%j is escaped for a spreadsheet that splits cells at semicolons', (note, expected) => {
+  expect(csvRows(word('olla', { note }))[0].Note).toBe(expected);
+});
+
+test('the CSV file leaves ordinary punctuation unchanged', () => {
+  const contextSentence = '—Vino; pero no cenó - dijo.';
+  expect(csvRows(word('olla', { contextSentence }))[0].Sentence).toBe(contextSentence);
+});
