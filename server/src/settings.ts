@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { fileURLToPath } from 'node:url';
 
 import { z } from 'zod';
@@ -22,6 +23,12 @@ export const workerSettingsSchema = contentSettingsSchema.extend({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
   DATABASE_POOL: z.coerce.number().int().min(2).default(10),
   CATALOG_BOOKS: list.optional(),
+  ANALYSIS_THREADS: z.coerce
+    .number()
+    .int()
+    .min(0)
+    .max(16)
+    .default(Math.min(3, availableParallelism() - 1)),
 });
 export type WorkerSettings = z.infer<typeof workerSettingsSchema>;
 
