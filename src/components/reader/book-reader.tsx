@@ -12,7 +12,7 @@ import { useReaderActions } from '@/hooks/reader/use-reader-actions';
 import { useReading } from '@/hooks/reader/use-reading';
 import { useScreenReader } from '@/hooks/reader/use-screen-reader';
 import { usePalette } from '@/hooks/use-palette';
-import { useStoreSelector } from '@/hooks/use-store';
+import { useStore, useStoreSelector } from '@/hooks/use-store';
 import type { RootParams } from '@/types/navigation';
 
 import { PageSurface } from './page-surface';
@@ -34,6 +34,7 @@ export function BookReader(params: RootParams['Reader']) {
     finished ? view : null,
   );
   const problem = useStoreSelector(session.state, (state) => state.problem);
+  const isListening = useStore(reading.narrator.active);
   const measurePage = usePageFormat(session);
   const hasScreenReader = useScreenReader();
   const palette = usePalette();
@@ -62,7 +63,7 @@ export function BookReader(params: RootParams['Reader']) {
             )}
           </Fill>
           <ReaderFooter reading={reading} actions={actions} />
-          {showsPage && !panel && <ReadingHint />}
+          {showsPage && !panel && !isListening && <ReadingHint />}
           <WordBubble
             reading={reading}
             onPress={(word) => actions.open({ name: 'word-card', word })}

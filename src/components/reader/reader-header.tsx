@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { IconButton } from '@/components/ui/icon-button';
 import { Row } from '@/components/ui/row';
-import { Space, TOUCH_TARGET } from '@/constants/theme';
+import { Space } from '@/constants/theme';
 import type { ReaderActions } from '@/hooks/reader/use-reader-actions';
 import { useRootNavigation } from '@/hooks/use-root-navigation';
 import { useStore, useStoreSelector } from '@/hooks/use-store';
@@ -50,17 +50,14 @@ export function ReaderHeader({ reading: { session, search }, actions }: ReaderHe
       )}
       {title !== null && !selection && (
         <>
-          <Row style={styles.middle}>
-            <Row style={styles.counterweight} />
-            <AppText
-              role="heading"
-              variant="caption"
-              color="textSecondary"
-              style={styles.title}
-              {...BAR_TEXT_PROPS}>
-              {title}
-            </AppText>
-          </Row>
+          <AppText
+            role="heading"
+            variant="caption"
+            color="textSecondary"
+            style={styles.title}
+            {...BAR_TEXT_PROPS}>
+            {title}
+          </AppText>
           <IconButton
             icon="magnify"
             color="textSecondary"
@@ -87,8 +84,5 @@ export function ReaderHeader({ reading: { session, search }, actions }: ReaderHe
 
 const styles = StyleSheet.create({
   header: { height: HEADER_HEIGHT, gap: 0, paddingHorizontal: Space.sm },
-  middle: { flex: 1, gap: 0, justifyContent: 'center' },
-  // Centres a short title between one button and three, and gives way to a long one.
-  counterweight: { width: 2 * TOUCH_TARGET, flexShrink: 1 },
-  title: { maxWidth: '100%', flexShrink: 0 },
+  title: { flex: 1 },
 });

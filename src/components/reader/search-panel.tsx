@@ -64,7 +64,9 @@ export function SearchPanel({ search, outline, actions }: SearchPanelProps) {
           </Fill>
         </Row>
         <View style={styles.summary}>
-          {isIndexing && <ProgressBar percent={indexedPercent} label={t('search.progress')} />}
+          {isIndexing && hasQuery && (
+            <ProgressBar percent={indexedPercent} label={t('search.progress')} />
+          )}
           {omission && hasQuery && (
             <Banner message={t(`search.omission.${omission}`)} action={omissionActions[omission]} />
           )}

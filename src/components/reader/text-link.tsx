@@ -21,6 +21,6 @@ export function TextLink({ icon, label, onPress }: TextLinkProps) {
 }
 
 const styles = StyleSheet.create({
-  link: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: Space.xs },
+  link: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: Space.sm },
   label: { flexShrink: 1 },
 });

@@ -1,4 +1,5 @@
 import * as ExpoSpeech from 'expo-speech';
+import { AppState, Platform } from 'react-native';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 
 import { phoneSpeech } from '../speech';
@@ -11,12 +12,19 @@ vi.mock('expo-speech', () => ({
   stop: vi.fn(),
 }));
 
+vi.mock('react-native', () => ({ AppState: { addEventListener: vi.fn() }, Platform: {} }));
+
+const [[, emitAppStateChange]] = AppState.addEventListener.mock.calls;
+
 const install = (voices) =>
   ExpoSpeech.getAvailableVoicesAsync.mockResolvedValue(
     Object.entries(voices).map(([identifier, language]) => ({ identifier, language })),
   );
 
-beforeEach(() => void vi.clearAllMocks());
+beforeEach(() => {
+  vi.clearAllMocks();
+  emitAppStateChange();
+});
 afterEach(() => vi.useRealTimers());
 
 test('names a voice from Spain that works offline', async () => {
@@ -47,4 +55,42 @@ test('a new utterance replaces one that has not started', async () => {
     'done',
   ]);
   expect(ExpoSpeech.speak).toHaveBeenCalledOnce();
+});
+
+test('lists the voices once for consecutive utterances', async () => {
+  install({ mexican: 'es-MX' });
+  await phoneSpeech.speak('uno');
+  await phoneSpeech.speak('dos');
+  expect(ExpoSpeech.getAvailableVoicesAsync).toHaveBeenCalledOnce();
+});
+
+test('detects a voice that was removed while the app was inactive', async () => {
+  install({ mexican: 'es-MX' });
+  await phoneSpeech.speak('uno');
+  install({});
+  emitAppStateChange();
+  expect(await phoneSpeech.speak('dos')).toBe('no-voice');
+});
+
+test.each([
+  ['android', 1.6, 1.6],
+  ['ios', 1.6, 1.2],
+  ['ios', 0.8, 0.8],
+])('on %s, converts rate %d to %d', async (platform, rate, expectedRate) => {
+  Platform.OS = platform;
+  install({ mexican: 'es-MX' });
+  await phoneSpeech.speak('uno', { rate });
+  expect(ExpoSpeech.speak.mock.lastCall[1].rate).toBeCloseTo(expectedRate);
+});
+
+test('ignores word boundaries that arrive after stop', async () => {
+  install({ mexican: 'es-MX' });
+  const onWordStart = vi.fn();
+  ExpoSpeech.speak.mockImplementationOnce((_text, { onBoundary }) => {
+    onBoundary({ charIndex: 0 });
+    phoneSpeech.stop();
+    onBoundary({ charIndex: 4 });
+  });
+  await phoneSpeech.speak('uno dos', { onWordStart });
+  expect(onWordStart.mock.calls).toEqual([[0]]);
 });

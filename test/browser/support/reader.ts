@@ -1,4 +1,4 @@
-import { button, expect } from './fixtures';
+import { button, closeSheet, expect, waitForSheetsClosed } from './fixtures';
 
 export const pageLines = (page) => page.getByTestId('page-line');
 
@@ -28,7 +28,7 @@ export function drawnWords(page) {
 }
 
 async function pointAt(page, word, nth) {
-  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await waitForSheetsClosed(page);
   // The last word's bubble may be lying over this one.
   await page.keyboard.press('Escape');
   await expect(bubble(page)).toHaveCount(0);
@@ -55,7 +55,7 @@ export async function holdWord(page, word, nth = 0) {
 
 /** Swipes without waiting for a new page, since a guest may be asked to sign in instead. */
 export async function swipePage(page, direction = 1) {
-  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await waitForSheetsClosed(page);
   const { x, y, width, height } = await page.getByTestId('page').boundingBox();
   const [middle, reach] = [x + width / 2, (direction * width) / 4];
   await page.mouse.move(middle + reach, y + height - 4);
@@ -91,6 +91,18 @@ export async function setAppearance(page, { choices = [], size = undefined, spac
   for (const name of choices) await page.getByRole('radio', { name, exact: true }).click();
   if (size) await stepTo(page, 'Text size', size);
   if (spacing) await stepTo(page, 'Line spacing', spacing);
-  await button(page.getByRole('dialog'), 'Close').click();
-  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await closeSheet(page);
+}
+
+/** Returns the words, joined by spaces, whose centres lie inside a highlight with `testId`. */
+export async function getMarkedWords(page, testId) {
+  const marks = await page
+    .getByTestId(testId)
+    .evaluateAll((elements) => elements.map((element) => element.getBoundingClientRect().toJSON()));
+  const containsPoint = (x, y) =>
+    marks.some(({ left, right, top, bottom }) => x > left && x < right && y > top && y < bottom);
+  return (await drawnWords(page))
+    .filter(({ x, y, width, height }) => containsPoint(x + width / 2, y + height / 2))
+    .map(({ word }) => word)
+    .join(' ');
 }

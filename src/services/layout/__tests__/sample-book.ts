@@ -3,6 +3,9 @@ import { DEFAULT_READER_SETTINGS } from '@glosa/core/reader-settings';
 import { pageFormat } from '../page-format';
 
 const WORDS = 'el viejo molinero vivía con sus tres hijos en una casa junto al río'.split(' ');
+const LEMMAS = new Map(
+  Object.entries({ fue: 'ir', fué: 'ir', iba: 'ir', casas: 'casa', casó: 'casar', hijos: 'hijo' }),
+);
 
 function sentencesOf(text, place) {
   return [...text.matchAll(/[^.\s][^.]*\.*/g)].map(({ 0: sentence, index }) => ({
@@ -11,6 +14,7 @@ function sentencesOf(text, place) {
     expressions: [],
     tokens: [...sentence.matchAll(/[\p{L}\p{N}][\p{L}\p{M}\p{N}\u00ad]*/gu)].map((word) => ({
       surface: word[0],
+      lemma: LEMMAS.get(word[0].toLowerCase()) ?? word[0].toLowerCase(),
       start: word.index,
       end: word.index + word[0].length,
     })),
