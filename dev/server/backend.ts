@@ -7,7 +7,7 @@ import { migrate } from '@glosa/server/db/migrator';
 import { createLogger } from '@glosa/server/logger';
 import { openContext } from '@glosa/server/open-context';
 import { apiSettingsSchema, parseSettings } from '@glosa/server/settings';
-import { startSentenceEngine } from '@glosa/server/translate/engines/start-engine';
+import { createSentenceEngine } from '@glosa/server/translate/engine/create-engine';
 import pretty from 'pino-pretty';
 
 import { startChild } from './child';
@@ -34,7 +34,7 @@ export async function startBackend(overrides: Record<string, string | undefined>
     ...context,
     mailer: createSmtpMailer(settings),
     purchaseVerifier: tools.purchaseVerifier,
-    sentenceEngine: startSentenceEngine(context),
+    sentenceEngine: createSentenceEngine(context),
   });
   const worker = startChild(['--import', 'tsx', WORKER_SCRIPT], {
     env: { ...process.env, ...environment },
