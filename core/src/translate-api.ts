@@ -11,8 +11,6 @@ export const WORD_TIMEOUT_MS = 4000;
 export const SENTENCE_TIMEOUT_MS = 15_000;
 export const MAX_WORD_CHARS = 200;
 
-const MAX_REPLY_WORDS = 4;
-
 const requestSchema = z.object({
   text: z.string().trim().min(1),
   from: z.literal(LANGUAGES.from),
@@ -33,9 +31,8 @@ const sentenceRequestSchema = requestSchema.extend({
     .optional(),
   /** Where the sentence stands, which decides who may share its translation. */
   source: z.object({ bookId: bookIdSchema, place: z.int32().nonnegative() }).optional(),
-  /** The neighbouring sentences. They are used only for a fragment. */
+  /** The text before the sentence, where its pronouns find their antecedents. */
   before: z.string().optional(),
-  after: z.string().optional(),
 });
 export type SentenceRequest = z.infer<typeof sentenceRequestSchema>;
 
@@ -55,13 +52,12 @@ export const sentenceAnswerSchema = z.object({
   alternatives: z.array(z.string()),
   /** Only the start was translated, and `translated` ends in "…". */
   truncated: z.boolean(),
-  engine: z.string(),
   /** Null for a premium reader. */
   allowance: allowanceSchema.nullable(),
 });
 export type SentenceAnswer = z.infer<typeof sentenceAnswerSchema>;
 
-export type Passage = Pick<SentenceRequest, 'text' | 'before' | 'after'>;
+export type Passage = Pick<SentenceRequest, 'text' | 'before'>;
 
 /** The part of a sentence that is translated: within the limit, and not cut inside a word. */
 export function clipSentence(text: string): string {
@@ -70,23 +66,12 @@ export function clipSentence(text: string): string {
   return wholeWords.slice(0, MAX_SENTENCE_CHARS).replace(/[\ud800-\udbff]$/, '');
 }
 
-function followsOn(text: string, before: string): boolean {
-  const isShortReply = text.split(' ').length <= MAX_REPLY_WORDS && /\?\P{L}*$/u.test(before);
-  return isShortReply || /^[^\p{L}\p{N}]*\p{Ll}/u.test(text);
-}
-
-const breaksOff = (text: string) => /(?:…|\.\.\.|[:;])$/.test(text);
-
-/** Keeps only the neighbours that a fragment needs, and that fit within the limit beside it. */
-export function withNeededContext(passage: Passage): Passage {
-  const text = collapseSpaces(passage.text);
-  const room = (MAX_SENTENCE_CHARS - text.length) / 2;
-  const [before, after] = [passage.before, passage.after].map((neighbour = '') =>
-    neighbour.length <= room ? collapseSpaces(neighbour) : '',
-  );
+/** Collapses white space, and keeps the last whole words of `before` within MAX_SENTENCE_CHARS. */
+export function normalizePassage({ text, before = '' }: Passage): Required<Passage> {
+  const context = collapseSpaces(before);
+  const isTooLong = context.length > MAX_SENTENCE_CHARS;
   return {
-    text,
-    before: before && followsOn(text, before) ? before : undefined,
-    after: after && breaksOff(text) ? after : undefined,
+    text: collapseSpaces(text),
+    before: isTooLong ? context.slice(-MAX_SENTENCE_CHARS).replace(/^\S*\s?/, '') : context,
   };
 }

@@ -27,7 +27,7 @@ export async function startApi(context: ApiContext): Promise<Running & { port: n
     port,
     async stop() {
       await drain(server);
-      await Promise.all([upkeep.stop(), context.sentenceEngine.stop()]);
+      await upkeep.stop();
       await context.db.sequelize.close();
     },
   };

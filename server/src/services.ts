@@ -16,8 +16,8 @@ export type PurchaseVerifier = {
 };
 
 export type SentenceEngine = {
-  /** The name of the engine that would answer now, or null while none is ready. */
+  /** The engine's version, which is part of the cache key, or null until it is ready. */
   ready(): string | null;
-  translate(spanish: string): Promise<string>;
-  stop(): Promise<void>;
+  /** `before` is the preceding text. It resolves pronouns and is not translated. */
+  translate(spanish: string, before: string): Promise<string>;
 };

@@ -15,7 +15,6 @@ export const contentSettingsSchema = z.object({
   CONTENT_MIRROR: z.string().optional(),
   CONTENT_CACHE: z.string().default(fromRoot('.cache/content')),
   CONTENT_DOWNLOADS: z.stringbool().default(true),
-  SENTENCE_ENGINES: list.pipe(z.array(z.enum(['apertium', 'none']))).default(['apertium']),
 });
 export type ContentSettings = z.infer<typeof contentSettingsSchema>;
 

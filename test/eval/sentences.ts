@@ -24,21 +24,19 @@ async function score(engine, spanish, lines) {
   return Number(chrF(pairs).toFixed(1));
 }
 
-/** Prints the chrF of the engine that the server would use, with and without modernising. */
+/** Prints the chrF of each set. The rules were developed on its first half only. */
 export async function evaluateSentences(evalDir) {
   const { engine, spanish } = await openStandaloneTranslator();
-  if (engine.ready() === null) return console.log('Sentences: skipped, as no engine is ready.');
-
   const table = {};
   for (const [name, file] of Object.entries(SETS)) {
     const lines = (await readFile(path.join(evalDir, file), 'utf8')).trim().split('\n');
+    const heldOutLines = lines.splice(lines.length / 2);
     table[name] = {
-      sentences: lines.length,
-      chrF: await score(engine, spanish, lines),
-      'without modernising': await score(engine, AS_WRITTEN, lines),
+      'development half': await score(engine, spanish, lines),
+      'held-out half': await score(engine, spanish, heldOutLines),
+      'held-out, not modernised': await score(engine, AS_WRITTEN, heldOutLines),
     };
   }
-  console.log(`Sentences, translated by ${engine.ready()}`);
+  console.log("Sentences: chrF of Glosa's rule-based engine");
   console.table(table);
-  await engine.stop();
 }

@@ -24,7 +24,6 @@ export function createCannedEngine() {
       if (engine.timesOut) throw new DOMException('The translation timed out.', 'TimeoutError');
       return TRANSLATIONS.get(text) ?? `English for: ${text}`;
     },
-    stop: async () => {},
   };
   return engine;
 }

@@ -23,7 +23,6 @@ export const TEST_ENVIRONMENT = {
   CONTENT_DOWNLOADS: 'false',
   CONTENT_CACHE: '.cache/tests',
   ANALYSIS_THREADS: '0',
-  SENTENCE_ENGINES: 'none',
 };
 
 /** Calls the API as a guest, or with a token. Resolves to `{ status, headers, body }`. */
@@ -51,9 +50,16 @@ export function createCaller(url, token?) {
   };
 }
 
-/** The real API on its own database. `environment` overrides settings, and the rest its services. */
-export async function startTestApi({ environment = {}, ...services } = {}) {
-  const database = await createTestDatabase();
+/**
+ * Starts the real API on `existingDatabase` or a new one, and drops that database on `stop`.
+ * `environment` overrides settings, and the other options override services.
+ */
+export async function startTestApi({
+  environment = {},
+  existingDatabase = undefined,
+  ...services
+} = {}) {
+  const database = existingDatabase ?? (await createTestDatabase());
   const settings = parseSettings(apiSettingsSchema, {
     ...TEST_ENVIRONMENT,
     DATABASE_URL: database.url,

@@ -3,7 +3,7 @@ import { createSmtpMailer } from '../auth/smtp-mailer';
 import { runMain } from '../lifecycle';
 import { openContext } from '../open-context';
 import { apiSettingsSchema, parseSettings } from '../settings';
-import { startSentenceEngine } from '../translate/engines/start-engine';
+import { createSentenceEngine } from '../translate/engine/create-engine';
 
 runMain(async () => {
   const context = await openContext(parseSettings(apiSettingsSchema));
@@ -12,6 +12,6 @@ runMain(async () => {
     mailer: createSmtpMailer(context.settings),
     // docs/releasing.md shows how to connect a store.
     purchaseVerifier: null,
-    sentenceEngine: startSentenceEngine(context),
+    sentenceEngine: createSentenceEngine(context),
   });
 });

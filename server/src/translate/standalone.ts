@@ -1,14 +1,11 @@
 import { createLogger } from '../logger';
 import { contentSettingsSchema, parseSettings } from '../settings';
 import { loadSpanish } from '../spanish/load';
-import { startSentenceEngine } from './engines/start-engine';
+import { createSentenceEngine } from './engine/create-engine';
 
 /** The server's own engine and language rules, for commands that have no database. */
 export async function openStandaloneTranslator() {
   const settings = parseSettings(contentSettingsSchema);
-  const context = { settings, logger: createLogger(settings) };
-  const spanish = loadSpanish(context);
-  const engine = startSentenceEngine({ ...context, spanish });
-  await engine.tried;
-  return { engine, spanish: await spanish };
+  const spanish = loadSpanish({ settings, logger: createLogger(settings) });
+  return { engine: createSentenceEngine({ spanish }), spanish: await spanish };
 }

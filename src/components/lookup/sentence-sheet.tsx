@@ -13,21 +13,23 @@ import { SentenceTranslation } from './sentence-translation';
 import { SpeakButton } from './speak-button';
 import { WordLine } from './word-line';
 
+/** Leaves the top of the page uncovered, where the Reader shows the held sentence. */
+const MAX_HEIGHT_SHARE = 0.64;
+
 type SentenceSheetProps = {
   bookId: string;
   /** The word that was held. */
   word: WordInSentence;
+  /** The text before the sentence. */
   before?: string;
-  after?: string;
   onClose(): void;
 };
 
-export function SentenceSheet({ bookId, word, before, after, onClose }: SentenceSheetProps) {
+export function SentenceSheet({ bookId, word, before, onClose }: SentenceSheetProps) {
   const { t } = useTranslation('lookup');
   const { sentence } = word;
-  const { outcome, retry, upgrade } = useSentenceTranslation({ bookId, sentence, before, after });
+  const { outcome, retry, upgrade } = useSentenceTranslation({ bookId, sentence, before });
   const line = useWordLine(bookId, word);
-  const isLiteral = outcome?.kind === 'translated' && outcome.engine === 'apertium';
 
   function retryAll() {
     retry();
@@ -35,11 +37,11 @@ export function SentenceSheet({ bookId, word, before, after, onClose }: Sentence
   }
 
   return (
-    <Sheet undimmed label={t('sentence.title')} onClose={onClose}>
+    <Sheet undimmed maxHeightShare={MAX_HEIGHT_SHARE} label={t('sentence.title')} onClose={onClose}>
       <Row>
         <Fill>
           <AppText role="heading" variant="small" color="textSecondary">
-            {t(isLiteral ? 'sentence.literalHeading' : 'sentence.heading')}
+            {t('sentence.heading')}
           </AppText>
         </Fill>
         <SpeakButton text={sentence.text} />

@@ -2,6 +2,7 @@ import { FREE_SENTENCES_PER_DAY, MAX_SENTENCE_CHARS } from '@glosa/core/limits';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { Announcement } from '@/components/ui/announcement';
 import { AppText } from '@/components/ui/app-text';
 import { Banner } from '@/components/ui/banner';
 import { Row } from '@/components/ui/row';
@@ -32,7 +33,8 @@ export function SentenceTranslation({ outcome, onRetry, onUpgrade }: SentenceTra
     );
   }
   return (
-    <View aria-live="polite" style={styles.translation}>
+    <View style={styles.translation}>
+      {outcome && <Announcement message={outcome.translated} />}
       {outcome ? (
         <AppText variant="lead" selectable>
           {outcome.translated}

@@ -12,6 +12,9 @@ type Book = Pick<BookOutline, 'id'>;
 type DownloadOptions = { onProgress?(fraction: number): void; signal?: AbortSignal };
 type OpenGlossary = { index: GlossaryIndex; shards: Map<number, Glossary> };
 
+/** Lower than the first `contentVersion` of any book. */
+const OUTDATED_VERSION = 0;
+
 function shardOf({ firstWords }: GlossaryIndex, key: string): number {
   return Math.max(
     0,
@@ -49,6 +52,15 @@ export function createGlossaries({ api, device, files }: AccountContext) {
     });
   }
 
+  /** The next update replaces a damaged copy, whose intact shards go on answering until then. */
+  function markOutdated(bookId: string, index: GlossaryIndex): void {
+    if (index.contentVersion === OUTDATED_VERSION) return;
+    change(bookId, async () => {
+      if ((await stored(bookId))?.copy !== index.copy) return;
+      await glossaryFiles(files, bookId).writeIndex({ ...index, contentVersion: OUTDATED_VERSION });
+    }).catch(() => {});
+  }
+
   function peek(key: string, glossary = lastUsed): Reading[] | undefined {
     const shard = glossary?.shards.get(shardOf(glossary.index, key));
     return shard && readingsIn(shard, key);
@@ -65,6 +77,7 @@ export function createGlossaries({ api, device, files }: AccountContext) {
         .readShard(index.copy, number)
         .catch(() => null);
       if (shard) shards.set(number, shard);
+      else markOutdated(bookId, index);
     }
     return peek(key, glossary);
   }

@@ -3,8 +3,8 @@ import { hasPremium } from '@glosa/core/limits';
 import {
   allowanceSchema,
   clipSentence,
+  normalizePassage,
   sentenceAnswerSchema,
-  withNeededContext,
   type Passage,
 } from '@glosa/core/translate-api';
 import type { z } from 'zod';
@@ -19,11 +19,10 @@ import type { AccountContext } from '../context';
 const translationSchema = sentenceAnswerSchema.pick({
   translated: true,
   truncated: true,
-  engine: true,
 });
 
-/** `before` and `after` are the texts of its neighbours. */
-export type HeldSentence = { bookId: string; sentence: Sentence; before?: string; after?: string };
+/** `before` is the text that precedes the sentence. */
+export type HeldSentence = { bookId: string; sentence: Sentence; before?: string };
 
 export type SentenceOutcome =
   /** `left` is null when there is no limit, or the server has not said today. */
@@ -50,7 +49,7 @@ export function createSentenceTranslator({ api, device, storage, user }: Account
   async function leftToday(): Promise<number | null> {
     const now = device.clock.now();
     if (hasPremium(user.get(), now)) return null;
-    const allowance = await allowanceRecord.read().catch(() => null);
+    const allowance = await allowanceRecord.read();
     return allowance && now < Date.parse(allowance.resetsAt) ? allowance.left : null;
   }
 
@@ -63,7 +62,7 @@ export function createSentenceTranslator({ api, device, storage, user }: Account
     if (cached) return { kind: 'translated', ...cached, left };
     if (left === 0) return { kind: 'limit' };
 
-    const { translated, truncated, engine, allowance } = await fetchSentence(api, {
+    const { translated, truncated, allowance } = await fetchSentence(api, {
       ...passage,
       source: { bookId: held.bookId, place: placeOf(held.sentence) },
       timeZone: device.timeZone(),
@@ -72,20 +71,15 @@ export function createSentenceTranslator({ api, device, storage, user }: Account
       if (outcomeOfFailure(error).kind === 'limit') await allowanceRecord.remove();
       throw error;
     });
-    void cache.set(key, { translated, truncated, engine });
+    void cache.set(key, { translated, truncated });
     if (allowance) await allowanceRecord.write(allowance).catch(() => {});
-    return { kind: 'translated', translated, truncated, engine, left: allowance?.left ?? null };
+    return { kind: 'translated', translated, truncated, left: allowance?.left ?? null };
   }
 
   /** Never rejects. Holding a sentence again while it is being translated counts once. */
   return function translateSentence(held: HeldSentence): Promise<SentenceOutcome> {
-    const passage = withNeededContext({ ...held, text: held.sentence.text });
-    const key = JSON.stringify([
-      passage.before,
-      clipSentence(passage.text),
-      passage.text.length,
-      passage.after,
-    ]);
+    const passage = normalizePassage({ text: held.sentence.text, before: held.before });
+    const key = JSON.stringify([passage.before, clipSentence(passage.text), passage.text.length]);
     const outcome =
       underWay.get(key) ??
       translate(key, passage, held)

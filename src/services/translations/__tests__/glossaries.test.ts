@@ -84,3 +84,11 @@ test('the server answers for a damaged shard', async () => {
   );
   expect(await glossStory()).toEqual(online);
 });
+
+test('a damaged shard marks the glossary as outdated', async () => {
+  const { book, glossaries, glossStory, phone, files } = await start();
+  await glossaries().download(book);
+  phone.device.disk.files.delete(files().find((path) => path.endsWith('/2.json')));
+  await glossStory();
+  await expect.poll(async () => (await glossaries().stored(book.id)).contentVersion).toBe(0);
+});

@@ -38,13 +38,12 @@ test('translates the whole of a sentence that runs over lines', async () => {
   );
 });
 
-test("a cached sentence's key covers a neighbour only when it was used", async () => {
+test('the cache key includes the preceding text', async () => {
   const { hold, network } = await start();
-  await hold('Vino.', { before: '¿Qué bebes?' });
-  await hold('La mesa cojea.', { before: 'Llovía.' });
+  await hold('Vino.', { before: '¿Y Ana?' });
   network.cut();
+  expect((await hold('Vino.', { before: '¿Y Ana?' })).kind).toBe('translated');
   expect(await hold('Vino.', { before: '¿Y Juan?' })).toEqual({ kind: 'offline' });
-  expect((await hold('La mesa cojea.', { before: 'Nevaba.' })).kind).toBe('translated');
 });
 
 test('tells a failure from a missing engine, and keeps neither', async () => {

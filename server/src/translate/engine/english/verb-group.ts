@@ -1,0 +1,91 @@
+import { PARTICLE } from '../../../spanish/english/gloss';
+import { inflectVerb } from '../../../spanish/english/verbs';
+import { hasLemma, type VerbForm, type VerbGroup } from '../phrase';
+import { PRONOUNS } from '../tables/pronouns';
+
+/** The verbs that take "not" and invert without "do". */
+const OPERATOR = /^(?:am|is|are|was|were|can|could|will|would|may|might|must|shall|should)$/;
+const IRREGULAR_CONTRACTIONS = new Map([
+  ['am', "aren't"],
+  ['can', "can't"],
+  ['will', "won't"],
+]);
+
+function inflectForm(verb: VerbGroup, english: string, form: VerbForm): string {
+  switch (form) {
+    case 'finite': {
+      const person = verb.referent ? PRONOUNS[verb.referent].person : verb.person;
+      // "if he were" has the plural's form.
+      const isCounterfactual =
+        /^subj[rs]/.test(verb.tense) &&
+        hasLemma(verb.clause.subordinator ?? verb.clause.before[0], 'si', 'como si', 'ojalá');
+      return inflectVerb(
+        english,
+        verb.tense === 'subj' ? 'pres' : verb.tense,
+        isCounterfactual ? '3p' : person,
+      );
+    }
+    case 'gerund':
+      return inflectVerb(english, 'ger', null);
+    case 'participle':
+      return inflectVerb(english, 'part', null);
+    case 'infinitive':
+      return inflectVerb(english, 'inf', null);
+    case 'imperative':
+    case 'bare':
+      return inflectVerb(english, 'inf', null).replace(/\bto /, '');
+  }
+}
+
+/** A pronoun precedes a particle: "pick it up". */
+function appendObjects(phrase: string, objects: string[]): string {
+  const [first, ...others] = objects;
+  if (!first || first.startsWith('to ')) return [phrase, ...objects].join(' ');
+  const particle = PARTICLE.exec(phrase)?.[0] ?? /(?<=^put\w*) on$/.exec(phrase)?.[0] ?? '';
+  const stem = phrase.slice(0, phrase.length - particle.length);
+  return [`${stem} ${first}${particle}`, ...others].join(' ');
+}
+
+function inflectChain(verb: VerbGroup, firstForm: VerbForm): string[] {
+  const { auxiliaries, english, objects } = verb;
+  const inflectAt = (phrase: string, index: number) =>
+    inflectForm(verb, phrase, auxiliaries[index - 1]?.governs ?? firstForm);
+  const leading = auxiliaries.map((auxiliary, index) =>
+    inflectAt(auxiliary.english, index).replace(/ able$/, ' able to'),
+  );
+  const main = appendObjects(inflectAt(english, auxiliaries.length), objects);
+  return [...leading, main].join(' ').split(' ');
+}
+
+/** Separates the first auxiliary of a finite verb, supplying "do" where English needs one. */
+function splitOperator(verb: VerbGroup): { operator: string; rest: string[] } {
+  const words = inflectChain(verb, 'finite');
+  const [first = '', ...rest] = words;
+  if (OPERATOR.test(first) || verb.auxiliaries[0]?.english === 'have') {
+    return { operator: first, rest };
+  }
+  const needsDo = verb.isNegated || verb.isInverted;
+  return needsDo
+    ? { operator: inflectForm(verb, 'do', 'finite'), rest: inflectChain(verb, 'bare') }
+    : { operator: '', rest: words };
+}
+
+/** The word that precedes the subject of a question. */
+export function renderInvertedOperator(verb: VerbGroup): string {
+  const { operator } = splitOperator(verb);
+  return verb.isNegated ? (IRREGULAR_CONTRACTIONS.get(operator) ?? `${operator}n't`) : operator;
+}
+
+export function renderVerbGroup(verb: VerbGroup): string[] {
+  const { form, isNegated, adverbs } = verb;
+  if (form === 'finite') {
+    const { operator, rest } = splitOperator(verb);
+    if (verb.isInverted) return [...adverbs, ...rest];
+    const negated = operator === 'can' ? 'cannot' : `${operator} not`;
+    return [isNegated ? negated : operator, ...adverbs, ...rest];
+  }
+  const isHortative = form === 'imperative' && verb.person === '1p';
+  const negation = form === 'imperative' && !isHortative ? 'do not' : 'not';
+  const words = inflectChain(verb, form);
+  return [isHortative ? 'let us' : '', isNegated ? negation : '', ...adverbs, ...words];
+}

@@ -1,0 +1,61 @@
+import {
+  createNounPhrase,
+  createTerm,
+  hasKind,
+  hasLemma,
+  isNoun,
+  type Phrase,
+  type VerbGroup,
+} from '../phrase';
+import type { PhraseList } from '../phrase-list';
+import { findComplement, isPrepositional, isTimeNoun } from '../syntax';
+
+function convertElapsedTime(list: PhraseList, verb: VerbGroup, duration: Phrase): void {
+  const previous = list.getPrevious(verb);
+  const next = list.getNext(duration);
+  if (previous?.lemma === 'desde') {
+    Object.assign(previous, { lemma: 'durante', english: 'for' });
+    list.remove(verb);
+  } else if (next?.lemma === 'que' && !hasKind(previous, 'verb', 'noun')) {
+    verb.auxiliaries = [{ english: 'have', governs: 'participle' }];
+    verb.english = 'be';
+    verb.referent = 'it';
+    list.replace(next, createTerm('conjunction', 'since'));
+  } else {
+    list.insertAfter(duration, createTerm('adverb', verb.tense === 'impf' ? 'before' : 'ago'));
+    list.replace(verb, createTerm('adverb', verb.isNegated ? 'not' : verb.adverbs.join(' ')));
+  }
+}
+
+/** "hace dos años" is "two years ago", and "desde hace dos años" is "for two years". */
+export function convertElapsedTimes(list: PhraseList): void {
+  for (const verb of list.getVerbs()) {
+    const duration = findComplement(list, verb);
+    const isImpersonal = verb.person === '3s' && verb.tense !== 'pret' && verb.clitics.length === 0;
+    if (verb.lemma !== 'hacer' || !isImpersonal || verb.auxiliaries.length > 0 || !duration)
+      continue;
+    const isWeather =
+      isNoun(duration) &&
+      hasLemma(duration, 'día', 'noche', 'tarde', 'mañana') &&
+      !duration.isPlural &&
+      duration.modifiers.length > 0;
+    if (isWeather) verb.english = 'be';
+    if (isTimeNoun(duration) && verb.english !== 'be') convertElapsedTime(list, verb, duration);
+  }
+}
+
+/** "hay" is "there is" or "there are", by the number of the noun after it. */
+export function convertExistentials(list: PhraseList): void {
+  for (const verb of list.getVerbs()) {
+    if (verb.lemma !== 'haber') continue;
+    const isExistential = !verb.person || verb.person === '3s' || verb.english === 'there be';
+    verb.english = isExistential ? 'be' : 'have';
+    if (!isExistential || !verb.person) continue;
+    const noun = list
+      .getFollowing(verb)
+      .find((next) => isNoun(next) && !isPrepositional(list, next));
+    verb.referent = noun?.isPlural || hasLemma(noun, 'gente') ? 'they' : 'it';
+    verb.subject = createNounPhrase({ english: 'there' });
+    list.insertBefore(verb, verb.subject);
+  }
+}

@@ -1,0 +1,43 @@
+import { agree } from '../../../spanish/context/affinities';
+import { wordAfter, wordBefore, type Candidate, type Word } from '../../../spanish/context/word';
+
+/** A participle that is also a dictionary adjective has its own English: "querido" is "dear". */
+function findAdjectiveReading(words: Word[], index: number, { candidates }: Word) {
+  const isVerbal = words
+    .slice(Math.max(0, index - 3), index)
+    .some(({ chosen }) => chosen.lemma === 'haber');
+  if (isVerbal || wordAfter(words, index)?.key === 'por') return undefined;
+  return candidates.find(({ role, entry }) => role === 'adjective' && entry.isOwn);
+}
+
+/** "llegamos" is present or preterite. It follows the tense of the sentence's other verbs. */
+function findPreteriteReading(words: Word[], { candidates, chosen }: Word) {
+  const isPast = words.some(
+    ({ key, chosen: { tense } }) =>
+      tense === 'pret' || tense === 'impf' || /^(?:ayer|anoche|aquel|aquella)$/.test(key),
+  );
+  const isPresent = words.some(
+    ({ chosen: { tense, person } }) => tense === 'pres' && person !== '1p',
+  );
+  if (!isPast || isPresent) return undefined;
+  return candidates.find(({ lemma, tense }) => lemma === chosen.lemma && tense === 'pret');
+}
+
+function findBetterReading(words: Word[], index: number, word: Word): Candidate | undefined {
+  const { tense, person, role } = word.chosen;
+  if (tense === 'part') return findAdjectiveReading(words, index, word);
+  if (tense === 'pres' && person === '1p') return findPreteriteReading(words, word);
+  const previous = wordBefore(words, index)?.chosen;
+  const noun = previous?.role === 'adjective' ? wordBefore(words, index - 1)?.chosen : previous;
+  if (role !== 'noun' || noun?.role !== 'noun' || noun.lemma.startsWith('señor')) return undefined;
+  return word.candidates.find(
+    (candidate) => candidate.role === 'adjective' && agree(noun, candidate),
+  );
+}
+
+/** Settles ambiguities that leave a word's gloss usable but change the sentence's grammar. */
+export function refineReadings(words: Word[]): void {
+  for (const [index, word] of words.entries()) {
+    word.chosen = findBetterReading(words, index, word) ?? word.chosen;
+  }
+}

@@ -1,0 +1,44 @@
+import { fittingSense } from '../../../spanish/context/cues';
+import type { Word } from '../../../spanish/context/word';
+import { hasCue, isContentWord, type EntrySense } from '../../../spanish/dictionary/entry';
+import { findExpressions, type FoundExpression } from '../../../spanish/expressions/matcher';
+import type { TaggedSentence } from '../../../spanish/types';
+import type { TransferLexicon } from '../lexicon';
+
+/** A transfer sense wins, except that an uncued one yields to a content word's cued sense. */
+export function selectSense(
+  lexicon: TransferLexicon,
+  words: Word[],
+  word: Word,
+): EntrySense | undefined {
+  const { chosen } = word;
+  const index = words.indexOf(word);
+  const findSense = (entry = chosen.entry) =>
+    fittingSense({ words, first: index, last: index, reading: { ...chosen, entry } });
+  const defaultSense = chosen.entry.senses.find(({ id }) => id === chosen.defaultSense);
+  const fitted = findSense();
+  // The passes build auxiliaries and "ago" themselves, from the verb's inflectable sense.
+  const isUninflectable = chosen.pos === 'verb' && fitted?.isFixed && !hasCue(fitted, 'first');
+  const sense = isUninflectable ? undefined : fitted;
+
+  const transferEntry = lexicon.findEntry(chosen);
+  const transferSense = transferEntry && findSense(transferEntry);
+  const yieldsToCue = isContentWord(chosen) && transferSense?.cues.length === 0;
+  return yieldsToCue && sense?.cues.length ? sense : (transferSense ?? sense ?? defaultSense);
+}
+
+/** The expressions of both lexicons. Of two that overlap, the longer or else the transfer one stays. */
+export function selectExpressions(
+  lexicon: TransferLexicon,
+  { words, expressions }: TaggedSentence,
+): FoundExpression[] {
+  const candidates = [...findExpressions(words, lexicon.patterns), ...expressions];
+  const selected: FoundExpression[] = [];
+  for (const candidate of candidates.sort((a, b) => b.tokens.length - a.tokens.length)) {
+    const overlaps = selected.some(({ tokens }) =>
+      tokens.some((index) => candidate.tokens.includes(index)),
+    );
+    if (!overlaps) selected.push(candidate);
+  }
+  return selected;
+}

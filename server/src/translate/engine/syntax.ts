@@ -1,0 +1,94 @@
+import pluralize from 'pluralize';
+
+import {
+  hasDeterminer,
+  hasKind,
+  hasLemma,
+  isBareNoun,
+  isConjugated,
+  isNoun,
+  isVerb,
+  type NounPhrase,
+  type Phrase,
+  type VerbGroup,
+} from './phrase';
+import type { PhraseList } from './phrase-list';
+import { INALIENABLE_NOUNS, TIME_NOUNS } from './tables/nouns';
+import { PERSONAL_PRONOUNS } from './tables/pronouns';
+
+/** The phrase after `phrase`, skipping adverbs. */
+export function findComplement(list: PhraseList, phrase: Phrase): Phrase | undefined {
+  return list.getFollowing(phrase).find((next) => next.kind !== 'adverb' || next.isInterrogative);
+}
+
+/** The phrase before `phrase`, skipping adverbs. */
+export function findGovernor(list: PhraseList, phrase: Phrase): Phrase | undefined {
+  return list.getPreceding(phrase).find(({ kind }) => kind !== 'adverb');
+}
+
+export function findPreviousVerb(list: PhraseList, phrase: Phrase): VerbGroup | undefined {
+  return list.getPreceding(phrase).find(isVerb);
+}
+
+export function findDirectObject(list: PhraseList, verb: VerbGroup): NounPhrase | undefined {
+  const complement = findComplement(list, verb);
+  return isNoun(complement) && !isTimeNoun(complement) ? complement : undefined;
+}
+
+export function isTimeNoun(phrase: Phrase | undefined): boolean {
+  return isNoun(phrase) && TIME_NOUNS.has(phrase.lemma);
+}
+
+/** Whether a preposition governs `noun`, directly or through coordination: "de pan y vino". */
+export function isPrepositional(list: PhraseList, noun: Phrase): boolean {
+  const [previous, conjunct] = list.getPreceding(noun).filter(({ lemma }) => lemma !== '"');
+  if (previous?.kind === 'determiner') return isPrepositional(list, previous);
+  if (hasLemma(previous, 'y', 'o') && isNoun(conjunct) && isNoun(noun)) {
+    const sharesPreposition = noun.type === conjunct.type && noun.determiners.length === 0;
+    return sharesPreposition && noun.type !== 'pronoun' && isPrepositional(list, conjunct);
+  }
+  return previous?.kind === 'preposition';
+}
+
+/** The last phrase of `noun` with its "de" complements and coordinated nouns. */
+export function findNounPhraseEnd(list: PhraseList, noun: Phrase): Phrase {
+  const link = list.getNext(noun);
+  const next = list.getNext(noun, 2);
+  if (isNoun(link) && link.type === 'name' && !link.isAnimate) return findNounPhraseEnd(list, link);
+  if (!isNoun(next) || PERSONAL_PRONOUNS.has(noun.lemma)) return noun;
+  const startsClause = list.getVerbs().some(({ clause }) => clause.before[0] === next);
+  const isAttached =
+    (hasLemma(link, 'de') &&
+      !(isNoun(noun) && hasDeterminer(noun, 'mi', 'tu', 'su') && !isBareNoun(next))) ||
+    (hasLemma(link, 'y', 'o') && !startsClause);
+  return isAttached ? findNounPhraseEnd(list, next) : noun;
+}
+
+/** The nouns that a relative pronoun may refer to, nearest first: both in "la casa del rey que". */
+export function findAntecedents(list: PhraseList, relative: Phrase): NounPhrase[] {
+  const preceding = list.getPreceding(relative);
+  const boundaryIndex = preceding.findIndex((phrase) => hasKind(phrase, 'verb', 'relative'));
+  return preceding.slice(0, boundaryIndex === -1 ? undefined : boundaryIndex).filter(isNoun);
+}
+
+/** The text of the stop that opens the part of the sentence containing `phrase`. */
+export function getOpeningMark(list: PhraseList, phrase: Phrase): string {
+  return list.getHistory(phrase).find(({ lemma }) => lemma === '.')?.english ?? '';
+}
+
+export function getConjugatedVerbs(list: PhraseList): VerbGroup[] {
+  return list.getVerbs().filter(isConjugated);
+}
+
+/** A body part or garment with a plain definite article: "los ojos". */
+export function isInalienable(noun: NounPhrase): boolean {
+  return hasLemma(noun.determiners[0], 'el') && INALIENABLE_NOUNS.has(noun.english);
+}
+
+export function getSingular(noun: NounPhrase): string {
+  return noun.isPlural ? pluralize.singular(noun.english) : noun.english;
+}
+
+export function isPastTense({ tense }: VerbGroup): boolean {
+  return tense === 'pret' || tense === 'impf' || tense === 'subjra' || tense === 'subjse';
+}

@@ -1,0 +1,137 @@
+import { TAKES_TO } from '../../../spanish/english/gloss';
+import { wordSet } from '../../../spanish/text/word-set';
+
+/* These sets hold English verbs, so that membership follows the sense chosen in context. */
+
+export const MOTION_VERBS = wordSet(`
+  advance ascend climb come crawl descend escape fall flee fly go head hurry jump leap move return
+  ride rise run rush sail step travel turn walk withdraw`);
+
+/** Verbs that move their object, so that "de" is "from" and "a" is "to". */
+export const TRANSFER_VERBS = wordSet(`
+  banish bring carry drag draw drive expel extract free get lead lift obtain protect pull push receive
+  remove rescue save send separate snatch steal take tear throw`);
+
+/** A noun after one of these is its subject. */
+export const INTRANSITIVE_VERBS = wordSet(`
+  abound ache advance appear arise arrive ascend bark belong bloom blow burst cease come creak cry
+  depend descend die disappear dwell emerge escape exist fall flee float flow fly gleam glow go
+  happen hurt jump laugh lie live matter occur persist prevail reign remain resound return rise
+  rumble run shine sigh sit sleep smile sound sparkle spring sprout stand stay suffice tingle
+  tremble vanish walk work`);
+
+/** Verbs whose object may also be their subject, so that "se" needs no English: "the door opened". */
+export const ERGATIVE_VERBS = wordSet(`
+  adapt begin bend boil break burn calm change close continue cool crack crash darken develop
+  dissolve dress drink drown dry eat end expand fade fill forget freeze gather grow hide improve
+  increase join marry melt mix move multiply open pass prepare rest scatter separate shake shave
+  sink spread start stir stop stretch turn wake wash`);
+
+export const RECIPROCAL_VERBS = wordSet(
+  'embrace greet hate help hug kiss know look love respect see understand write',
+);
+
+export const SPEECH_VERBS = wordSet(`
+  add admit affirm agree announce answer argue ask assure beg claim comment conclude confess
+  confirm continue cry declare exclaim explain growl grumble insist interrupt murmur mutter note
+  observe order protest remark repeat reply report reproach respond retort roar say scream shout
+  sigh stammer state tell think warn whisper`);
+
+/** Verbs that take a "that" clause. */
+export const CLAUSE_VERBS = new Set([
+  ...SPEECH_VERBS,
+  ...wordSet(`
+    advise believe consider discover doubt expect fear feel forget hear hope imagine indicate inform know
+    learn notice promise prove realize remember remind reveal see seem show suggest suppose suspect swear
+    understand`),
+]);
+
+/** Verbs whose subject is nearly always a person. */
+export const HUMAN_VERBS = new Set([
+  ...SPEECH_VERBS,
+  ...wordSet(`
+    believe buy choose dare decide desire do doubt dream drink eat expect fear feel find forget hate hear
+    hope imagine intend kiss know laugh learn like listen look love marry need own pay pray prefer promise
+    read realize remember see seek sell sit sleep smile speak study swear talk try understand wait walk
+    want wear wish write`),
+]);
+
+/** Verbs whose "lo" or "la" is more often a person than a thing. */
+export const PERSONAL_OBJECT_VERBS = wordSet(`
+  accompany accuse admire adore arrest bless call comfort console convince deceive embrace follow forgive
+  frighten greet hate help hug insult interrupt invite kill kiss love marry meet miss obey offend
+  persuade punish scold thank visit wake wound`);
+
+/** Verbs whose subjunctive clause becomes an object and an infinitive: "wants him to go". */
+export const OBJECT_CONTROL_VERBS = wordSet(`
+  advise allow ask beg cause command entreat expect forbid force get implore invite let like make
+  need order permit persuade prefer request tell urge want wish`);
+
+export const BARE_INFINITIVE_VERBS = wordSet('feel have hear let make see watch');
+
+export const GERUND_VERBS = wordSet(
+  'admit avoid consider deny enjoy finish imagine include involve mind recommend regret remember suggest',
+);
+
+export const COPULAS = wordSet('be become feel look remain seem stay');
+
+/** Verbs whose "a" marks a recipient or a goal, and never the direct object. */
+export const DATIVE_VERBS = new Set([
+  ...TAKES_TO,
+  ...wordSet(`
+    adapt amount appeal apply attend attribute be cling contribute correspond deliver devote give grant
+    hand lend offer owe refer resort sell submit surrender yield`),
+]);
+
+export const DOUBLE_OBJECT_VERBS = wordSet('bring give grant hand lend offer owe sell send show');
+
+/** Verbs that usually describe an action in progress. A hyphen stands for a space. */
+export const PROGRESSIVE_VERBS = wordSet(
+  'approach die drown happen joke listen-to look-for rain sleep snow tremble wait wait-for',
+);
+
+/** Spanish verbs that often precede their subject, whatever their English. */
+export const PRESENTATIVE_VERBS = wordSet(
+  'arder bastar comenzar empezar entrar estar faltar llegar nacer quedar salir sobrar transcurrir',
+);
+
+/** Spanish verbs whose third person is not also a command, or seldom is. */
+export const NON_COMMAND_VERBS = wordSet(
+  'caber deber decir estar existir faltar gustar haber hacer ir necesitar parecer pesar poder poner quedar querer resultar saber salir ser tener valer venir vivir',
+);
+
+/** Spanish verbs after whose object "de" is "from". */
+export const SOURCE_VERBS = wordSet(
+  'alejar apartar arrancar echar expulsar levantar librar proteger recibir retirar sacar salvar separar',
+);
+
+/** Spanish verbs whose indirect object loses something: "le quitó el libro" is "took the book from him". */
+export const REMOVAL_VERBS = wordSet('arrancar arrebatar esconder hurtar ocultar quitar robar');
+
+/** Spanish verbs whose indirect object is the subject of this English verb. */
+export const EXPERIENCER_VERBS = new Map(
+  Object.entries({
+    gustar: 'like',
+    agradar: 'like',
+    encantar: 'love',
+    apetecer: 'fancy',
+    faltar: 'lack',
+    'hacer falta': 'need',
+    'dar miedo': 'be afraid of',
+  }),
+);
+
+/** Spanish verbs whose missing subject is "it". */
+export const IMPERSONAL_VERBS = new Set([
+  ...wordSet(`
+    acontecer amanecer anochecer bastar convenir costar depender doler durar funcionar granizar importar
+    interesar llover lloviznar nevar ocurrir oscurecer significar suceder tronar`),
+  'hacer falta',
+  'valer la pena',
+]);
+
+/** Spanish adjectives that describe a person after "ser", where others describe a thing or a fact. */
+export const PERSONAL_ADJECTIVES = wordSet(`
+  alto amable capaz ciego cobarde delgado dichoso discreto feliz fiel generoso gordo guapo honrado
+  incapaz infeliz inocente inteligente joven listo loco orgulloso perezoso pobre rico sabio simpático
+  sordo tímido tonto valiente viejo`);

@@ -1,0 +1,120 @@
+import {
+  createTerm,
+  hasDeterminer,
+  hasLemma,
+  isBareNoun,
+  isConjugated,
+  isNoun,
+  isVerb,
+  type Phrase,
+  type VerbGroup,
+} from '../phrase';
+import type { PhraseList } from '../phrase-list';
+import { NEGATIVE_CONCORD } from '../tables/function-words';
+
+/** The phrases that a negation reaches: those up to the next conjugated verb. */
+function getScope(list: PhraseList, negator: Phrase): Phrase[] {
+  const following = list.getFollowing(negator);
+  const endIndex = following.findIndex(
+    (phrase) => isConjugated(phrase) || hasLemma(phrase, 'pero', 'sino', 'y', 'porque'),
+  );
+  return following.slice(0, endIndex === -1 ? undefined : endIndex);
+}
+
+function removeConcord(list: PhraseList, negator: Phrase): void {
+  for (const phrase of getScope(list, negator)) {
+    for (const word of isNoun(phrase) ? [phrase, ...phrase.determiners] : [phrase]) {
+      word.english = NEGATIVE_CONCORD.get(word.lemma) ?? word.english;
+    }
+  }
+}
+
+function replaceAdverb(verb: VerbGroup, from: string, to: string): boolean {
+  const index = verb.adverbs.indexOf(from);
+  if (index !== -1) verb.adverbs[index] = to;
+  return index !== -1;
+}
+
+/** "no tiene más que uno" and "no tiene sino uno" are "has only one". */
+function convertRestriction(list: PhraseList, verb: VerbGroup): boolean {
+  const [next, afterNext] = list.getFollowing(verb);
+  const isComparative = hasLemma(next, 'más') && afterNext?.english === 'than';
+  if (!next || (!isComparative && next.lemma !== 'sino')) return false;
+  if (isComparative) list.remove(afterNext);
+  const restricted = list.getNext(next);
+  next.english = verb.lemma === 'hacer' ? 'nothing but' : 'only';
+  if (verb.lemma === 'hacer' && isVerb(restricted)) restricted.form = 'bare';
+  return true;
+}
+
+/** Moves the negation off the verb where English prefers it elsewhere: "never", "has no". */
+function relocateNegation(list: PhraseList, verb: VerbGroup): void {
+  const scope = getScope(list, verb);
+  const [object] = scope;
+  const never = scope.find(({ lemma }) => lemma === 'nunca');
+  replaceAdverb(verb, 'still', 'yet');
+  if (never) {
+    list.remove(never);
+    verb.adverbs.unshift('never');
+  }
+  if (
+    convertRestriction(list, verb) ||
+    replaceAdverb(verb, 'almost', 'hardly') ||
+    verb.adverbs.includes('never') ||
+    replaceAdverb(verb, 'already', 'no longer')
+  ) {
+    verb.isNegated = false;
+  } else if (hasLemma(verb, 'haber', 'tener') && verb.auxiliaries.length === 0 && isNoun(object)) {
+    const isNegative = hasLemma(object, 'nada', 'nadie') || hasDeterminer(object, 'ninguno');
+    if (isBareNoun(object)) object.determiners.push(createTerm('determiner', 'no'));
+    else if (!isNegative) return;
+    verb.isNegated = false;
+  }
+}
+
+function isNegative(verb: VerbGroup): boolean {
+  const hasNegativeAdverb = verb.adverbs.some((adverb) => /^(?:never|not? |hardly)/.test(adverb));
+  return verb.isNegated || hasNegativeAdverb || hasLemma(verb.subject, 'nadie', 'nada', 'ninguno');
+}
+
+/** "ni" before a verb is "nor", a pair is "neither … nor", and one alone is "not even". */
+function translateNi(list: PhraseList, conjunction: Phrase): void {
+  const previous = list.getPrevious(conjunction);
+  const isFirst = !list.getPreceding(conjunction).some(({ lemma }) => lemma === 'ni');
+  const opensPair =
+    !isNoun(previous) &&
+    !hasLemma(previous, ',') &&
+    list.getFollowing(conjunction).some(({ lemma }) => lemma === 'ni');
+  const joinsPhrases =
+    isNoun(previous) || previous?.kind === 'adjective' || previous?.lemma === ',';
+  if (
+    !isFirst ||
+    (joinsPhrases && !opensPair) ||
+    (isVerb(previous) && isVerb(list.getNext(conjunction)))
+  )
+    return;
+  if (conjunction.english === 'or') conjunction.english = opensPair ? 'either' : 'even';
+  else conjunction.english = opensPair ? 'neither' : 'not even';
+}
+
+/** "tampoco vino" is "he did not come either". */
+function convertTampoco(list: PhraseList, adverb: Phrase): void {
+  const verb = list.getFollowing(adverb).slice(0, 2).find(isVerb);
+  if (!verb || adverb.english === 'either') return;
+  const following = list.getFollowing(verb);
+  const end = following.find(({ kind }) => kind === 'punctuation' || kind === 'conjunction');
+  verb.isNegated = true;
+  adverb.english = 'either';
+  list.insertAfter(list.getPrevious(end) ?? following.at(-1) ?? verb, adverb);
+}
+
+/** Leaves each clause with one negation, as English has. */
+export function convertNegation(list: PhraseList): void {
+  for (const adverb of list.getByLemma('tampoco')) convertTampoco(list, adverb);
+  for (const verb of list.getVerbs()) {
+    if (verb.isNegated) relocateNegation(list, verb);
+    if (isNegative(verb)) removeConcord(list, verb);
+  }
+  for (const negator of list.getByLemma('sin', 'sin que')) removeConcord(list, negator);
+  for (const conjunction of list.getByLemma('ni')) translateNi(list, conjunction);
+}

@@ -1,0 +1,81 @@
+import { REFLEXIVE_PRONOUNS } from '../../../spanish/verbs/tenses';
+import { getBaseVerb, hasLemma, isNoun, type VerbGroup } from '../phrase';
+import type { PhraseList } from '../phrase-list';
+import { findClauseSubject } from '../referents';
+import { findComplement, findDirectObject, findPreviousVerb } from '../syntax';
+import { CLITIC_REFERENTS, isAccusative, PRONOUNS, type Referent } from '../tables/pronouns';
+import {
+  CLAUSE_VERBS,
+  COPULAS,
+  ERGATIVE_VERBS,
+  INTRANSITIVE_VERBS,
+  RECIPROCAL_VERBS,
+} from '../tables/verbs';
+
+function hasReflexiveClitic(verb: VerbGroup, referent: Referent | undefined): boolean {
+  const [first, second = ''] = verb.clitics;
+  if (!first || first.startsWith('l')) return false;
+  if (verb.isPronominal) return true;
+  // In "se lo dio", "se" stands for "le".
+  if (first === 'se')
+    return !isAccusative(second) || hasLemma(verb, 'comer', 'beber', 'tragar', 'guardar', 'creer');
+  if (verb.person)
+    return REFLEXIVE_PRONOUNS[verb.person] === first || (first === 'me' && referent === 'I');
+  const hasOtherAgent = findPreviousVerb(list, verb)?.clitics.some((clitic) => clitic !== first);
+  return CLITIC_REFERENTS.get(first) === referent && !hasOtherAgent;
+}
+
+function makePassive(verb: VerbGroup): void {
+  verb.auxiliaries.push({ english: 'be', governs: 'participle' });
+}
+
+/** "se dice que" is "it is said that", and "se vive bien" is "one lives well". */
+function convertImpersonal(list: PhraseList, verb: VerbGroup): boolean {
+  if (verb.subject || verb.person !== '3s' || verb.form !== 'finite') return false;
+  const baseVerb = getBaseVerb(verb);
+  const complement = findComplement(list, verb);
+  const isGeneral = !verb.antecedent && verb.tense !== 'pret';
+  if (CLAUSE_VERBS.has(baseVerb) && hasLemma(complement, 'que', 'si')) {
+    verb.referent = 'it';
+    makePassive(verb);
+  } else if (isGeneral && (INTRANSITIVE_VERBS.has(baseVerb) || isNoun(complement))) {
+    verb.referent = 'one';
+  } else if (isGeneral && !ERGATIVE_VERBS.has(baseVerb)) {
+    verb.referent = 'it';
+    makePassive(verb);
+  } else return false;
+  return true;
+}
+
+function convertReflexive(list: PhraseList, verb: VerbGroup, clitic: string): void {
+  const baseVerb = getBaseVerb(verb);
+  if (verb.isPronominal || (COPULAS.has(baseVerb) && baseVerb !== 'look')) return;
+  if (clitic === 'se' && convertImpersonal(list, verb)) return;
+  if (
+    INTRANSITIVE_VERBS.has(baseVerb) ||
+    ERGATIVE_VERBS.has(baseVerb) ||
+    verb.clitics.some(isAccusative)
+  )
+    return;
+  const [next, afterNext] = list.getFollowing(verb);
+  if (hasLemma(next, 'a') && afterNext?.lemma.includes(' mism')) return;
+
+  const { referent = 'one', noun } = findClauseSubject(list, verb) ?? {};
+  const object = findDirectObject(list, verb);
+  const isPlural = referent === 'they' || referent === 'we';
+  if (clitic === 'se' && (noun ? !noun.isAnimate : referent === 'it')) makePassive(verb);
+  else if (object && object !== noun) return;
+  else if (isPlural && RECIPROCAL_VERBS.has(baseVerb)) verb.objects.push('each other');
+  else verb.objects.push(`${baseVerb === 'say' ? 'to ' : ''}${PRONOUNS[referent].reflexive}`);
+}
+
+/** Translates "se" and the other reflexives as a passive, "himself", "each other" or nothing. */
+export function convertReflexives(list: PhraseList): void {
+  for (const verb of list.getVerbs()) {
+    const subject = findClauseSubject(list, verb);
+    const { reflexive, possessive } = PRONOUNS[subject?.referent ?? 'one'];
+    verb.english = verb.english.replace('oneself', reflexive).replace(/\bone's/, possessive);
+    if (!hasReflexiveClitic(verb, subject?.referent)) continue;
+    convertReflexive(list, verb, verb.clitics.shift() ?? '');
+  }
+}

@@ -1,0 +1,80 @@
+import {
+  createTerm,
+  hasDeterminer,
+  hasKind,
+  hasLemma,
+  isNoun,
+  isVerb,
+  type NounPhrase,
+} from '../phrase';
+import type { PhraseList } from '../phrase-list';
+import { findGovernor, isTimeNoun } from '../syntax';
+
+const PARTS_OF_DAY = ['día', 'mañana', 'tarde', 'noche', 'madrugada'];
+
+function isDuration(noun: NounPhrase): boolean {
+  const isQuantified =
+    hasKind(noun.determiners[0], 'numeral') ||
+    hasDeterminer(noun, 'un', 'mucho', 'alguno', 'varios', 'tanto', 'un par de');
+  return (isQuantified || noun.lemma === 'mucho tiempo') && noun.lemma !== 'vez';
+}
+
+/** "tiene veinte años" is "is twenty years old". */
+function convertAge(list: PhraseList, noun: NounPhrase): boolean {
+  if (noun.lemma !== 'año') return false;
+  const [next, afterNext] = list.getFollowing(noun);
+  const governor = noun.isInterrogative
+    ? list.getFollowing(noun).find(isVerb)
+    : findGovernor(list, noun);
+  const namesAge = hasLemma(next, 'de') && hasLemma(afterNext, 'edad');
+  const isCounted = noun.isInterrogative || noun.determiners.some(({ kind }) => kind === 'numeral');
+  if (!governor || !isCounted || !(governor.lemma === 'tener' || namesAge)) return false;
+  if (namesAge) list.remove(next, afterNext);
+  if (governor.lemma === 'de') list.remove(governor);
+  if (governor.lemma === 'tener') governor.english = 'be';
+  if (noun.isInterrogative) Object.assign(noun, { english: 'how old', determiners: [] });
+  else noun.postmodifiers.push('old');
+  return true;
+}
+
+function convertTimeAdverbial(list: PhraseList, noun: NounPhrase): void {
+  const governor = findGovernor(list, noun);
+  const next = list.getNext(noun);
+  const isArgument =
+    hasLemma(
+      governor,
+      'ser',
+      'haber',
+      'hacer',
+      'tener',
+      'pasar',
+      'durar',
+      'tardar',
+      'llevar',
+      'cumplir',
+      'dar',
+      'perder',
+      'necesitar',
+      'faltar',
+    ) || list.getVerbs().some(({ subject }) => subject === noun);
+  if (governor?.kind === 'preposition') {
+    if (governor.lemma === 'durante' && isDuration(noun)) governor.english = 'for';
+    const followsClockTime =
+      hasLemma(list.getPrevious(governor), 'hora') && hasLemma(noun, 'mañana', 'tarde', 'noche');
+    if (governor.lemma === 'de' && followsClockTime)
+      Object.assign(governor, { lemma: '', english: 'in' });
+  } else if (isArgument || hasLemma(next, '', 'después', 'antes', 'más tarde')) {
+    return;
+  } else if (hasLemma(noun, ...PARTS_OF_DAY) && hasDeterminer(noun, 'un') && !noun.isPlural) {
+    noun.determiners = [createTerm('determiner', 'one')];
+  } else if (isDuration(noun) && (isVerb(governor) || isNoun(governor))) {
+    noun.determiners.unshift(createTerm('determiner', 'for'));
+  }
+}
+
+/** Translates ages, durations ("lloró un rato") and points in time ("una noche"). */
+export function convertTimePhrases(list: PhraseList): void {
+  for (const noun of list.getNouns().filter(isTimeNoun)) {
+    if (!convertAge(list, noun)) convertTimeAdverbial(list, noun);
+  }
+}

@@ -1,0 +1,101 @@
+import type { Spanish } from '../../spanish/types';
+import { renderSentence } from './english/sentence';
+import type { TransferLexicon } from './lexicon';
+import { splitClauses } from './parse/clauses';
+import { markCommands } from './parse/commands';
+import { convertComparisons } from './parse/comparisons';
+import { markDialogueTags } from './parse/dialogue-tags';
+import { convertExperiencerVerbs } from './parse/experiencers';
+import { groupHeadlessPhrases } from './parse/headless-phrases';
+import { convertElapsedTimes, convertExistentials } from './parse/impersonals';
+import { groupModifiers } from './parse/modifiers';
+import { groupNames } from './parse/names';
+import { groupNounPhrases } from './parse/noun-phrases';
+import { resolveNullSubjects } from './parse/null-subjects';
+import { groupNumbers } from './parse/numbers';
+import { groupPrepositions } from './parse/prepositions';
+import { resolveRelatives } from './parse/relatives';
+import { findSubjects } from './parse/subjects';
+import { convertTokens } from './parse/tokens';
+import { groupVerbs } from './parse/verb-groups';
+import type { Phrase } from './phrase';
+import { PhraseList } from './phrase-list';
+import { placeAdjuncts } from './transfer/adjuncts';
+import { convertArticles } from './transfer/articles';
+import { markProgressives } from './transfer/aspect';
+import { convertDialogue } from './transfer/dialogue';
+import { convertGenitives } from './transfer/genitives';
+import { expandInfinitives } from './transfer/infinitive-clauses';
+import { convertInfinitives } from './transfer/infinitives';
+import { convertNaming } from './transfer/naming';
+import { convertNegation } from './transfer/negation';
+import { placeObjects } from './transfer/objects';
+import { resolvePossessives } from './transfer/possessives';
+import { adjustObjectPrepositions, translatePrepositions } from './transfer/prepositions';
+import { invertQuestions, strandPrepositions } from './transfer/questions';
+import { convertReflexives } from './transfer/reflexives';
+import { translateRelatives } from './transfer/relatives';
+import { placeSubjects } from './transfer/subjects';
+import { convertSubjunctives } from './transfer/subjunctives';
+import { convertTimePhrases } from './transfer/time';
+
+type Pass = (list: PhraseList) => void;
+export type EngineResources = { spanish: Pick<Spanish, 'tag'>; lexicon: TransferLexicon };
+
+/** From words to phrases, clauses and subjects. Each pass relies on those before it. */
+const PARSE_PASSES: Pass[] = [
+  groupNumbers,
+  groupNames,
+  groupPrepositions,
+  groupVerbs,
+  groupModifiers,
+  convertComparisons,
+  resolveRelatives,
+  groupNounPhrases,
+  groupHeadlessPhrases,
+  convertElapsedTimes,
+  splitClauses,
+  markDialogueTags,
+  markCommands,
+  convertExistentials,
+  convertExperiencerVerbs,
+  findSubjects,
+  resolveNullSubjects,
+];
+
+/** From Spanish constructions to English ones. */
+const TRANSFER_PASSES: Pass[] = [
+  expandInfinitives,
+  convertReflexives,
+  resolvePossessives,
+  translateRelatives,
+  convertSubjunctives,
+  markProgressives,
+  convertNaming,
+  placeSubjects,
+  placeObjects,
+  convertTimePhrases,
+  convertInfinitives,
+  strandPrepositions,
+  translatePrepositions,
+  placeAdjuncts,
+  adjustObjectPrepositions,
+  convertNegation,
+  convertArticles,
+  convertGenitives,
+  invertQuestions,
+  convertDialogue,
+];
+
+function parseText({ spanish, lexicon }: EngineResources, text: string, context?: Phrase[]) {
+  const list = new PhraseList(convertTokens(lexicon, text, spanish.tag(text)), context);
+  for (const pass of PARSE_PASSES) pass(list);
+  return list;
+}
+
+/** Translates modern Spanish. `before` is the preceding text, which only resolves pronouns. */
+export function translateSentence(resources: EngineResources, text: string, before = ''): string {
+  const list = parseText(resources, text, parseText(resources, before).getAll());
+  for (const pass of TRANSFER_PASSES) pass(list);
+  return renderSentence(list.getAll());
+}
