@@ -46,6 +46,7 @@ function ChapterRow({ title, wordCount, height, current, locked, onPress }: Chap
           variant="spanish"
           color={current ? 'accent' : 'text'}
           numberOfLines={2}
+          style={styles.title}
           maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {title}
         </AppText>
@@ -111,6 +112,7 @@ export function ContentsSheet({ view: { book, page }, actions }: ContentsSheetPr
 
 const styles = StyleSheet.create({
   links: { marginVertical: -Space.sm },
+  title: { fontSize: 16, lineHeight: 21 },
   list: { marginHorizontal: -Space.md },
   row: {
     flexDirection: 'row',

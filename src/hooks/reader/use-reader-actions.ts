@@ -80,6 +80,7 @@ export function useReaderActions({ session, taps, narrator, search }: Reading) {
   function listen() {
     const tapped = narrator.active.get() ? null : taps.tapped.get();
     open(null);
+    search.selection.set(null);
     narrator.play(tapped ? placeOf(tapped.word.sentence) : undefined);
   }
 
