@@ -8,11 +8,12 @@ const light = {
   textSecondary: '#5a6577',
   border: '#dfe5ee',
   handle: '#c3cbd9',
+  outline: '#7d889b',
   accent: '#1b4fc4',
   onAccent: '#ffffff',
   tint: '#dbe6fa',
   highlight: '#ffe2a0',
-  underline: '#d98e04',
+  underline: '#b87400',
   success: '#17753a',
   warning: '#855800',
   danger: '#b3261e',
@@ -35,6 +36,7 @@ export const Palettes: Record<ThemeName, Palette> = {
     textSecondary: '#6b5a42',
     border: '#e2d3b5',
     handle: '#cdbb97',
+    outline: '#8f7c5c',
     tint: '#ecdcb9',
   },
   dark: {
@@ -45,6 +47,7 @@ export const Palettes: Record<ThemeName, Palette> = {
     textSecondary: '#a3adbc',
     border: '#39414d',
     handle: '#6b7585',
+    outline: '#7f8a9b',
     accent: '#8fb2ff',
     onAccent: '#10192b',
     tint: '#26365a',
@@ -84,6 +87,7 @@ export const Space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
 export const Radius = { small: 4, card: 8, sheet: 20 } as const;
 
+export const MAX_FONT_SCALE = 2;
 export const TOUCH_TARGET = 44;
 export const PRESSED_OPACITY = 0.65;
 export const DISABLED_OPACITY = 0.45;

@@ -8,7 +8,7 @@ const REFUSED_KEY = 'notifications-refused';
 
 const BANNER_STYLE = `position: fixed; z-index: 9999; top: 12px; left: 0; right: 0; margin: auto;
   width: min(334px, 100vw - 56px); padding: 12px 16px; border-radius: 16px; pointer-events: none;
-  background: #2c2f36; color: #fff; font: 14px/20px system-ui; box-shadow: 0 6px 24px #0005`;
+  background: #2c2f36; color: #fff; font: 14px/20px Roboto, system-ui; box-shadow: 0 6px 24px #0005`;
 
 const isAllowed = async () => localStorage.getItem(REFUSED_KEY) === null;
 

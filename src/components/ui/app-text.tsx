@@ -1,10 +1,10 @@
 import type { Ref } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { TextStyles, type ColorName } from '@/constants/theme';
+import { MAX_FONT_SCALE, TextStyles, type ColorName } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 
-const MAX_FONT_SCALE = 2;
+import { Announcement } from './announcement';
 
 type AppTextProps = TextProps & {
   variant?: keyof typeof TextStyles;
@@ -21,12 +21,19 @@ export function AppText({
   ...rest
 }: AppTextProps) {
   const palette = usePalette();
+  const isAlert = rest.role === 'alert';
+  const isLive = isAlert || rest['aria-live'] !== undefined;
   return (
-    <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[TextStyles[variant], { color: palette[color] }, centered && styles.centered, style]}
-      {...rest}
-    />
+    <>
+      <Text
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={[TextStyles[variant], { color: palette[color] }, centered && styles.centered, style]}
+        {...rest}
+      />
+      {isLive && typeof rest.children === 'string' && (
+        <Announcement message={rest.children} skipInitial={!isAlert} />
+      )}
+    </>
   );
 }
 

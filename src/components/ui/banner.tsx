@@ -1,8 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Radius, Space } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 
+import { Announcement } from './announcement';
 import { AppText } from './app-text';
 import { Button } from './button';
 import { Icon } from './icon';
@@ -18,11 +19,12 @@ export function Banner({ message, tone = 'info', action }: BannerProps) {
   const palette = usePalette();
   const isError = tone === 'error';
   return (
-    <View
+    <Row
+      wrap
       role={isError ? 'alert' : 'status'}
-      aria-live="polite"
       style={[styles.banner, { backgroundColor: isError ? palette.dangerTint : palette.tint }]}>
-      <Row gap="md">
+      <Announcement message={message} />
+      <Row gap="md" style={styles.message}>
         <Icon
           name={isError ? 'alert-circle-outline' : 'information-outline'}
           color={isError ? 'danger' : 'accent'}
@@ -32,11 +34,13 @@ export function Banner({ message, tone = 'info', action }: BannerProps) {
         </Fill>
       </Row>
       {action && <Button compact variant="plain" style={styles.action} {...action} />}
-    </View>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: { padding: Space.md, borderRadius: Radius.card },
-  action: { alignSelf: 'flex-end', marginBottom: -Space.sm },
+  banner: { gap: 0, padding: Space.xs, borderRadius: Radius.card },
+  // The action wraps onto its own line when it would leave the message narrower than `flexBasis`.
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 240, padding: Space.sm },
+  action: { marginLeft: 'auto', flexShrink: 1 },
 });

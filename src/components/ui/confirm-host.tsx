@@ -1,5 +1,6 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, Modal, ScrollView, StyleSheet } from 'react-native';
 
 import { Space } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
@@ -14,6 +15,9 @@ export function ConfirmHost() {
   const { t } = useTranslation();
   const palette = usePalette();
   const question = useStore(confirmStore);
+  useEffect(() => {
+    if (question) Keyboard.dismiss();
+  }, [question]);
   if (!question) return null;
 
   const decline = () => question.answer(false);

@@ -61,7 +61,7 @@ export function BackHeader({ title, closes, children }: BackHeaderProps) {
 
 const styles = StyleSheet.create({
   tabHeader: {
-    minHeight: 72,
+    minHeight: 76,
     paddingHorizontal: Space.lg,
     paddingTop: Space.lg,
     paddingBottom: Space.md,

@@ -1,6 +1,6 @@
-import { StyleSheet, Switch } from 'react-native';
+import { Pressable, StyleSheet, Switch } from 'react-native';
 
-import { Space, TOUCH_TARGET, type ColorName } from '@/constants/theme';
+import { Palettes, Space, TOUCH_TARGET, type ColorName } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 
 import { AppText } from './app-text';
@@ -42,20 +42,35 @@ type SwitchRowProps = LabelProps & { value: boolean; onChange(value: boolean): v
 export function SwitchRow({ value, onChange, ...label }: SwitchRowProps) {
   const palette = usePalette();
   // A browser takes the thumb's "on" colour from a prop that phones lack.
-  const thumb = { thumbColor: palette.card, activeThumbColor: palette.card };
+  const thumb = { thumbColor: Palettes.light.card, activeThumbColor: Palettes.light.card };
   return (
     <Row gap="md" style={styles.row}>
-      <RowLabel {...label} />
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => onChange(!value)}
+        style={styles.switchLabel}>
+        <RowLabel {...label} />
+      </Pressable>
       <Switch
-        aria-label={label.label}
+        accessibilityLabel={label.label}
         value={value}
         onValueChange={onChange}
         hitSlop={Space.md}
-        trackColor={{ false: palette.handle, true: palette.accent }}
+        trackColor={{ false: palette.outline, true: palette.accent }}
         {...thumb}
       />
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ row: { minHeight: TOUCH_TARGET, paddingVertical: Space.xs } });
+const styles = StyleSheet.create({
+  row: { minHeight: TOUCH_TARGET, paddingVertical: Space.xs },
+  switchLabel: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'stretch',
+    gap: Space.md,
+  },
+});

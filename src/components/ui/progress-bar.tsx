@@ -8,6 +8,7 @@ export function ProgressBar({ percent, label }: ProgressBarProps) {
   const palette = usePalette();
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

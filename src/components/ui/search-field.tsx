@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
-import { Space, TextStyles, TOUCH_TARGET } from '@/constants/theme';
+import { MAX_FONT_SCALE, Space, TextStyles, TOUCH_TARGET } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 
 import { useCardStyle } from './card';
@@ -27,6 +27,7 @@ export function SearchField({ label, ...input }: SearchFieldProps) {
         role="searchbox"
         aria-label={label}
         placeholder={label}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={palette.textSecondary}
         autoCapitalize="none"
         autoCorrect={false}

@@ -5,26 +5,31 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { use, useEffect, useRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { use, useEffect, useId, useRef, useState, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { COLUMN_WIDTH, Palettes, Radius, Space } from '@/constants/theme';
+import { COLUMN_WIDTH, Palettes, Radius } from '@/constants/theme';
 import { useBackButton } from '@/hooks/use-back-button';
 import { ThemeContext } from '@/hooks/use-palette';
+
+import { SheetContent } from './sheet-content';
+import { useSheetHost } from './sheet-host';
 
 const MAX_HEIGHT_SHARE = 0.86;
 const SLIDE = { duration: 200 };
 
+// Hidden from screen readers, which have the handle and the escape gesture.
 function Backdrop(props: BottomSheetBackdropProps & { opacity?: number }) {
   return (
-    <BottomSheetBackdrop appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.18} {...props} />
+    <View aria-hidden style={styles.backdrop}>
+      <BottomSheetBackdrop appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.32} {...props} />
+    </View>
   );
 }
 
+// iOS and Android deliver no touches to a view whose opacity is near 0.
 function ClearBackdrop(props: BottomSheetBackdropProps) {
-  return <Backdrop {...props} opacity={0} />;
+  return <Backdrop {...props} opacity={1} style={[props.style, styles.transparent]} />;
 }
 
 // The library's own background announces itself as a slider.
@@ -40,52 +45,46 @@ type SheetProps = {
   holdsList?: boolean;
   /** For a sheet that is about the page behind it. */
   undimmed?: boolean;
+  /** The largest fraction of the screen's height that the sheet may cover. */
+  maxHeightShare?: number;
   children: ReactNode;
 };
 
 /** A bottom sheet as tall as its content. It is open for as long as it is mounted. */
-export function Sheet({ label, onClose, holdsList, undimmed, children }: SheetProps) {
-  const { t } = useTranslation();
+export function Sheet({
+  label,
+  onClose,
+  holdsList,
+  undimmed,
+  maxHeightShare = MAX_HEIGHT_SHARE,
+  children,
+}: SheetProps) {
   const theme = use(ThemeContext);
-  const frame = useSafeAreaFrame();
-  const { bottom } = useSafeAreaInsets();
+  const id = useId();
+  const { frame, openSheetIds } = useSheetHost();
+  const [presented, setPresented] = useState(false);
   const modal = useRef<BottomSheetModal>(null);
-  const mounted = useRef(false);
   const dismiss = () => modal.current?.dismiss();
 
   useBackButton(dismiss);
   useEffect(() => {
-    mounted.current = true;
+    Keyboard.dismiss();
+    openSheetIds.set([...openSheetIds.get(), id]);
     modal.current?.present();
-    return () => {
-      mounted.current = false;
-    };
-  }, []);
+    return () => openSheetIds.set(openSheetIds.get().filter((openId) => openId !== id));
+  }, [id, openSheetIds]);
 
-  const maxHeight = frame.height * MAX_HEIGHT_SHARE;
+  const maxHeight = frame.height * maxHeightShare;
   const content = (
     <ThemeContext value={theme}>
-      <View
-        role="dialog"
-        aria-modal
-        aria-label={label}
-        onAccessibilityEscape={dismiss}
-        style={[
-          styles.content,
-          holdsList
-            ? [styles.tall, { paddingBottom: bottom }]
-            : { paddingBottom: bottom + Space.lg },
-        ]}>
-        <Pressable
-          role="button"
-          aria-label={t('close')}
-          onPress={dismiss}
-          hitSlop={Space.md}
-          style={styles.grip}>
-          <View style={[styles.handle, { backgroundColor: Palettes[theme].handle }]} />
-        </Pressable>
+      <SheetContent
+        sheetId={id}
+        label={label}
+        presented={presented}
+        holdsList={holdsList}
+        onDismiss={dismiss}>
         {children}
-      </View>
+      </SheetContent>
     </ThemeContext>
   );
 
@@ -96,8 +95,9 @@ export function Sheet({ label, onClose, holdsList, undimmed, children }: SheetPr
       accessibilityRole={null}
       accessibilityLabel={null}
       stackBehavior="push"
-      // A sheet that its owner took away must not close the one that replaced it.
-      onDismiss={() => mounted.current && onClose()}
+      onChange={() => setPresented(true)}
+      // An unmounted sheet must not close the one that replaced it.
+      onDismiss={() => openSheetIds.get().includes(id) && onClose()}
       animationConfigs={SLIDE}
       enableDynamicSizing={!holdsList}
       snapPoints={holdsList ? [maxHeight] : undefined}
@@ -113,19 +113,12 @@ export function Sheet({ label, onClose, holdsList, undimmed, children }: SheetPr
 }
 
 const styles = StyleSheet.create({
+  backdrop: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  transparent: { backgroundColor: 'transparent' },
   background: {
     borderTopLeftRadius: Radius.sheet,
     borderTopRightRadius: Radius.sheet,
     boxShadow: '0 -4px 20px rgba(0, 0, 0, 0.16)',
     pointerEvents: 'none',
   },
-  content: { paddingHorizontal: 20, gap: Space.md },
-  tall: { flex: 1 },
-  grip: {
-    alignSelf: 'center',
-    paddingHorizontal: Space.xl,
-    paddingVertical: 10,
-    marginBottom: -Space.md,
-  },
-  handle: { width: 36, height: 4, borderRadius: 2 },
 });

@@ -39,8 +39,8 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps) 
 export function LoadingState() {
   const { t } = useTranslation();
   return (
-    <View style={styles.state}>
-      <ActivityIndicator size="large" aria-label={t('loading')} color={usePalette().accent} />
+    <View accessible role="progressbar" aria-label={t('loading')} style={styles.state}>
+      <ActivityIndicator aria-hidden size="large" color={usePalette().accent} />
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
-import { Radius, Space, TextStyles } from '@/constants/theme';
+import { MAX_FONT_SCALE, Radius, Space, TextStyles } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 
 import { AppText } from './app-text';
@@ -16,6 +16,7 @@ export function TextField({ label, error, ...input }: TextFieldProps) {
       </AppText>
       <TextInput
         aria-label={label}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={palette.textSecondary}
         style={[
           styles.input,
@@ -23,7 +24,7 @@ export function TextField({ label, error, ...input }: TextFieldProps) {
           {
             color: palette.text,
             backgroundColor: palette.card,
-            borderColor: error ? palette.danger : palette.border,
+            borderColor: error ? palette.danger : palette.outline,
           },
         ]}
         {...input}

@@ -48,4 +48,13 @@ export async function setAirplaneMode(page, on) {
 
 export const openTab = (page, name) => page.getByRole('tab', { name, exact: true }).click();
 
+/** Counts hidden dialogs too, because a closing sheet still intercepts touches. */
+export const waitForSheetsClosed = (page) =>
+  expect(page.getByRole('dialog', { includeHidden: true })).toHaveCount(0);
+
+export async function closeSheet(page) {
+  await button(page.getByRole('dialog'), 'Close').click();
+  await waitForSheetsClosed(page);
+}
+
 export const button = (page, name) => page.getByRole('button', { name, exact: true });

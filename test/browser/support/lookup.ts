@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { addTestBook } from '../../support/books';
 import { openAsGuest, openSignedIn } from './accounts';
 import { openBook } from './catalog';
-import { button, expect, openTab } from './fixtures';
+import { button, closeSheet, expect, openTab } from './fixtures';
 import { bubble, holdWord, tapWord } from './reader';
 
 export const WINTER_NIGHT = 'Una noche de invierno vino a su puerta un viajero, muerto de frío.';
@@ -38,8 +38,7 @@ export async function openSentenceSheet(page, word) {
 
 /** Closes the open sheet and the Reader, and goes to the Words tab. */
 export async function leaveForWords(page) {
-  await button(page.getByRole('dialog'), 'Close').click();
-  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await closeSheet(page);
   await button(page, 'Back').click();
   await openTab(page, 'Words');
 }
