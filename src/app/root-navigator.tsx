@@ -1,9 +1,9 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { use, type ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { SheetHost } from '@/components/ui/sheet-host';
 import { Palettes, type ThemeName } from '@/constants/theme';
 import { ThemeContext } from '@/hooks/use-palette';
 import { useAccount } from '@/hooks/use-services';
@@ -12,6 +12,7 @@ import type { RootParams } from '@/types/navigation';
 import { AboutScreen } from './screens/about-screen';
 import { BookDetailScreen } from './screens/book-detail-screen';
 import { EditWordScreen } from './screens/edit-word-screen';
+import { LegalScreen } from './screens/legal-screen';
 import { PaywallScreen } from './screens/paywall-screen';
 import { ProgressScreen } from './screens/progress-screen';
 import { ReaderScreen } from './screens/reader-screen';
@@ -31,7 +32,7 @@ function navigationTheme(name: ThemeName): Theme {
 
 // Each screen hosts its own sheets, so that the Paywall can open over one and return to it.
 function withSheets({ children }: { children: ReactNode }) {
-  return <BottomSheetModalProvider>{children}</BottomSheetModalProvider>;
+  return <SheetHost>{children}</SheetHost>;
 }
 
 export function RootNavigator() {
@@ -59,6 +60,7 @@ export function RootNavigator() {
             <Stack.Screen name="EditWord" component={EditWordScreen} />
             <Stack.Screen name="Progress" component={ProgressScreen} />
             <Stack.Screen name="About" component={AboutScreen} />
+            <Stack.Screen name="Legal" component={LegalScreen} />
             <Stack.Group
               screenOptions={{ animation: reducedMotion ? 'fade' : 'slide_from_bottom' }}>
               <Stack.Screen name="Review" component={ReviewScreen} />

@@ -3,10 +3,12 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type SignInReason = 'read-on' | 'add-book' | 'save-word' | 'sentence' | 'import' | 'premium';
 export type PaywallReason = 'words' | 'sentences' | 'import' | 'settings';
+export type LegalTopic = 'terms' | 'privacy';
 
 export type TabParams = {
   Library: undefined;
-  Catalog: undefined;
+  /** A new `finishedBookId` resets the search and filters. */
+  Catalog: { finishedBookId: string } | undefined;
   Words: undefined;
   Settings: undefined;
 };
@@ -25,6 +27,7 @@ export type RootParams = {
   SignInPrompt: { reason: SignInReason };
   Paywall: { reason: PaywallReason };
   About: undefined;
+  Legal: { topic: LegalTopic };
 };
 
 export type ScreenProps<Name extends keyof RootParams> = NativeStackScreenProps<RootParams, Name>;

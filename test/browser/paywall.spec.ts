@@ -39,6 +39,18 @@ test.describe('Paywall', { tag: '@premium' }, () => {
     await expect(plan(page, 'Yearly')).toContainText('£34.99 a year');
   });
 
+  for (const [link, expectedText] of [
+    ['Terms', 'Premium renews automatically'],
+    ['Privacy', 'Your e-mail address'],
+  ]) {
+    test(`opens ${link} before a purchase`, async ({ page, backend }) => {
+      await openSignedIn(page, backend);
+      await openPaywall(page);
+      await button(page, link).click();
+      await expect(page.getByText(expectedText)).toBeVisible();
+    });
+  }
+
   test('a purchase gives premium until it expires, and then there is no second trial', async ({
     page,
     backend,

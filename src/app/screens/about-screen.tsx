@@ -2,10 +2,9 @@ import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AboutSection } from '@/components/settings/about-section';
 import { AppText } from '@/components/ui/app-text';
-import { Card } from '@/components/ui/card';
 import { BackHeader } from '@/components/ui/headers';
-import { ListRow } from '@/components/ui/list-row';
 import { Screen, ScreenBody } from '@/components/ui/screen';
 
 export function AboutScreen() {
@@ -23,16 +22,10 @@ export function AboutScreen() {
             {t('version', { version: Constants.expoConfig?.version })}
           </AppText>
         </View>
-        {t('sections', { returnObjects: true }).map(({ title, entries }) => (
-          <Card key={title}>
-            <AppText role="heading" variant="heading">
-              {title}
-            </AppText>
-            {entries.map(({ name, text }) => (
-              <ListRow key={name} label={name} detail={text} />
-            ))}
-          </Card>
-        ))}
+        <AboutSection topic="privacy" />
+        <AboutSection topic="content" />
+        <AboutSection topic="software" />
+        <AboutSection topic="terms" />
       </ScreenBody>
     </Screen>
   );

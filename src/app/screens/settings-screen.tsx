@@ -34,6 +34,7 @@ export function SettingsScreen() {
           <ListRow
             icon="information-outline"
             label={t('about')}
+            detail={t('aboutDetail')}
             onPress={() => navigation.navigate('About')}
           />
         </SettingsSection>

@@ -5,11 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
+import { Row } from '@/components/ui/row';
 import { Space } from '@/constants/theme';
 import { usePurchase } from '@/hooks/use-purchase';
 import type { PurchaseOutcome } from '@/services/premium';
 import type { Plan } from '@/types/billing';
 
+import { LegalLinks } from './legal-links';
 import { PlanOption } from './plan-option';
 
 const FAILURES: PurchaseOutcome[] = ['store-failed', 'proof-rejected', 'proof-taken'];
@@ -56,9 +58,21 @@ export function PlanPicker({ plans, suggested }: PlanPickerProps) {
         busy={busy === 'purchase'}
         onPress={() => purchase(chosen.id)}
       />
-      <Button variant="plain" label={t('restore')} busy={busy === 'restore'} onPress={restore} />
+      <Row wrap style={styles.links}>
+        <Button
+          compact
+          variant="plain"
+          label={t('restore')}
+          busy={busy === 'restore'}
+          onPress={restore}
+        />
+        <LegalLinks />
+      </Row>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ stack: { gap: Space.md } });
+const styles = StyleSheet.create({
+  stack: { gap: Space.md },
+  links: { justifyContent: 'space-evenly' },
+});
