@@ -20,7 +20,7 @@ export function codeMail(to: string, code: string): Mail {
     <div style="padding:24px;background:#ffffff;border:1px solid #dfe5ee;border-radius:8px">
       <h1 style="margin:0 0 8px;font-size:22px">Your sign-in code</h1>
       <p style="margin:0 0 20px">${INSTRUCTION}</p>
-      <p style="margin:0;padding:14px;background:#dbe6fa;border-radius:8px;text-align:center;font-size:32px;font-weight:600;letter-spacing:6px">${code}</p>
+      <p style="margin:0;padding:14px 0;background:#dbe6fa;border-radius:8px;text-align:center;font-size:30px;font-weight:600;letter-spacing:3px">${code}</p>
     </div>
     <p style="margin:16px 0 0;color:#5a6577;font-size:14px">${REASSURANCE}</p>
   </div>

@@ -30,7 +30,9 @@ body {
   background: var(--background);
   color: var(--text);
   font:
-    1rem/1.45 system-ui,
+    1rem/1.45 -apple-system,
+    Roboto,
+    system-ui,
     sans-serif;
   overflow-wrap: anywhere;
 }
@@ -120,7 +122,7 @@ button:disabled {
 }
 #code {
   font-size: 1.6rem;
-  letter-spacing: 0.3em;
+  letter-spacing: 0.2em;
   text-align: center;
 }
 #problem {
