@@ -35,7 +35,7 @@ function convertGap(text: string, previous?: Word, next?: Word): Punctuation[] {
 
 function splitContraction(phrase: Phrase, lastWord: Word): Phrase[] {
   const [preposition] = CONTRACTIONS.get(lastWord.chosen.lemma) ?? [];
-  if (!preposition) return [phrase];
+  if (!preposition || phrase.kind === 'punctuation') return [phrase];
   const article = { ...createTerm('determiner', 'the'), lemma: 'el' };
   if (phrase.lemma.includes(' ')) return [phrase, article];
   return [{ ...phrase, lemma: preposition, english: phrase.english.replace(/ the$/, '') }, article];

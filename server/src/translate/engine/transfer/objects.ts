@@ -2,7 +2,13 @@ import { TAKES_TO } from '../../../spanish/english/gloss';
 import { createTerm, getBaseVerb, hasLemma, isInfinitive, isNoun, type VerbGroup } from '../phrase';
 import type { PhraseList } from '../phrase-list';
 import { getNounMentions, resolveClitic } from '../referents';
-import { findComplement, findDirectObject, findNounPhraseEnd, isPrepositional } from '../syntax';
+import {
+  findComplement,
+  findDirectObject,
+  findNounPhraseEnd,
+  isPrepositional,
+  isTimeNoun,
+} from '../syntax';
 import {
   CLITIC_REFERENTS,
   isAccusative,

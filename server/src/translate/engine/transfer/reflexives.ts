@@ -12,7 +12,11 @@ import {
   RECIPROCAL_VERBS,
 } from '../tables/verbs';
 
-function hasReflexiveClitic(verb: VerbGroup, referent: Referent | undefined): boolean {
+function hasReflexiveClitic(
+  list: PhraseList,
+  verb: VerbGroup,
+  referent: Referent | undefined,
+): boolean {
   const [first, second = ''] = verb.clitics;
   if (!first || first.startsWith('l')) return false;
   if (verb.isPronominal) return true;
@@ -75,7 +79,7 @@ export function convertReflexives(list: PhraseList): void {
     const subject = findClauseSubject(list, verb);
     const { reflexive, possessive } = PRONOUNS[subject?.referent ?? 'one'];
     verb.english = verb.english.replace('oneself', reflexive).replace(/\bone's/, possessive);
-    if (!hasReflexiveClitic(verb, subject?.referent)) continue;
+    if (!hasReflexiveClitic(list, verb, subject?.referent)) continue;
     convertReflexive(list, verb, verb.clitics.shift() ?? '');
   }
 }
