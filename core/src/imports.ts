@@ -25,10 +25,11 @@ export const importFailureSchema = z.enum([
   'copy-protected',
   'no-text',
   'timeout',
+  'lost',
 ]);
 export type ImportFailure = z.infer<typeof importFailureSchema>;
 
-export type FileFault = Exclude<ImportFailure, 'timeout'>;
+export type FileFault = Exclude<ImportFailure, 'timeout' | 'lost'>;
 
 /** What can be told without opening the file. */
 export function checkImportFile(file: { name: string; size: number }): FileFault | null {

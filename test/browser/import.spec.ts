@@ -2,26 +2,14 @@ import { buildEpub, buildPictureEpub, buildProtectedEpub, noise, PNG } from '../
 import { buyPremium, openSignedIn } from './support/accounts';
 import { bookRow, downloadButton } from './support/catalog';
 import { button, expect, setAirplaneMode, test } from './support/fixtures';
+import { chooseFile, pressImport, runWithWorkerBlocked } from './support/imports';
 import { bubble, tapWord } from './support/reader';
 
 const PREPARING = 'Still preparing this book';
 
-const pressImport = (page) => page.getByRole('button', { name: /^Import/ }).click();
 const notification = (page) => page.getByRole('status', { name: 'Notification' });
 const expectReady = (page) =>
   expect(downloadButton(page, 'El molinero')).toBeVisible({ timeout: 40_000 });
-
-async function chooseFile(page, buffer, openPicker = pressImport) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), openPicker(page)]);
-  await chooser.setFiles({ name: 'Mi libro.epub', mimeType: 'application/epub+zip', buffer });
-}
-
-/** Keeps the worker from finishing any book until `steps` are done. */
-const whileWorkerIsHeld = ({ db: { sequelize } }, steps) =>
-  sequelize.transaction(async (transaction) => {
-    await sequelize.query('LOCK books IN SHARE MODE', { transaction });
-    await steps();
-  });
 
 test.describe('importing', { tag: '@premium' }, () => {
   test('acceptance 5: a 2 MB EPUB is prepared, becomes ready and is announced', async ({
@@ -29,7 +17,7 @@ test.describe('importing', { tag: '@premium' }, () => {
     backend,
   }) => {
     await openSignedIn(page, backend, { premium: true });
-    await whileWorkerIsHeld(backend, async () => {
+    await runWithWorkerBlocked(backend, async () => {
       await chooseFile(
         page,
         buildEpub({ cover: PNG, files: { 'OPS/plate.jpg': noise(2_000_000) } }),

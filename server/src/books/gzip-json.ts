@@ -17,7 +17,7 @@ export async function gunzipJson<T>(bytes: Uint8Array): Promise<T> {
 
 /** Sends the bytes as they are stored, unless the client cannot read gzip. */
 export async function sendGzippedJson(response: Response, bytes: Buffer): Promise<void> {
-  response.vary('Accept-Encoding').set('Cache-Control', 'private, no-cache').type('json');
+  response.vary('Accept-Encoding').type('json');
   if (response.req.acceptsEncodings('gzip')) response.set('Content-Encoding', 'gzip').send(bytes);
   else response.send(await promisify(gunzip)(bytes));
 }

@@ -12,7 +12,7 @@ export function bookRoutes(router: IRouter, context: ApiContext): void {
 
   router.get('/books/:id', async (request, response) => {
     const book = await requireBookAccess(context, await readerOf(request), request.params.id);
-    response.set('Cache-Control', 'private, no-cache').json(await readOutline(db, book.id));
+    response.json(await readOutline(db, book.id));
   });
 
   router.get('/books/:id/chunks/:index', async (request, response) => {

@@ -5,6 +5,7 @@ import { IMPORT_FILE_FIELD } from '@glosa/core/imports';
 import { MAX_EPUB_BYTES } from '@glosa/core/limits';
 import type { Request, Response } from 'express';
 import multer from 'multer';
+import PQueue from 'p-queue';
 
 import { HttpError } from '../http/errors';
 import { refusal } from './refusal';
@@ -20,6 +21,9 @@ const readBody = promisify(
   }).single(IMPORT_FILE_FIELD),
 );
 
+// Bounds the memory of a process, however many uploads finish at the same time.
+const fileQueue = new PQueue({ concurrency: 1 });
+
 const malformed = () =>
   new HttpError(
     400,
@@ -27,10 +31,12 @@ const malformed = () =>
     `Send one file in the multipart field "${IMPORT_FILE_FIELD}".`,
   );
 
-export async function receiveFile(
+/** Receives the uploaded file, and resolves to the result of `handleFile`. */
+export async function receiveFile<Result>(
   request: Request,
   response: Response,
-): Promise<{ name: string; bytes: Buffer }> {
+  handleFile: (file: { name: string; bytes: Buffer }) => Promise<Result>,
+): Promise<Result> {
   const declaredBytes = Number(request.headers['content-length']);
   if (declaredBytes > MAX_EPUB_BYTES + MULTIPART_OVERHEAD_BYTES) throw refusal('too-large');
 
@@ -40,5 +46,7 @@ export async function receiveFile(
   });
   if (!request.file) throw malformed();
   const { originalname, path } = request.file;
-  return { name: originalname, bytes: await readFile(path).finally(() => rm(path)) };
+  return fileQueue
+    .add(async () => handleFile({ name: originalname, bytes: await readFile(path) }))
+    .finally(() => rm(path));
 }

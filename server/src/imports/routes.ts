@@ -19,14 +19,15 @@ export function importRoutes(router: IRouter, context: ApiContext): void {
       throw new HttpError(402, 'premium-required', 'Importing your own books needs Premium.');
     }
     const query = parseInput(importQuerySchema, request.query);
-    const { name, bytes } = await receiveFile(request, response);
-    const item = await acceptUpload(context, {
-      id: query.id ?? randomUUID(),
-      userId: user.id,
-      name: query.name ?? name,
-      bytes,
-      isCancelled: () => response.closed,
-    });
+    const item = await receiveFile(request, response, ({ name, bytes }) =>
+      acceptUpload(context, {
+        id: query.id ?? randomUUID(),
+        userId: user.id,
+        name: query.name ?? name,
+        bytes,
+        isCancelled: () => response.closed,
+      }),
+    );
     response.status(202).json(item);
   });
 
@@ -36,6 +37,6 @@ export function importRoutes(router: IRouter, context: ApiContext): void {
     const isOwn = await db.Import.count({ where: { id, userId: user.id } });
     const cover = isOwn ? await db.ImportCover.findByPk(id, { raw: true }) : null;
     if (!cover) throw notFound('cover');
-    response.set('Cache-Control', 'no-store').type(cover.mimeType).send(cover.data);
+    response.type(cover.mimeType).send(cover.data);
   });
 }

@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import { posix } from 'node:path';
 import { unescape } from 'node:querystring';
 import { crc32 } from 'node:zlib';
@@ -75,8 +76,9 @@ export function openArchive(bytes: Buffer): Promise<Archive> {
   return readDirectory(bytes).catch(damaged);
 }
 
+/** Valid UTF-8 overrides a declaration, because converters often leave a stale one behind. */
 export function decodeText(bytes: Buffer): string {
-  return decodeBuffer(bytes, { defaultEncoding: 'utf-8' });
+  return decodeBuffer(bytes, { transportLayerEncodingLabel: isUtf8(bytes) ? 'utf-8' : undefined });
 }
 
 /** A spot in the book: a file's path, with "#" and an id when the href has one. */

@@ -1,10 +1,10 @@
 import { endsSentence, startsInLowerCase } from '../html/lines';
 import type { ContentsEntry } from './contents';
-import { indexAnchors, type FlowBlock } from './flow';
+import { indexAnchors, lengthOf, type FlowBlock } from './flow';
 import { LONGEST_PLAIN_HEADING } from './headings';
 import type { Epub } from './open';
 import { startsPage } from './pdf-pages';
-import { isBareNumber, keyOf, namesChapter, namesPart } from './titles';
+import { isNumbered, keyOf, namesChapter, namesFirstChapter, namesPart } from './titles';
 
 /** What is known of a chapter at the block where it begins. */
 export type Cut = {
@@ -18,7 +18,10 @@ type Cuts = Map<number, Cut>;
 const GUTENBERG_START = /\*{3} ?START OF TH\w+ PROJECT GUTENBERG/;
 const GUTENBERG_END =
   /^(?:\*{3} ?END OF TH\w+ PROJECT GUTENBERG|End of (?:the )?Project Gutenberg)/;
+const GUTENBERG_CREDIT = /^(?:Produced|E-text prepared) by /;
 const MOST_BLOCKS_ON_A_PAGE = 60;
+/** In characters. In a longer book, a single contents entry only names the first page. */
+const MAX_SINGLE_ENTRY_LENGTH = 20_000;
 
 /** A PDF's contents point to the top of a page, while the heading may stand further down. */
 function findOnPage(flow: FlowBlock[], top: number, title: string): number {
@@ -65,13 +68,18 @@ function headingCuts(flow: FlowBlock[]): number[] {
   const level = [1, 2, 3, 4, 5, 6].find(repeats) ?? 0;
   return flow.flatMap((block, index) => {
     const isHeading = block.kind === 'heading';
-    const isNumbered =
-      isChapterHeading(block) ||
-      (isHeading && isBareNumber(block.text) && block.level <= level + 1);
+    const hasNumber =
+      isChapterHeading(block) || (isHeading && isNumbered(block.text) && block.level <= level + 1);
     const previous = flow[index - 1];
     const isSubtitle =
       previous?.kind === 'heading' && previous.level >= level && block.anchors.length === 0;
-    return isNumbered || (isHeading && block.level <= level && !isSubtitle) ? [index] : [];
+    const next = flow[index + 1];
+    const isStoryTitle = isHeading && next?.kind === 'heading' && namesFirstChapter(next.text);
+    return hasNumber ||
+      (isStoryTitle && !isSubtitle) ||
+      (isHeading && block.level <= level && !isSubtitle)
+      ? [index]
+      : [];
   });
 }
 
@@ -96,7 +104,8 @@ function unlistedCuts(flow: FlowBlock[], listed: Cuts, fileStarts: Set<number>):
 
 /** Project Gutenberg's header and licence become a chapter each. */
 function setBoilerplateApart(flow: FlowBlock[], cuts: Cuts): void {
-  const start = flow.findIndex((block) => GUTENBERG_START.test(block.text)) + 1;
+  let start = flow.findIndex((block) => GUTENBERG_START.test(block.text)) + 1;
+  if (start > 0 && GUTENBERG_CREDIT.test(flow[start]?.text ?? '')) start += 1;
   const end = flow.findIndex((block) => GUTENBERG_END.test(block.text));
   for (const index of cuts.keys())
     if (index < start || (end >= start && index > end)) cuts.delete(index);
@@ -116,7 +125,9 @@ export function findCuts(flow: FlowBlock[], epub: Epub, isFromPdf: boolean): [nu
   const cuts = listedCuts(flow, epub.contents.entries, isFromPdf);
 
   let found = cuts.size > 1 ? unlistedCuts(flow, cuts, new Set(fileStarts)) : headingCuts(flow);
-  if (cuts.size + found.length === 0)
+  const lacksContents =
+    cuts.size === 0 || (cuts.size === 1 && lengthOf(flow) > MAX_SINGLE_ENTRY_LENGTH);
+  if (lacksContents && found.length === 0)
     found = fileStarts.filter((at) => !startsMidSentence(flow, at));
   const asides = startsOf(epub.documents.filter((document) => !document.isLinear));
   for (const index of [0, found, asides].flat()) if (!cuts.has(index)) cuts.set(index, {});

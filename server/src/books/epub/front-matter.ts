@@ -2,7 +2,7 @@ import { endsSentence } from '../html/lines';
 import { lengthOf } from './flow';
 import type { Epub } from './open';
 import { bodyOf, type Section } from './sections';
-import { keyOf, namesFirstChapter, namesPart } from './titles';
+import { isNumbered, keyOf, namesFirstChapter, namesPart } from './titles';
 
 const FRONT_PAGES =
   'cubierta|portada|portadilla|contraportada|(?:pagina de )?(?:titulo|creditos)|copyright|' +
@@ -20,6 +20,7 @@ const IMPRINT = /©|\bISBN\b|derechos reservados|rights reserved|dominio públic
 /** In characters. */
 const SHORT_PAGE = 2000;
 const MOST_FRONT_MATTER = 0.3;
+const MAX_UNNUMBERED_RATIO = 0.5;
 
 function isFrontPage(section: Section, { title, author, contents }: Epub): boolean {
   const body = bodyOf(section);
@@ -40,8 +41,18 @@ function isFrontPage(section: Section, { title, author, contents }: Epub): boole
   return isUnnamed && !body.some((block) => endsSentence(block.text));
 }
 
-function isPreface({ title, entry }: Section): boolean {
-  return [title, entry?.parent?.title ?? ''].some((name) => PREFACE_TITLE.test(keyOf(name)));
+function isPreface({ title, entry, inferredPart = '' }: Section): boolean {
+  return [title, entry?.parent?.title ?? inferredPart].some((name) =>
+    PREFACE_TITLE.test(keyOf(name)),
+  );
+}
+
+/** Whether `sections` go on from numbered chapters to mostly unnumbered works. */
+function isCollection(sections: Section[]): boolean {
+  const works = sections.filter(({ isBoilerplate }) => !isBoilerplate);
+  const unnumbered = works.filter(({ title }) => !isNumbered(title));
+  const getTextLength = (list: Section[]) => lengthOf(list.flatMap(bodyOf));
+  return getTextLength(unnumbered) > getTextLength(works) * MAX_UNNUMBERED_RATIO;
 }
 
 /** A chapter numbered one, soon after the front pages, shows that all before it is preliminary. */
@@ -52,7 +63,10 @@ function findFirstChapter(sections: Section[], from: number): number {
   if (index === -1 || lengthUpTo(index) > mostToSkip) return from;
 
   // In a collection, it may only be the first chapter of a later story.
-  const { entry, opens = entry?.parent?.title } = sections[index] ?? {};
+  const { entry, inferredPart, opens = entry?.parent?.title } = sections[index] ?? {};
+  const skipsLittle = lengthUpTo(index) <= SHORT_PAGE;
+  if (skipsLittle && inferredPart) return index;
+  if (!skipsLittle && isCollection(sections.slice(index))) return from;
   const sharesPart = entry?.parent && entry.parent === sections[from]?.entry?.parent;
   return !opens || sharesPart || namesPart(opens) ? index : from;
 }

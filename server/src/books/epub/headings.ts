@@ -1,6 +1,6 @@
 import { startsInLowerCase } from '../html/lines';
 import type { FlowBlock } from './flow';
-import { isBareNumber, keyOf, namesChapter } from './titles';
+import { isBareNumber, keyOf, namesChapter, trimOrnaments } from './titles';
 
 const MOST_HEADING_LINES = 4;
 export const LONGEST_PLAIN_HEADING = 80;
@@ -53,5 +53,5 @@ export function printedTitle(blocks: FlowBlock[]): string {
   const [first, second] = blocks.filter(({ text }) => text.length > 1 || isBareNumber(text));
   if (first?.kind !== 'heading') return first && !first.isLink && second?.isLink ? first.text : '';
   const hasName = isBareNumber(first.text) && second?.kind === 'heading';
-  return hasName ? `${first.text.replace(/\.$/, '')}. ${second.text}` : first.text;
+  return hasName ? `${trimOrnaments(first.text).replace(/\.$/, '')}. ${second.text}` : first.text;
 }

@@ -9,7 +9,8 @@ const FONT_OBFUSCATION = ['http://www.idpf.org/2008/embedding', 'http://ns.adobe
 const LICENCE_FILE = /\/(?:rights\.xml|sinf\.xml|license\.lcpl)$/i;
 
 const SAMPLE_BYTES = 1024;
-const MOST_UNPRINTABLE_IN_TEXT = 0.25;
+/** Random bytes decoded as windows-1252 are about 13% unprintable. */
+const MAX_UNPRINTABLE_RATIO = 0.07;
 
 /** Refuses a book with an encryption manifest, unless that lists only font obfuscation. */
 export async function checkEncryption(archive: Archive): Promise<void> {
@@ -28,7 +29,7 @@ export async function checkEncryption(archive: Archive): Promise<void> {
 export function checkLegible(archive: Archive, document: Buffer): void {
   const sample = decodeText(document.subarray(0, SAMPLE_BYTES));
   const unprintable = sample.match(/[^\P{Cc}\s]|\ufffd/gu)?.length ?? 0;
-  if (unprintable <= sample.length * MOST_UNPRINTABLE_IN_TEXT) return;
+  if (unprintable <= sample.length * MAX_UNPRINTABLE_RATIO) return;
   const isLicensed = archive.files.some((file) => LICENCE_FILE.test(file.path));
   throw new EpubFault(isLicensed ? 'copy-protected' : 'invalid');
 }

@@ -2,10 +2,23 @@ import type { ContentsEntry } from './contents';
 import type { Cut } from './cuts';
 import { lengthOf, type FlowBlock } from './flow';
 import { markHeading, printedTitle } from './headings';
-import { isBareNumber, keyOf, namesPart, shorten, trimOrnaments } from './titles';
+import {
+  isBareNumber,
+  isNumbered,
+  keyOf,
+  namesFirstChapter,
+  namesPart,
+  shorten,
+  trimOrnaments,
+} from './titles';
 
 /** A chapter in the making. `title` is "" when the book gives none. */
-export type Section = Cut & { title: string; blocks: FlowBlock[] };
+export type Section = Cut & {
+  title: string;
+  blocks: FlowBlock[];
+  /** The title of the story or part that holds it, where the contents show no nesting. */
+  inferredPart?: string;
+};
 
 /** A part's opening page may hold a dedication or a motto. */
 const LONGEST_PART_PAGE = 200;
@@ -17,9 +30,33 @@ export function bodyOf({ blocks }: Section): FlowBlock[] {
 }
 
 function opensPartOf(section: Section, next: Section): boolean {
-  const isParent = section.entry !== undefined && section.entry === next.entry?.parent;
+  const isParent =
+    (section.entry !== undefined && section.entry === next.entry?.parent) ||
+    section.title === next.inferredPart;
   if (isParent) return lengthOf(bodyOf(section)) <= LONGEST_PART_PAGE;
   return bodyOf(section).length === 0 && (namesPart(section.title) || isBareNumber(section.title));
+}
+
+function isPartPage(section: Section): boolean {
+  const { title, isBoilerplate } = section;
+  const isShort = lengthOf(bodyOf(section)) <= LONGEST_PART_PAGE;
+  return isShort && title !== '' && !isBoilerplate && !isNumbered(title);
+}
+
+/** Where numbering restarts, each run of numbered sections belongs to the title page before it. */
+function inferParts(sections: Section[]): Section[] {
+  if (sections.filter(({ title }) => namesFirstChapter(title)).length < 2) return sections;
+  let inferredPart: string | undefined;
+  return sections.map((section, index) => {
+    const previous = sections[index - 1];
+    if (namesFirstChapter(section.title)) {
+      inferredPart =
+        section.opens ?? (previous && isPartPage(previous) ? previous.title : undefined);
+    } else if (!isNumbered(section.title)) {
+      inferredPart = undefined;
+    }
+    return section.entry?.parent ? section : { ...section, inferredPart };
+  });
 }
 
 /** A page that is only a title is no chapter: it joins the one that it opens, or else the last. */
@@ -50,7 +87,7 @@ export function divide(flow: FlowBlock[], cuts: [number, Cut][], isFromPdf: bool
     const blocks = markHeading(flow.slice(start, cuts[index + 1]?.[0]), listed, isFromPdf);
     return { ...cut, blocks, title: trimOrnaments(listed || shorten(printedTitle(blocks))) };
   });
-  return absorbTitlePages(sections.filter(({ blocks }) => lengthOf(blocks) > 0));
+  return absorbTitlePages(inferParts(sections.filter(({ blocks }) => lengthOf(blocks) > 0)));
 }
 
 function repeatedTitles(sections: Section[]): Set<string> {
@@ -72,13 +109,13 @@ export function createNamer(sections: Section[], bookTitle: string) {
   const isUnlinked = (part?: ContentsEntry) => part !== undefined && !part.target;
 
   return (section: Section, index: number): string => {
-    const { title, opens, entry } = section;
+    const { title, opens, entry, inferredPart } = section;
     if (!title) return opens || (index === 0 ? bookTitle : openingWords(section));
     const needsPart =
       repeated.has(keyOf(title)) ||
       (numbersRestart && isBareNumber(title)) ||
       (isUnlinked(entry?.parent) && entry?.parent !== sections[index - 1]?.entry?.parent);
-    const part = opens ?? (needsPart ? entry?.parent?.title : undefined);
+    const part = opens ?? (needsPart ? (entry?.parent?.title ?? inferredPart) : undefined);
     const addsNothing =
       !part || keyOf(part) === keyOf(title) || `${keyOf(part)} `.startsWith(`${keyOf(bookTitle)} `);
     return addsNothing ? title : `${part} · ${title}`;

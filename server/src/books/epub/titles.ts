@@ -9,6 +9,7 @@ const FIRST = '(?:0?1|i|primer[oa]?|uno|one)';
 
 const CHAPTER = new RegExp(String.raw`^(?:capitulo|chapter) (?:${NUMBER}\b|\w+$|${FIRST}\b)`);
 const BARE_NUMBER = new RegExp(`^(?:${CHAPTER_WORD} )?${NUMBER}$`);
+const NUMBERED = new RegExp(String.raw`^(?:${CHAPTER_WORD}|${NUMBER})\b`);
 const FIRST_CHAPTER = new RegExp(String.raw`^(?:${CHAPTER_WORD} ${FIRST}\b|0?1\b|i\b|uno$)`);
 const PART = new RegExp(String.raw`^(?:${PART_WORD} (?:${NUMBER}\b|\w+$)|\w+ parte\b)`);
 
@@ -24,6 +25,7 @@ export function keyOf(title: string): string {
 export const namesChapter = (title: string) => CHAPTER.test(keyOf(title));
 export const namesFirstChapter = (title: string) => FIRST_CHAPTER.test(keyOf(title));
 export const namesPart = (title: string) => PART.test(keyOf(title));
+export const isNumbered = (title: string) => NUMBERED.test(keyOf(title));
 export const isBareNumber = (title: string) => BARE_NUMBER.test(keyOf(title));
 
 export function shorten(text: string, length = MAX_TITLE_LENGTH): string {

@@ -100,7 +100,8 @@ class BlockReader {
     const anchors = [attributes.id, name === 'a' ? attributes.name : undefined];
     const isVerseLine = current.kind === 'verse' && (role === 'line' || role === 'verse');
     // In a book that has only line breaks, an anchor after one may start a chapter.
-    const isTarget = current.kind === 'paragraph' && writer.draft.endsInLineBreak && name === 'a';
+    const isInProse = current.kind === 'paragraph' && this.open.at(-1)?.role !== 'counter';
+    const isTarget = isInProse && writer.draft.endsInLineBreak && name === 'a';
 
     if (BLOCKS.has(name) || (isTarget && anchors.some(Boolean))) writer.endBlock();
     else if (name === 'br') this.breakLine();

@@ -9,6 +9,8 @@ const LINK_BACK = /^(?:<<|[↩↵←↑⏎^][\ufe0e\ufe0f]?)$/;
 /** A capital letter that opens a paragraph, with any punctuation before it. */
 export const INITIAL = /^[—–«“"¿¡-]{0,2}\p{Lu}$/u;
 
+const isCounter = (line: string) => line.length <= MAX_MARK_LENGTH && COUNTER.test(line.trim());
+
 type Inline = {
   text: string;
   role: Role;
@@ -21,8 +23,9 @@ type Inline = {
 /** Tells the inline elements that are no part of the sentence around them. */
 export function markOf(inline: Inline): 'note-reference' | 'furniture' | null {
   const { text, role, isLink, isRaised, before } = inline;
+  // The numbers of blank pages can share one element, a line each.
+  if (role === 'counter' && text.split('\n').every(isCounter)) return 'furniture';
   if (text.length > MAX_MARK_LENGTH) return null;
-  if (role === 'counter' && COUNTER.test(text)) return 'furniture';
   if (isLink && LINK_BACK.test(text)) return 'furniture';
 
   const isDeclared = role === 'note-reference';

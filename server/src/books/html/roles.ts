@@ -45,6 +45,7 @@ export function roleOf(name: string, attributes: Attributes): Role {
   if (/^h[1-6]$/.test(name) || attributes.role === 'heading') return 'heading';
   const label = [attributes.class, attributes['epub:type'], attributes.role].join(' ');
   if (name === 'nav' && /page-list|landmarks/.test(label)) return 'unseen';
+  if (name === 'div' && attributes.class === 'nota') return 'note';
   const role = LABELS.find(([, pattern]) => pattern.test(label))?.[0] ?? 'plain';
   // A paragraph styled to start a page may hold a chapter's number.
   if (role === 'counter' && name === 'p' && /break/i.test(attributes.class ?? '')) return 'plain';

@@ -84,6 +84,21 @@ describe('without contents', () => {
       `<p>Capítulo 1</p>${P}<p><b>CAPÍTULO DOS</b></p>${P}`,
       ['Capítulo 1', 'CAPÍTULO DOS'],
     ],
+    [
+      'numbers between dashes',
+      `<h2>-I-</h2><h3>Sol</h3>${P}<h2>-II-</h2><h3>Mar</h3>${P}`,
+      ['I. Sol', 'II. Mar'],
+    ],
+    [
+      'numbered names under parts',
+      `<h1>Parte 1</h1><h2>I Sol</h2>${P}<h2>II Mar</h2>${P}<h1>Parte 2</h1><h2>III Río</h2>${P}`,
+      ['Parte 1 · I Sol', 'II Mar', 'Parte 2 · III Río'],
+    ],
+    [
+      'numbers that restart in each story',
+      ['Sol', 'Luna'].map((name) => `<h1>${name}</h1><h2>I</h2>${P}<h2>II</h2>${P}`).join(''),
+      ['Sol · I', 'Sol · II', 'Luna · I', 'Luna · II'],
+    ],
     ['nothing', P + P, ['El molinero']],
   ])('chapters marked by %s', async (_name, page, titles) => {
     expect(titlesOf(await readTestEpub({ pages: { 'a.xhtml': page } }))).toEqual(titles);
@@ -102,6 +117,17 @@ test('a chapter that the contents leave out keeps its heading as its title', asy
   const { pages, nav } = listed(['Sol', 'Mar']);
   const book = await readTestEpub({ nav, pages: { ...pages, 'b.xhtml': `<h2>Epílogo</h2>${P}` } });
   expect(titlesOf(book)).toEqual(['Sol', 'Mar', 'Epílogo']);
+});
+
+test('flat contents name the story of each repeated number', async () => {
+  const book = await readTestEpub(listed(['Sol', 'I', 'II', 'Luna', 'I', 'II']));
+  expect(titlesOf(book)).toEqual(['Sol · I', 'Sol · II', 'Luna · I', 'Luna · II']);
+});
+
+test('a long book with one contents entry and no headings has a chapter per file', async () => {
+  const pages = { 'a.xhtml': P.repeat(60), 'b.xhtml': P.repeat(60) };
+  const book = await readTestEpub({ pages, ncx: [['Start', 'a.xhtml']] });
+  expect(book.chapters).toHaveLength(2);
 });
 
 test('a page outside the reading order comes last', async () => {
@@ -134,6 +160,12 @@ describe('where the book opens', () => {
     expect(opening(book)).toBe('Prólogo');
   });
 
+  test('at the first story of a collection in which a later story has chapters', async () => {
+    const titles = ['Sol', 'Luna', 'I', 'II', 'Mar', 'Río', 'Monte', 'Valle', 'Nube'];
+    const page = titles.map((title) => `<h2>${title}</h2>${P.repeat(12)}`).join('');
+    expect(opening(await readTestEpub({ pages: { 'a.xhtml': page } }))).toBe('Sol');
+  });
+
   test('after pages that the contents do not list', async () => {
     const { pages, nav } = listed(['Sol', 'Mar']);
     expect(
@@ -143,7 +175,7 @@ describe('where the book opens', () => {
 
   test("between Project Gutenberg's header and its licence", async () => {
     const mark = (edge) => `<p>*** ${edge} OF THE PROJECT GUTENBERG EBOOK ***</p>`;
-    const page = `<p>Free to all.</p>${mark('START')}<h2>Sol</h2>${P}${mark('END')}<h2>Terms</h2><p>Few.</p>`;
+    const page = `<p>Free to all.</p>${mark('START')}<p>Produced by many.</p><h2>Sol</h2>${P}${mark('END')}<h2>Terms</h2><p>Few.</p>`;
     const book = await readTestEpub({ pages: { 'a.xhtml': page } });
     expect(titlesOf(book)).toEqual(['About this edition', 'Sol', 'Licence']);
     expect(textsOf(book)[book.firstStoryChapter]).toEqual(['Sol', PROSE]);

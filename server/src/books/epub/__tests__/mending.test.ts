@@ -94,6 +94,11 @@ describe('a note', () => {
       ['De agua.', 'Ya no existe.'],
     ],
     [
+      'in a div of the class nota',
+      '<div class="nota"><p id="n1">[1] De agua.</p><p>Ya no existe.</p></div>',
+      ['[1] De agua.', 'Ya no existe.'],
+    ],
+    [
       'known only by its link',
       '<p id="n1">[1] De agua. <a href="a.xhtml">&lt;&lt;</a></p>',
       ['[1] De agua.'],

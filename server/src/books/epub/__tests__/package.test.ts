@@ -58,6 +58,8 @@ describe('finding the text', () => {
       'a charset in a meta tag',
       Buffer.from('<meta charset="windows-1252"><p>cigüeña</p>', 'latin1'),
     ],
+    ['UTF-8 with a stale meta tag', Buffer.from('<meta charset="iso-8859-1"><p>cigüeña</p>')],
+    ['undeclared ISO-8859-1', Buffer.from('<p>cigüeña</p>', 'latin1')],
     ['UTF-16 with a BOM', Buffer.from('\ufeff<p>cigüeña</p>', 'utf16le')],
   ])('%s', async (_name, page) => {
     expect(textsOf(await readTestEpub({ pages: { 'a.xhtml': page } }))).toEqual([['cigüeña']]);
@@ -174,6 +176,11 @@ describe('refusals', () => {
       'too many tags',
       'too-complex',
       () => ({ pages: { 'a.xhtml': '<p>'.repeat(LIMITS.textTags) } }),
+    ],
+    [
+      'too many chapters',
+      'too-complex',
+      () => ({ pages: { 'a.xhtml': '<h1>Sol</h1><p>Sale.</p>'.repeat(LIMITS.chapters + 1) } }),
     ],
     [
       'a chapter nested too deep',

@@ -105,6 +105,11 @@ describe('marks', () => {
       'ventana',
     ],
     [
+      'the numbers of blank pages',
+      '<p>Fin.<span class="pagenum">[Pg 26]<br/><a id="p27"></a>[Pg 27]</span></p>',
+      'Fin.',
+    ],
+    [
       'text in a page break',
       '<p class="pagebreak">II</p><div class="pagebreak">Fin.</div>',
       'II',
