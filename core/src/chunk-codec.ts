@@ -59,9 +59,21 @@ function plainSpans(text: string): number[] {
 }
 
 function packSpans({ text, tokens }: Sentence): number[] | 0 {
-  const [spans, plain] = [spansOf(tokens), plainSpans(text)];
-  const isPlain = spans.length === plain.length && spans.every((span, at) => span === plain[at]);
-  return isPlain ? 0 : spans;
+  const plainWords = text.match(PLAIN_WORD) ?? [];
+  const isPlain =
+    plainWords.length === tokens.length &&
+    tokens.every(({ surface }, index) => surface === plainWords[index]);
+  return isPlain ? 0 : spansOf(tokens);
+}
+
+function isSameAnalysis(a: Analysis, b: Analysis): boolean {
+  return (
+    a.lemma === b.lemma &&
+    a.pos === b.pos &&
+    a.form === b.form &&
+    a.sense === b.sense &&
+    a.band === b.band
+  );
 }
 
 function patternOf(word: string, { lemma, pos, form, sense }: Analysis): Pattern {
@@ -73,7 +85,7 @@ function patternOf(word: string, { lemma, pos, form, sense }: Analysis): Pattern
 export function packChunk(blocks: Block[]): PackedChunk {
   const patterns: Pattern[] = [];
   const patternCodes = new Map<string, number>();
-  const lastCodes = new Map<string, [code: number, band: number]>();
+  const lastAnalyses = new Map<string, Analysis>();
 
   function codeOf(pattern: Pattern): number {
     const key = pattern.join('\t');
@@ -86,14 +98,12 @@ export function packChunk(blocks: Block[]): PackedChunk {
     const codes: number[] = [];
     for (const token of sentence.tokens) {
       const word = token.surface.toLowerCase();
-      const code = codeOf(patternOf(word, token));
-      const band = (token.band ?? -1) + 1;
-      const last = lastCodes.get(word);
-      if (last?.[0] === code && last[1] === band) {
+      const previous = lastAnalyses.get(word);
+      if (previous && isSameAnalysis(previous, token)) {
         codes.push(0);
       } else {
-        codes.push(code, band);
-        lastCodes.set(word, [code, band]);
+        codes.push(codeOf(patternOf(word, token)), (token.band ?? -1) + 1);
+        lastAnalyses.set(word, token);
       }
     }
     const packed: PackedSentence = [

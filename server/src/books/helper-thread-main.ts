@@ -1,3 +1,5 @@
+import { constants, getPriority, setPriority } from 'node:os';
+
 import { Piscina } from 'piscina';
 
 import { createLogger } from '../logger';
@@ -5,10 +7,13 @@ import type { ContentSettings } from '../settings';
 import { loadSpanish } from '../spanish/load';
 import { analyzeBatch, type BatchAnalyzer } from './batches';
 
+// An API process on the same machine gets the CPU first. On Linux this affects only this thread.
+setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
+
 // The worker itself has downloaded whatever can be had.
 const settings: ContentSettings = { ...Piscina.workerData, CONTENT_DOWNLOADS: false };
-const spanish = loadSpanish({ settings, logger: createLogger({ LOG_LEVEL: 'error' }) });
+const spanish = await loadSpanish({ settings, logger: createLogger({ LOG_LEVEL: 'error' }) });
 
-export const analysisVersion = async () => (await spanish).version;
+export const analysisVersion = () => spanish.version;
 
-export const analyze: BatchAnalyzer = async (batch) => analyzeBatch(batch, await spanish);
+export const analyze: BatchAnalyzer = (batch) => analyzeBatch(batch, spanish);

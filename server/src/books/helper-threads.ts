@@ -1,38 +1,44 @@
-import { availableParallelism } from 'node:os';
-
-import { HOUR_MS } from '@glosa/core/time';
 import { Piscina } from 'piscina';
 
 import type { ContentContext } from '../content/pinned-files';
 import { WITH_TYPESCRIPT } from '../threads/typescript';
 import type { BatchAnalyzer } from './batches';
 
-/** One core is the worker's own, and one is left to the API. Each thread holds the dictionaries. */
-const SPARE_CORES = Math.max(0, Math.min(3, availableParallelism() - 2));
+/** With a second batch queued, a thread never waits for the busy main thread to send the next. */
+const BATCHES_PER_THREAD = 2;
 
 export type HelperThreads = ReturnType<typeof createHelperThreads>;
 
-/** Threads that share the analysis of long books. They start when first asked, and end when idle. */
-export function createHelperThreads({ settings, logger }: ContentContext, count = SPARE_CORES) {
+/**
+ * Starts `threadCount` threads that share the analysis of long books. They load the dictionaries at
+ * once, because that takes about as long as analysing a novel.
+ */
+export function createHelperThreads({ settings, logger }: ContentContext, threadCount: number) {
   const options = {
     filename: new URL('helper-thread-main.ts', import.meta.url).href,
     execArgv: WITH_TYPESCRIPT,
     workerData: settings,
-    minThreads: 0,
+    minThreads: 1,
     maxThreads: 1,
-    idleTimeout: HOUR_MS,
+    concurrentTasksPerWorker: BATCHES_PER_THREAD,
   };
-  const report = (err: unknown) => logger.warn({ err }, 'A helper thread stopped');
-  const threads = Array.from({ length: count }, () => new Piscina(options).on('error', report));
+  const logFailure = (err: unknown) => logger.warn({ err }, 'A helper thread stopped');
+  const threads = Array.from({ length: threadCount }, () =>
+    new Piscina(options).on('error', logFailure),
+  );
 
-  async function enlist(thread: Piscina, version: string): Promise<BatchAnalyzer | null> {
-    const loaded: unknown = await thread.run(null, { name: 'analysisVersion' }).catch(report);
+  async function getAnalyzer(thread: Piscina, version: string): Promise<BatchAnalyzer | null> {
+    const loaded: unknown = await thread.run(null, { name: 'analysisVersion' }).catch(logFailure);
     return loaded === version ? (batch) => thread.run(batch, { name: 'analyze' }) : null;
   }
 
   return {
     /** A thread helps only when its dictionaries are those of `version`. */
-    enlist: (version: string) => threads.map((thread) => enlist(thread, version)),
+    enlist: (version: string) =>
+      threads.flatMap((thread) => {
+        const analyzer = getAnalyzer(thread, version);
+        return Array.from({ length: BATCHES_PER_THREAD }, () => analyzer);
+      }),
     stop: async () => void (await Promise.all(threads.map((thread) => thread.destroy()))),
   };
 }

@@ -1,7 +1,7 @@
 import type { Transaction } from 'sequelize';
 import { z } from 'zod';
 
-import { createHelperThreads } from '../books/helper-threads';
+import { createHelperThreads, type HelperThreads } from '../books/helper-threads';
 import type { WorkerContext } from '../context';
 import type { Database } from '../db/database';
 import { enqueue, type Jobs } from '../jobs/queue';
@@ -18,14 +18,28 @@ export function enqueueImport(db: Database, id: string, transaction: Transaction
   );
 }
 
+/** Waits for `context.spanish`, so that the dictionary files are downloaded before threads read them. */
+async function startHelperThreads(context: WorkerContext): Promise<HelperThreads> {
+  const { version } = await context.spanish;
+  const threadCount = context.settings.ANALYSIS_THREADS;
+  const threads = createHelperThreads(context, threadCount);
+  void Promise.all(threads.enlist(version)).then(() =>
+    context.logger.info({ threadCount }, 'The analysis threads have started'),
+  );
+  return threads;
+}
+
 export function importJobs(context: WorkerContext): Jobs {
-  const threads = createHelperThreads(context);
+  const startingThreads = startHelperThreads(context);
   return {
     // A short story need not wait for someone else's long novel.
     concurrency: 2,
-    onStop: threads.stop,
+    onStop: async () => (await startingThreads).stop(),
     tasks: {
-      [TASK]: (payload) => processImport({ ...context, threads }, payloadSchema.parse(payload).id),
+      async [TASK](payload) {
+        const threads = await startingThreads;
+        await processImport({ ...context, threads }, payloadSchema.parse(payload).id);
+      },
     },
   };
 }
