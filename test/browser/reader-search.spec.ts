@@ -9,7 +9,8 @@ import { openTestBook } from './support/test-book';
 const CHAPTERS = ['Ana quiere ir al pueblo.', 'Ayer fue al mercado.', 'Siempre iba al río.'];
 const ALL_MATCHES = [/quiere ir/, /Ayer fue/, /Siempre iba/];
 
-const getMatchRows = (page) => page.getByTestId('search-matches').getByRole('button');
+const getMatchRows = (page) =>
+  page.getByTestId('search-matches').getByRole('button', { name: /%/ });
 
 async function searchBook(page, query) {
   await button(page, 'Search in this book').click();

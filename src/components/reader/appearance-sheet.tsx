@@ -68,7 +68,6 @@ export function AppearanceSheet({ onClose, overPage }: AppearanceSheetProps) {
       />
       <ThemeChoice value={theme} onChange={(chosen) => change({ theme: chosen })} />
       <SwitchRow
-        icon="format-underline"
         label={t('underlineSavedWords')}
         value={settings.underlineSavedWords}
         onChange={(underlineSavedWords) => change({ underlineSavedWords })}

@@ -37,8 +37,7 @@ function NarrationMark({ page, reading }: MarkProps) {
 }
 
 function SearchMark({ page, reading }: MarkProps) {
-  const selection = useStore(reading.search.selection);
-  const match = selection?.matches[selection.index];
+  const match = useStore(reading.search.selectedMatch);
   if (!match) return null;
   return (
     <Highlight testID="search-mark" boxes={boxesBetween(page.lines, match.start, match.end)} />
@@ -48,7 +47,8 @@ function SearchMark({ page, reading }: MarkProps) {
 /** Marks the word that a link opened the book at, until the first move. */
 function LinkMark({ page, reading: { session, linkedPosition } }: MarkProps) {
   const hasMoved = useStoreSelector(session.lastMove, (move) => move !== null);
-  if (hasMoved || linkedPosition === undefined) return null;
+  // A link to position 0 restarts the book, and refers to no word.
+  if (hasMoved || linkedPosition === undefined || linkedPosition === 0) return null;
   const word = findWordAtPosition(page, linkedPosition);
   return word && <Highlight testID="link-mark" boxes={wordBoxes(page, word)} />;
 }

@@ -4,19 +4,23 @@ import { AppText } from '@/components/ui/app-text';
 import { IconButton } from '@/components/ui/icon-button';
 import { Fill } from '@/components/ui/row';
 import type { ReaderActions } from '@/hooks/reader/use-reader-actions';
+import { useSearchResults } from '@/hooks/reader/use-search-results';
 import { useBackButton } from '@/hooks/use-back-button';
-import type { SearchSelection } from '@/services/search/book-search';
+import type { BookSearch } from '@/services/search/book-search';
 
 import { BAR_TEXT_PROPS } from './dimensions';
 import { TextLink } from './text-link';
 
-type MatchBarProps = { selection: SearchSelection; actions: ReaderActions; onClose(): void };
+type MatchBarProps = { search: BookSearch; actions: ReaderActions };
 
 /** Steps through search matches on the page, in place of the header's title and buttons. */
-export function MatchBar({ selection, actions, onClose }: MatchBarProps) {
+export function MatchBar({ search, actions }: MatchBarProps) {
   const { t } = useTranslation('reader', { keyPrefix: 'search' });
-  const { query, matches, index } = selection;
-  useBackButton(onClose);
+  const { query, matches, selectedIndex } = useSearchResults(search);
+  const previous = matches[selectedIndex - 1];
+  const next = matches[selectedIndex + 1];
+  const endSearch = () => search.selectedMatch.set(null);
+  useBackButton(endSearch);
   return (
     <>
       <Fill>
@@ -25,19 +29,19 @@ export function MatchBar({ selection, actions, onClose }: MatchBarProps) {
       <IconButton
         icon="chevron-left"
         label={t('previous')}
-        disabled={index === 0}
-        onPress={() => actions.showMatch({ ...selection, index: index - 1 })}
+        disabled={!previous}
+        onPress={() => previous && actions.showMatch(previous)}
       />
       <AppText aria-live="polite" variant="caption" color="textSecondary" {...BAR_TEXT_PROPS}>
-        {t('position', { number: index + 1, total: matches.length })}
+        {t('position', { number: selectedIndex + 1, total: matches.length })}
       </AppText>
       <IconButton
         icon="chevron-right"
         label={t('next')}
-        disabled={index === matches.length - 1}
-        onPress={() => actions.showMatch({ ...selection, index: index + 1 })}
+        disabled={!next}
+        onPress={() => next && actions.showMatch(next)}
       />
-      <IconButton icon="close" color="textSecondary" label={t('end')} onPress={onClose} />
+      <IconButton icon="close" color="textSecondary" label={t('end')} onPress={endSearch} />
     </>
   );
 }

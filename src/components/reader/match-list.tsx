@@ -1,4 +1,5 @@
 import { indexAtPlace, type BookOutline } from '@glosa/core/book';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 
@@ -57,11 +58,12 @@ type MatchListProps = {
   outline: BookOutline;
   matches: SearchMatch[];
   initialIndex: number;
-  onChoose(index: number): void;
+  footer: ReactElement | null;
+  onChoose(match: SearchMatch): void;
 };
 
 /** Rows have a fixed height, so the list opens at `initialIndex` without measuring earlier rows. */
-export function MatchList({ outline, matches, initialIndex, onChoose }: MatchListProps) {
+export function MatchList({ outline, matches, initialIndex, footer, onChoose }: MatchListProps) {
   const { width, fontScale } = useWindowDimensions();
   const textScale = Math.min(Math.max(1, fontScale), MAX_FONT_SCALE);
   const rowHeight = ROW_HEIGHT * textScale;
@@ -71,17 +73,19 @@ export function MatchList({ outline, matches, initialIndex, onChoose }: MatchLis
       testID="search-matches"
       data={matches}
       keyExtractor={(match) => String(match.start)}
-      renderItem={({ item, index }) => (
+      renderItem={({ item }) => (
         <MatchRow
           outline={outline}
           match={item}
           height={rowHeight}
           contextLength={contextLength}
-          onPress={() => onChoose(index)}
+          onPress={() => onChoose(item)}
         />
       )}
       getItemLayout={(_, index) => ({ index, length: rowHeight, offset: rowHeight * index })}
       initialScrollIndex={initialIndex}
+      ListFooterComponent={footer}
+      ListFooterComponentStyle={styles.footer}
       windowSize={5}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
@@ -91,4 +95,5 @@ export function MatchList({ outline, matches, initialIndex, onChoose }: MatchLis
 
 const styles = StyleSheet.create({
   row: { marginHorizontal: Space.lg, justifyContent: 'center', gap: Space.xs, borderTopWidth: 1 },
+  footer: { padding: Space.lg },
 });

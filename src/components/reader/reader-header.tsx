@@ -19,7 +19,7 @@ export function ReaderHeader({ reading: { session, search }, actions }: ReaderHe
   const { t } = useTranslation(['reader', 'common']);
   const navigation = useRootNavigation();
   const isLoaded = useStoreSelector(session.state, ({ view }) => view !== null);
-  const selection = useStore(search.selection);
+  const showsMatch = useStore(search.selectedMatch) !== null;
   return (
     <Row style={styles.header}>
       <IconButton
@@ -28,14 +28,8 @@ export function ReaderHeader({ reading: { session, search }, actions }: ReaderHe
         label={t('common:back')}
         onPress={() => navigation.goBack()}
       />
-      {selection && (
-        <MatchBar
-          selection={selection}
-          actions={actions}
-          onClose={() => search.selection.set(null)}
-        />
-      )}
-      {isLoaded && !selection && (
+      {showsMatch && <MatchBar search={search} actions={actions} />}
+      {isLoaded && !showsMatch && (
         <>
           <RunningTitle session={session} />
           <IconButton

@@ -12,6 +12,9 @@ import { showFailure } from '@/services/failure';
 
 import { FloatingCard } from './floating-card';
 
+/** With larger text the hint would cover the words that it asks the user to tap. */
+const MAX_FONT_SCALE = 1.4;
+
 /** Shown until the reader first touches a page. */
 export function ReadingHint() {
   const { t } = useTranslation('reader', { keyPrefix: 'hint' });
@@ -22,8 +25,10 @@ export function ReadingHint() {
       <Row style={styles.lesson}>
         <Icon name="gesture-tap" color="accent" size={28} />
         <Fill>
-          <AppText variant="smallStrong">{t('tap')}</AppText>
-          <AppText variant="small" color="textSecondary">
+          <AppText variant="smallStrong" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {t('tap')}
+          </AppText>
+          <AppText variant="small" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {t('hold')}
           </AppText>
         </Fill>

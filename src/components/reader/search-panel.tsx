@@ -1,4 +1,5 @@
 import type { BookOutline } from '@glosa/core/book';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,10 +13,11 @@ import { Screen, ScreenBody } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
 import { EmptyState } from '@/components/ui/states';
 import { Space } from '@/constants/theme';
-import { useBookSearch } from '@/hooks/reader/use-book-search';
 import type { ReaderActions } from '@/hooks/reader/use-reader-actions';
+import { useSearchResults } from '@/hooks/reader/use-search-results';
 import { useBackButton } from '@/hooks/use-back-button';
 import { useGate } from '@/hooks/use-gate';
+import { useAccount } from '@/hooks/use-services';
 import { useStore } from '@/hooks/use-store';
 import type { BookSearch } from '@/services/search/book-search';
 
@@ -28,21 +30,23 @@ export function SearchPanel({ search, outline, actions }: SearchPanelProps) {
   const { t } = useTranslation(['reader', 'common']);
   const gate = useGate();
   const input = useStore(search.query);
-  const selection = useStore(search.selection);
-  const { query, matches, filter, indexedPercent, omission, retry } = useBookSearch(
-    search,
-    outline,
-  );
+  const { mode } = useAccount();
+  const { query, matches, filter, selectedIndex, indexedPercent, omission } =
+    useSearchResults(search);
   useBackButton(actions.close);
+  // `mode` is a dependency because signing in unlocks more chapters.
+  useEffect(() => void search.indexBook(outline), [search, outline, mode]);
 
   const isIndexing = indexedPercent < 100;
   const hasQuery = query.trim() !== '';
   const emptyState = hasQuery ? 'noMatches' : 'intro';
-  const isSelectedList = selection?.query === query && selection.matches.length === matches.length;
   const omissionActions = {
     'needs-account': { label: t('search.signIn'), onPress: () => gate.requireAccount('read-on') },
-    unavailable: { label: t('common:retry'), onPress: retry },
+    unavailable: { label: t('common:retry'), onPress: () => search.indexBook(outline) },
   };
+  const omissionBanner = omission && (
+    <Banner message={t(`search.omission.${omission}`)} action={omissionActions[omission]} />
+  );
 
   return (
     <View
@@ -56,7 +60,7 @@ export function SearchPanel({ search, outline, actions }: SearchPanelProps) {
           <IconButton icon="arrow-left" label={t('search.close')} onPress={actions.close} />
           <Fill>
             <SearchField
-              autoFocus={selection === null}
+              autoFocus={matches.length === 0}
               label={t('search.title')}
               value={input}
               onChangeText={search.setQuery}
@@ -67,9 +71,6 @@ export function SearchPanel({ search, outline, actions }: SearchPanelProps) {
           {isIndexing && hasQuery && (
             <ProgressBar percent={indexedPercent} label={t('search.progress')} />
           )}
-          {omission && hasQuery && (
-            <Banner message={t(`search.omission.${omission}`)} action={omissionActions[omission]} />
-          )}
           {filter && (
             <Choice
               label={t('search.forms')}
@@ -78,7 +79,7 @@ export function SearchPanel({ search, outline, actions }: SearchPanelProps) {
                 { value: true, label: t('search.exactForm', { total: filter.exactCount }) },
               ]}
               value={filter.exactOnly}
-              onChange={search.exactOnly.set}
+              onChange={search.setExactOnly}
             />
           )}
           {!filter && matches.length > 0 && (
@@ -92,12 +93,14 @@ export function SearchPanel({ search, outline, actions }: SearchPanelProps) {
             key={`${query} ${filter?.exactOnly ?? false}`}
             outline={outline}
             matches={matches}
-            initialIndex={isSelectedList ? selection.index : 0}
-            onChoose={(index) => actions.showMatch({ query, matches, index })}
+            initialIndex={selectedIndex}
+            footer={omissionBanner}
+            onChoose={actions.showMatch}
           />
         )}
         {matches.length === 0 && !(hasQuery && isIndexing) && (
           <ScreenBody>
+            {hasQuery && omissionBanner}
             <EmptyState
               icon="magnify"
               title={t(`search.${emptyState}.title`)}

@@ -1,9 +1,10 @@
 import { SETTING_RANGES, steppedValue, type RangedSetting } from '@glosa/core/reader-settings';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Icon, type IconName } from '@/components/ui/icon';
-import { Fill, Row } from '@/components/ui/row';
+import { Row } from '@/components/ui/row';
 import { Stepper } from '@/components/ui/stepper';
 
 type SettingStepperProps = {
@@ -17,11 +18,9 @@ export function SettingStepper({ setting, icon, value, onChange }: SettingSteppe
   const { t } = useTranslation('reader', { keyPrefix: 'appearance' });
   const { min, max, decimals } = SETTING_RANGES[setting];
   return (
-    <Row>
+    <Row wrap>
       <Icon name={icon} />
-      <Fill>
-        <AppText>{t(setting)}</AppText>
-      </Fill>
+      <AppText style={styles.label}>{t(setting)}</AppText>
       <Stepper
         label={t(setting)}
         value={value.toFixed(decimals)}
@@ -32,3 +31,6 @@ export function SettingStepper({ setting, icon, value, onChange }: SettingSteppe
     </Row>
   );
 }
+
+// The label never shrinks, so with large text the stepper wraps below it.
+const styles = StyleSheet.create({ label: { flexGrow: 1 } });

@@ -21,6 +21,12 @@ export function TextLink({ icon, label, onPress }: TextLinkProps) {
 }
 
 const styles = StyleSheet.create({
-  link: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: Space.sm },
+  link: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexShrink: 1,
+    gap: 6,
+    paddingRight: Space.xs,
+  },
   label: { flexShrink: 1 },
 });

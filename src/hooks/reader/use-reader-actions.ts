@@ -6,7 +6,7 @@ import { showFailure } from '@/services/failure';
 import type { Outcome } from '@/services/reading/page-display';
 import type { Reading } from '@/services/reading/reading';
 import type { Direction } from '@/services/reading/session';
-import type { SearchSelection } from '@/services/search/book-search';
+import type { SearchMatch } from '@/services/search/word-index';
 import { showToast } from '@/stores/toast-store';
 
 import { useGate } from '../use-gate';
@@ -22,7 +22,7 @@ export type ReaderActions = {
   jumpTo(place: number): void;
   jumpBack(): void;
   translate(word: WordInSentence): void;
-  showMatch(selection: SearchSelection): void;
+  showMatch(match: SearchMatch): void;
   listen(): void;
   stopListening(): void;
   open(panel: Panel): void;
@@ -41,17 +41,14 @@ export function useReaderActions({ session, taps, narrator, search }: Reading) {
     setPanel(next);
   }
 
-  /** `selection` is the search match that `move` leads to. Any other move ends the search. */
-  async function attemptMove(
-    move: () => Promise<Outcome>,
-    selection: SearchSelection | null = null,
-  ) {
+  /** `match` is the search match that `move` leads to. Any other move ends the search. */
+  async function attemptMove(move: () => Promise<Outcome>, match: SearchMatch | null = null) {
     let outcome = await move();
     if (outcome === 'needs-account' && (await gate.requireAccount('read-on'))) {
       outcome = await move();
     }
     if (outcome === 'shown') {
-      search.selection.set(selection);
+      search.selectedMatch.set(match);
     } else if (outcome !== 'ignored' && outcome !== 'needs-account') {
       showToast(t(`problem.${outcome}.message`));
     }
@@ -65,22 +62,21 @@ export function useReaderActions({ session, taps, narrator, search }: Reading) {
   }
 
   /** Narration is closed first, because its panel would hide the footer's return link. */
-  function jumpTo(position: number, selection?: SearchSelection) {
+  function jumpTo(position: number, match?: SearchMatch) {
     narrator.close();
-    void attemptMove(() => session.jumpTo(position), selection);
+    void attemptMove(() => session.jumpTo(position), match);
   }
 
-  function showMatch(selection: SearchSelection) {
-    const match = selection.matches[selection.index];
+  function showMatch(match: SearchMatch) {
     open(null);
-    if (match) jumpTo(match.start, selection);
+    jumpTo(match.start, match);
   }
 
   /** A new narration starts at the tapped word's sentence, if there is one. */
   function listen() {
     const tapped = narrator.active.get() ? null : taps.tapped.get();
     open(null);
-    search.selection.set(null);
+    search.selectedMatch.set(null);
     narrator.play(tapped ? placeOf(tapped.word.sentence) : undefined);
   }
 

@@ -51,12 +51,15 @@ export function wordBoxes(page: Page, word: WordInSentence): Box[] {
   });
 }
 
-/** Returns how far `page` must move up for `boxes` to clear a sheet, keeping the first in view. */
-export function getLiftDistance({ format: { column } }: Page, boxes: Box[]): number {
+/** Returns how far `page` must move up, in whole lines, for `boxes` to clear a sheet. */
+export function getLiftDistance({ format: { column }, lines }: Page, boxes: Box[]): number {
   const [first, last] = [boxes.at(0), boxes.at(-1)];
   if (!first || !last) return 0;
   const coveredHeight = last.y + last.height - UNCOVERED_FRACTION * column.height;
-  return Math.max(0, Math.min(coveredHeight, first.y - column.y));
+  if (coveredHeight <= 0) return 0;
+  // A sentence that is too tall to clear the sheet keeps its first line in view.
+  const distances = lines.filter(({ y }) => y <= first.y).map(({ y }) => y - column.y);
+  return distances.find((distance) => distance >= coveredHeight) ?? distances.at(-1) ?? 0;
 }
 
 type Underline = Point & { width: number };

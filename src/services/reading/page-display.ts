@@ -52,10 +52,13 @@ export function createPageDisplay({ bookId, account, openAt, reportError }: Disp
   let format: PageFormat | undefined;
   let requests = 0;
 
-  function prefetchAround({ book, page }: PageView): void {
+  function prefetchAdjacentChunks(): void {
+    const { view } = state.get();
+    if (!view) return;
+    const { book, page } = view;
     const { chunks } = book.outline;
-    const here = indexAtPlace(chunks, page.start);
-    for (const index of [here + 1, here - 1]) {
+    const currentIndex = indexAtPlace(chunks, page.start);
+    for (const index of [currentIndex + 1, currentIndex - 1]) {
       const chunk = chunks[index];
       if (!chunk || requiresAccount(account.get().mode, book.outline, chunk.place)) continue;
       // A failure is met again, and reported, if the reader gets there.
@@ -68,7 +71,7 @@ export function createPageDisplay({ bookId, account, openAt, reportError }: Disp
 
   function present(view: PageView, changes?: Partial<ReadingState>): void {
     update({ view, ...changes });
-    setTimeout(() => state.get().view === view && prefetchAround(view), PREFETCH_DELAY_MS);
+    setTimeout(prefetchAdjacentChunks, PREFETCH_DELAY_MS);
     void reflow(view);
   }
 

@@ -48,6 +48,7 @@ export function createReading(
       keepPosition(session, account, { atChosenPlace: place !== undefined }),
       closeBubbleWithItsPage(),
       narrator.start(),
+      search.cancelIndexing,
       recordReading({ session, taps, speaking: narrator.speaking, account, clock: device.clock }),
       online.subscribe(() => {
         if (online.get() && session.state.get().problem === 'offline') void session.retry();

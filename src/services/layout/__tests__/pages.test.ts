@@ -1,6 +1,6 @@
 import { describe, expect, test, vi } from 'vitest';
 
-import { sentenceBoxes, textsOf, wordAt, wordBoxes, wordsOn } from '../geometry';
+import { getLiftDistance, sentenceBoxes, textsOf, wordAt, wordBoxes, wordsOn } from '../geometry';
 import { sentencesOn } from '../page';
 import { createPager } from '../pager';
 import { paragraphs, sampleBook, sampleFormat } from './sample-book';
@@ -123,5 +123,20 @@ describe('touches', () => {
     echo.word.sentence.expressions.push({ tokens: [1, 3, 4] });
     const width = expect.closeTo(menos.box.x + menos.box.width - de.box.x);
     expect(wordBoxes(page, menos.word)).toEqual([echo.box, { ...de.box, width }]);
+  });
+});
+
+describe('getLiftDistance', () => {
+  test('moves the last sentence of a page into its top third', async () => {
+    const page = await firstPage(paragraphs(30));
+    const boxes = sentenceBoxes(page, sentencesOn(page).at(-1));
+    const liftedBottom = boxes.at(-1).y + boxes.at(-1).height - getLiftDistance(page, boxes);
+    expect(liftedBottom).toBeLessThan(page.format.column.height / 3);
+  });
+
+  test('keeps the first line of a tall sentence on the page', async () => {
+    const page = await firstPage(['Uno.', 'muy '.repeat(200).trim()]);
+    const boxes = sentenceBoxes(page, sentencesOn(page)[1]);
+    expect(getLiftDistance(page, boxes)).toBe(page.format.body.lineHeight);
   });
 });

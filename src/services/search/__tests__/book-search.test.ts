@@ -18,7 +18,7 @@ function setUpSearch(accountOptions?) {
   return {
     search,
     loadChunk: account.books.chunk,
-    indexBook: (signal = new AbortController().signal) => search.indexBook(BOOK.outline, signal),
+    indexBook: () => search.indexBook(BOOK.outline),
     getMatchedSentences: () => search.results.get().matches.map(({ sentence }) => sentence.text),
   };
 }
@@ -37,11 +37,10 @@ test('loads each chunk only once', async () => {
   expect(loadChunk).toHaveBeenCalledTimes(BOOK.chunks.length);
 });
 
-test('stops loading when aborted', async () => {
-  const { indexBook, loadChunk } = setUpSearch();
-  const controller = new AbortController();
-  const indexing = indexBook(controller.signal);
-  controller.abort();
+test('stops loading when cancelled', async () => {
+  const { search, indexBook, loadChunk } = setUpSearch();
+  const indexing = indexBook();
+  search.cancelIndexing();
   await indexing;
   expect(loadChunk).toHaveBeenCalledOnce();
 });
