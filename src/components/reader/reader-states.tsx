@@ -1,10 +1,8 @@
-import type { LibraryItem } from '@glosa/core/library';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
-import { BackHeader } from '@/components/ui/headers';
 import type { IconName } from '@/components/ui/icon';
-import { Screen, ScreenBody } from '@/components/ui/screen';
+import { ScreenBody } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
 import { useRootNavigation } from '@/hooks/use-root-navigation';
 import type { Problem } from '@/services/reading/problem';
@@ -36,23 +34,5 @@ export function ProblemState({ problem, onRetry }: { problem: Problem; onRetry()
         {mayPass ? <Button label={t('common:retry')} onPress={onRetry} /> : <CatalogButton />}
       </EmptyState>
     </ScreenBody>
-  );
-}
-
-/** An import that is still being prepared, or that could not be. */
-export function UnreadyBook({ item }: { item: LibraryItem }) {
-  const { t } = useTranslation('reader');
-  const state = item.status === 'failed' ? 'unprepared' : 'preparing';
-  return (
-    <Screen>
-      <BackHeader title={item.title} />
-      <ScreenBody>
-        <EmptyState
-          icon={state === 'preparing' ? 'progress-clock' : 'alert-circle-outline'}
-          title={t(`${state}.title`)}
-          message={t(`${state}.message`)}
-        />
-      </ScreenBody>
-    </Screen>
   );
 }
