@@ -9,6 +9,7 @@ import { authRoutes } from './auth/routes';
 import { bookRoutes } from './books/routes';
 import { catalogRoutes } from './catalog/routes';
 import type { ApiContext } from './context';
+import { disableCaching } from './http/cache-control';
 import { answerErrors, notFound } from './http/errors';
 import { logRequests } from './http/request-log';
 import { importRoutes } from './imports/routes';
@@ -37,6 +38,7 @@ export function createApp(context: ApiContext): Express {
   app.set('trust proxy', settings.TRUSTED_PROXIES);
 
   app.use(logRequests(logger));
+  app.use(disableCaching);
   app.use(
     helmet({
       // The sign-in window reports to its opener, and covers load from another origin.
@@ -49,6 +51,7 @@ export function createApp(context: ApiContext): Express {
   app.use(express.json({ limit: '1mb' }));
   app.use(identifyUser(context));
 
+  app.get('/live', (_request, response) => void response.status(204).end());
   app.get('/health', async (_request, response) => {
     await db.sequelize.authenticate();
     response.json({ status: 'ok' });

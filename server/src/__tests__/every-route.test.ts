@@ -4,14 +4,14 @@ import { catalogItem } from '@glosa/core/library';
 import { afterAll, describe, expect, test } from 'vitest';
 
 import { addTestBook } from '../../../test/support/books';
+import { listRoutes } from '../../../test/support/routes';
 import { startTestApi } from '../../../test/support/test-api';
 import { seedWords, testWord } from '../../../test/support/words';
-import { createApp } from '../app';
 import { putImport } from '../library/items';
 
 /** Any route that is not named here must ask a guest to sign in. */
 const OPEN_TO_GUESTS = [
-  /^GET \/(health|account\/deleted|catalog|covers\/|conjugations\/)/,
+  /^GET \/(live|health|account\/deleted|catalog|covers\/|conjugations\/)/,
   /^GET \/books\/:id($|\/chunks)/,
   /^POST \/translate$/,
   /^(GET|POST) \/auth\//,
@@ -21,14 +21,7 @@ const PRIVATE_TEXT = 'Secreto';
 const api = await startTestApi();
 afterAll(api.stop);
 
-const routesOf = ({ stack }) =>
-  stack.flatMap(({ route, handle }) => {
-    if (handle.stack) return routesOf(handle);
-    return Object.keys(route?.methods ?? {}).flatMap((method) =>
-      [route.path].flat().map((path) => `${method.toUpperCase()} ${path}`),
-    );
-  });
-const routes = routesOf(createApp(api.context).router);
+const routes = listRoutes(api.context);
 
 const now = () => new Date(api.clock.now()).toISOString();
 const owner = await api.signUp({ premium: true });
@@ -82,6 +75,12 @@ describe.each(routes)('%s', (route) => {
   test("keeps a guest from a reader's data", async () => {
     const isOpen = OPEN_TO_GUESTS.some((pattern) => pattern.test(route));
     expect((await expectNoAccess(api.guest)) === 401).toBe(!isOpen);
+  });
+
+  test('forbids HTTP caching of its response', async () => {
+    const caller = route.startsWith('GET') ? owner : await api.signUp({ premium: true });
+    const { headers } = await callNamingOwnersData(caller.call, route);
+    expect(headers.get('cache-control')).toContain('no-store');
   });
 
   test("keeps another user from a reader's data", async () => {

@@ -41,6 +41,6 @@ export function accountRoutes(router: IRouter, context: ApiContext): void {
 
   router.get('/account/deleted', async (request, response) => {
     const { userId } = parseInput(deletionQuerySchema, request.query);
-    response.set('Cache-Control', 'no-store').json({ deleted: await wasDeleted(context, userId) });
+    response.json({ deleted: await wasDeleted(context, userId) });
   });
 }

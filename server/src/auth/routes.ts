@@ -21,9 +21,7 @@ export function authRoutes(router: IRouter, context: ApiContext): void {
       defaults: { authSubject: email, createdAt: new Date(clock.now()) },
     });
     const token = await openSession(context, user.id);
-    response
-      .set('Cache-Control', 'no-store')
-      .json({ token, user: describeUser(user, clock) } satisfies NewSession);
+    response.json({ token, user: describeUser(user, clock) } satisfies NewSession);
   });
 
   router.delete('/auth/session', async (request, response) => {

@@ -23,7 +23,7 @@ export function libraryRoutes(router: IRouter, context: ApiContext): void {
 
   router.get('/library', async (request, response) => {
     const user = await requireUser(request);
-    response.set('Cache-Control', 'no-store').json({ items: await listLibrary(context, user.id) });
+    response.json({ items: await listLibrary(context, user.id) });
   });
 
   router.post('/library', async (request, response) => {

@@ -20,7 +20,7 @@ export function syncRoutes(router: IRouter, context: ApiContext): void {
       ...(await readPage(context, user.id, since)),
       account: { ...premium, reminderTime: user.reminderTime },
     };
-    response.set('Cache-Control', 'no-store').json(page);
+    response.json(page);
   });
 
   router.put('/facts/:key', async (request, response) => {

@@ -48,6 +48,5 @@ export function sendPage(response: Response, page: Page, redirectUris: string[])
   response
     .status(page.status ?? 200)
     .set('Content-Security-Policy', `${POLICY}; form-action 'self' ${apps.join(' ')}`)
-    .set('Cache-Control', 'no-store')
     .send(renderPage(page));
 }
