@@ -26,7 +26,7 @@ export function openSignIn({ url, mails }, link = {}) {
     return {
       ...answer,
       path,
-      code: mails.at(-1)?.text.match(/\d{6}/)[0],
+      code: mails.at(-1)?.text.match(/\d{6,}/)[0],
       enter: (code, caller = call) => caller('POST', path, new URLSearchParams({ code })),
     };
   }

@@ -1,4 +1,4 @@
-import { forgetAddress } from '../auth/rate-limits';
+import { resetAddressQuotas } from '../auth/rate-limits';
 import type { ApiContext } from '../context';
 import type { UserColumns } from '../db/models/accounts';
 
@@ -15,7 +15,7 @@ const FIND_DELETION = `SELECT 1 FROM deleted_accounts WHERE id_hash = ${ID_HASH}
 
 /** Rows that name the user go by cascade. The rest know only the address, or a book. */
 export async function deleteAccount({ db }: ApiContext, user: UserColumns): Promise<void> {
-  await forgetAddress(db, user.authSubject);
+  await resetAddressQuotas(db, user.authSubject);
   await db.sequelize.transaction(async (transaction) => {
     await db.sequelize.query(REMOVE_JOBS, { bind: [user.id], transaction });
     await db.SignInAttempt.destroy({ where: { email: user.authSubject }, transaction });

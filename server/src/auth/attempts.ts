@@ -10,7 +10,6 @@ import { hashOf, randomSecret } from './secrets';
 
 type Context = Pick<WorkerContext, 'db' | 'clock'>;
 
-export const CODE_DIGITS = 6;
 export const CODE_MINUTES = 10;
 const MAX_TRIES = 5;
 const GRANT_LIFETIME_MS = 2 * MINUTE_MS;
@@ -29,13 +28,18 @@ async function removeExpired({ db, clock }: Context): Promise<void> {
   await removeExpiredCounts(db);
 }
 
-export async function startAttempt(context: Context, client: Client, email: string) {
+export async function startAttempt(
+  context: Context,
+  client: Client,
+  { email, codeLength }: { email: string; codeLength: number },
+) {
   await removeExpired(context);
   const key = randomSecret();
-  const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
+  const code = String(randomInt(10 ** codeLength)).padStart(codeLength, '0');
   await context.db.SignInAttempt.create({
     ...client,
     email,
+    codeLength,
     keyHash: hashOf(key),
     codeHash: codeHashOf(key, code),
     expiresAt: new Date(context.clock.now() + CODE_MINUTES * MINUTE_MS),
@@ -43,9 +47,9 @@ export async function startAttempt(context: Context, client: Client, email: stri
   return { key, code };
 }
 
-export async function addressOfAttempt({ db }: Context, client: Client, key: string) {
+export async function findAttempt({ db }: Context, client: Client, key: string) {
   const attempt = await db.SignInAttempt.findOne({ where: { ...client, keyHash: hashOf(key) } });
-  return attempt?.email ?? null;
+  return attempt && { email: attempt.email, codeLength: attempt.codeLength };
 }
 
 /** Each step is one conditional update, so tries at the same moment cannot get round a limit. */

@@ -1,22 +1,14 @@
-import { SIGN_IN_PATH } from '@glosa/core/auth';
+import { SIGN_IN_PATH, signInLinkSchema } from '@glosa/core/auth';
 import express, { type IRouter, type Request, type RequestHandler } from 'express';
-import { z } from 'zod';
 
 import type { ApiContext } from '../context';
-import { addressOfAttempt, type Client } from './attempts';
+import { findAttempt, type Client } from './attempts';
 import { addressPage, BAD_LINK_PAGE, codePage, FAULT_PAGE } from './pages/forms';
 import { sendPage, type Page } from './pages/page';
 import { PROBLEMS } from './pages/problems';
 import { checkCode, sendCode } from './sign-in';
 
 const CODE_PATH = '/auth/code';
-
-const linkSchema = z.object({
-  redirect_uri: z.string(),
-  state: z.string().regex(/^[ -~]{1,256}$/),
-  code_challenge: z.string().regex(/^[\w-]{43}$/),
-  code_challenge_method: z.literal('S256'),
-});
 
 type Visit = { request: Request; client: Client; state: string; query: URLSearchParams };
 type Step = (context: ApiContext, visit: Visit) => Promise<Page | { redirect: string }>;
@@ -35,13 +27,13 @@ const askForAddress: Step = async (context, { request, client, query }) => {
 
 const askForCode: Step = async (context, { request, client, state, query }) => {
   const key = textOf(request.query.attempt);
-  const email = await addressOfAttempt(context, client, key);
-  if (!email) return addressPage({ query, email: '', problem: PROBLEMS.lostAttempt });
+  const attempt = await findAttempt(context, client, key);
+  if (!attempt) return addressPage({ query, email: '', problem: PROBLEMS.lostAttempt });
   if (request.method !== 'POST')
-    return codePage({ query, email, resent: 'resent' in request.query });
+    return codePage({ query, ...attempt, resent: 'resent' in request.query });
 
-  const checked = await checkCode(context, { key, email }, textOf(request.body?.code));
-  if ('problem' in checked) return codePage({ query, email, ...checked });
+  const checked = await checkCode(context, { key, ...attempt }, textOf(request.body?.code));
+  if ('problem' in checked) return codePage({ query, ...attempt, ...checked });
   return {
     redirect: `${client.redirectUri}?${new URLSearchParams({ code: checked.grant, state })}`,
   };
@@ -51,7 +43,7 @@ function serve(context: ApiContext, step: Step): RequestHandler {
   const { SIGN_IN_REDIRECTS } = context.settings;
 
   async function answer(request: Request) {
-    const { data: link } = linkSchema.safeParse(request.query);
+    const { data: link } = signInLinkSchema.safeParse(request.query);
     if (!link || !SIGN_IN_REDIRECTS.includes(link.redirect_uri)) return BAD_LINK_PAGE;
     const client = { codeChallenge: link.code_challenge, redirectUri: link.redirect_uri };
     return step(context, { request, client, state: link.state, query: new URLSearchParams(link) });

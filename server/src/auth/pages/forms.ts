@@ -1,7 +1,7 @@
 import { SIGN_IN_PATH } from '@glosa/core/auth';
 import escape from 'escape-html';
 
-import { CODE_DIGITS, CODE_MINUTES } from '../attempts';
+import { CODE_MINUTES } from '../attempts';
 import type { Page } from './page';
 import type { Problem } from './problems';
 
@@ -33,12 +33,14 @@ export function addressPage({ query, email, problem }: Form): Page {
   };
 }
 
-export function codePage({ query, email, problem, resent }: Form & { resent?: boolean }): Page {
+type CodeForm = Form & { codeLength: number; resent?: boolean };
+
+export function codePage({ query, email, codeLength, problem, resent }: CodeForm): Page {
   return {
     title: resent ? 'A new code is on its way' : 'Check your e-mail',
     status: problem?.status,
     body: `
-      <p>We sent a ${CODE_DIGITS}-digit code to <strong>${escape(email)}</strong>. It works for ${CODE_MINUTES} minutes.</p>
+      <p>We sent a ${codeLength}-digit code to <strong>${escape(email)}</strong>. It works for ${CODE_MINUTES} minutes.</p>
       <form method="post" novalidate>
         ${field('code', 'Code', 'inputmode="numeric" autocomplete="one-time-code"', problem)}
         <button class="primary">Sign in</button>

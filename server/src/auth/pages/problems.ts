@@ -1,8 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '@glosa/core/time';
 import pluralize from 'pluralize';
 
-import { CODE_DIGITS } from '../attempts';
-
 export type Problem = { status: number; message: string };
 
 function describeWait(ms: number): string {
@@ -18,7 +16,10 @@ export const PROBLEMS = {
     message: 'We couldn’t send the e-mail. Check the address, and try again in a moment.',
   },
   lostAttempt: { status: 400, message: 'That sign-in has expired. Ask for a new code.' },
-  incompleteCode: { status: 400, message: `Enter all ${CODE_DIGITS} digits of the code.` },
+  incompleteCode: (codeLength: number) => ({
+    status: 400,
+    message: `Enter all ${codeLength} digits of the code.`,
+  }),
   deadCode: { status: 400, message: 'This code no longer works. Send yourself a new one.' },
   wrongCode: (triesLeft: number) => ({
     status: 400,

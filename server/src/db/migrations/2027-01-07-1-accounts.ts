@@ -25,6 +25,7 @@ CREATE TABLE sign_in_attempts (
   key_hash text PRIMARY KEY,
   email text NOT NULL,
   code_hash text NOT NULL,
+  code_length integer NOT NULL,
   tries integer NOT NULL DEFAULT 0,
   code_challenge text NOT NULL,
   redirect_uri text NOT NULL,

@@ -21,6 +21,7 @@ type SignInAttemptRow = Row<
     keyHash: string;
     email: string;
     codeHash: string;
+    codeLength: number;
     tries: number;
     codeChallenge: string;
     redirectUri: string;
@@ -59,6 +60,7 @@ export function defineAccountModels(sequelize: Sequelize) {
       keyHash: { type: DataTypes.TEXT, primaryKey: true },
       email: DataTypes.TEXT,
       codeHash: DataTypes.TEXT,
+      codeLength: DataTypes.INTEGER,
       tries: { type: DataTypes.INTEGER, defaultValue: 0 },
       codeChallenge: DataTypes.TEXT,
       redirectUri: DataTypes.TEXT,
