@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 import type { KeyValueStorage } from '@/types/device';
 
-import { decodeRecord, encodeRecord } from './record';
+import { decodeRecord, encodeRecord, readRows } from './record';
 
 /** No one else has an unsent change, so it is written twice and survives one damaged row. */
 const COPIES = ['unsent/a/', 'unsent/b/'];
@@ -19,14 +19,6 @@ const rowsOf = (slot: string) => COPIES.map((copy) => copy + slot);
 const inOrder = (changes: Iterable<Unsent>) =>
   [...changes].sort((a, b) => compareText(a.change.updatedAt, b.change.updatedAt));
 
-/** One unreadable row fails a whole batch, and the others are then read one by one. */
-function readRows(storage: KeyValueStorage, rows: string[]): Promise<(string | null)[]> {
-  return storage.multiGet(rows).then(
-    (pairs) => pairs.map(([, text]) => text),
-    () => Promise.all(rows.map((row) => storage.getItem(row).catch(() => null))),
-  );
-}
-
 /** The changes that the phone's copy of the server's data does not hold yet. */
 export async function openOutbox(storage: KeyValueStorage, storedKeys: readonly string[]) {
   const bySlot = new Map<string, Unsent>();
@@ -39,7 +31,7 @@ export async function openOutbox(storage: KeyValueStorage, storedKeys: readonly 
   }
 
   const rows = COPIES.flatMap((copy) => storedKeys.filter((key) => key.startsWith(copy)));
-  for (const text of rows.length > 0 ? await readRows(storage, rows) : []) {
+  for (const [, text] of rows.length > 0 ? await readRows(storage, rows) : []) {
     const unsent = decodeRecord(unsentSchema, text);
     if (unsent && !bySlot.has(unsent.slot)) hold(unsent);
   }

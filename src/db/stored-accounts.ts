@@ -3,7 +3,7 @@ import { userSchema, type User } from '@glosa/core/account';
 import type { Device } from '@/types/device';
 
 import { ACCOUNTS_FOLDER, openAccountSpace } from './account-space';
-import { storedRecord } from './record';
+import { readRows, storedRecord } from './record';
 
 /** The accounts that have data on this phone, signed in or not. */
 export function storedAccounts(device: Pick<Device, 'storage' | 'files'>) {
@@ -28,7 +28,7 @@ export function storedAccounts(device: Pick<Device, 'storage' | 'files'>) {
 
     async copyRecords(fromId: string, toId: string): Promise<void> {
       const { storage } = spaceOf(fromId);
-      const rows = await storage.multiGet(await storage.getAllKeys());
+      const rows = await readRows(storage, await storage.getAllKeys());
       await spaceOf(toId).storage.multiSet(rows.map(([key, text]) => [key, text ?? '']));
     },
   };

@@ -54,7 +54,7 @@ export const syncRequestSchema = z.object({
 });
 
 export const syncPageSchema = z.object({
-  /** Changes when the database is restored from a backup, which voids earlier revisions. */
+  /** Changes when the server has lost data: after a restore from a backup, or a corrupt row. */
   epoch: z.string(),
   /** The `since` of the next request. */
   revision: z.int(),

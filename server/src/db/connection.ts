@@ -1,3 +1,4 @@
+import type { ClientConfig } from 'pg';
 import { Sequelize } from 'sequelize';
 
 import { StartupError } from '../startup-error';
@@ -29,12 +30,16 @@ function explain(error: DriverError, url: string): StartupError {
   );
 }
 
-export async function connect(url: string, poolSize = 2): Promise<Sequelize> {
+export async function connect(
+  url: string,
+  poolSize = 2,
+  driverOptions: ClientConfig = {},
+): Promise<Sequelize> {
   const sequelize = new Sequelize(url, {
     logging: false,
     pool: { max: poolSize },
     define: { underscored: true, timestamps: false },
-    dialectOptions: { connectionTimeoutMillis: 5000 },
+    dialectOptions: { connectionTimeoutMillis: 5000, ...driverOptions },
   });
   await sequelize.authenticate().catch(async (error: DriverError) => {
     await sequelize.close();

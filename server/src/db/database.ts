@@ -1,3 +1,5 @@
+import { MINUTE_MS } from '@glosa/core/time';
+
 import type { WorkerSettings } from '../settings';
 import { connect } from './connection';
 import { defineAccountModels } from './models/accounts';
@@ -6,10 +8,20 @@ import { defineImportModels } from './models/imports';
 import { defineReaderDataModels } from './models/reader-data';
 import { defineTranslationModels } from './models/translations';
 
+/** A network partition closes no socket, so each side must time out to release what it holds. */
+const CONNECTION_TIMEOUTS = {
+  query_timeout: MINUTE_MS,
+  idle_in_transaction_session_timeout: MINUTE_MS,
+};
+
 export async function openDatabase(
   settings: Pick<WorkerSettings, 'DATABASE_URL' | 'DATABASE_POOL'>,
 ) {
-  const sequelize = await connect(settings.DATABASE_URL, settings.DATABASE_POOL);
+  const sequelize = await connect(
+    settings.DATABASE_URL,
+    settings.DATABASE_POOL,
+    CONNECTION_TIMEOUTS,
+  );
   return {
     sequelize,
     ...defineAccountModels(sequelize),

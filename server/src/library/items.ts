@@ -2,24 +2,19 @@ import type { LibraryItem } from '@glosa/core/library';
 import { importEntry, libraryRules } from '@glosa/core/sync/library-rules';
 import { Op, type Transaction } from 'sequelize';
 
-import type { WorkerContext } from '../context';
 import type { Database } from '../db/database';
-import { readEntry, soundEntries, takeTurn, writeEntry, type SyncContext } from '../sync/entries';
+import { parseEntries, readEntry, takeTurn, writeEntry, type SyncContext } from '../sync/entries';
 
 export const libraryOf = (userId: string) => ({ userId, rules: libraryRules });
 
-export async function listLibrary(
-  { db, logger }: WorkerContext,
-  userId: string,
-): Promise<LibraryItem[]> {
+export async function listLibrary({ db }: SyncContext, userId: string): Promise<LibraryItem[]> {
   const rows = await db.ReaderEntry.findAll({
     where: { userId, collection: libraryRules.name },
     order: ['key'],
     raw: true,
   });
-  return soundEntries(logger, libraryRules, rows).flatMap(
-    (entry) => libraryRules.show(entry) ?? [],
-  );
+  const entries = await parseEntries(db, libraryRules, rows);
+  return entries.flatMap((entry) => libraryRules.show(entry) ?? []);
 }
 
 /** Finds a removed item too, for as long as its removal can be undone. */
@@ -53,12 +48,14 @@ export async function finishRemovals(
   const { db, clock } = context;
   const overdue = { undoUntil: { [Op.lte]: new Date(clock.now()) } };
   const removals = await db.ReaderEntry.findAll({ where: overdue, raw: true });
-  for (const { userId, revision, entry } of removals) {
+  for (const row of removals) {
+    const { userId, revision } = row;
+    const [removed] = await parseEntries(db, libraryRules, [row]);
+    if (!removed) continue;
     await db.sequelize.transaction(async (transaction) => {
       const turn = await takeTurn(db, userId, transaction);
       const isUnchanged = await db.ReaderEntry.count({ where: { userId, revision }, transaction });
       if (!isUnchanged) return;
-      const removed = libraryRules.schema.parse(entry);
       if (removed.item?.source === 'import') await eraseImport(removed.id, transaction);
       await writeEntry(context, libraryOf(userId), { ...removed, item: null }, turn);
     });

@@ -2,7 +2,6 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { CLOCK_TOLERANCE_MS, type Change, type ChangeKind } from '@glosa/core/sync/changes';
 import type { Collection } from '@glosa/core/sync/collection';
-import type { Logger } from 'pino';
 import { Op, QueryTypes, type Transaction } from 'sequelize';
 
 import type { WorkerContext } from '../context';
@@ -39,6 +38,36 @@ export async function takeTurn(
   return { revision: row.revision, transaction };
 }
 
+type EntryRow = { userId: string; collection: string; revision: number; entry: unknown };
+
+const INSERT_CORRUPT_ENTRY =
+  'INSERT INTO corrupt_entries VALUES ($1, $2, $3) ON CONFLICT DO NOTHING';
+
+/**
+ * Returns the valid entries of one collection in `rows`. A corrupt row is treated as absent, and
+ * recording it changes the user's sync epoch, so that their phones upload the entry again.
+ */
+export async function parseEntries<Entry, Kind extends ChangeKind>(
+  db: Database,
+  rules: Collection<Entry, Kind, unknown>,
+  rows: EntryRow[],
+): Promise<Entry[]> {
+  const entries: Entry[] = [];
+  for (const { userId, collection, revision, entry } of rows) {
+    if (collection !== rules.name) continue;
+    const parsed = rules.schema.safeParse(entry);
+    if (parsed.success) {
+      entries.push(parsed.data);
+    } else {
+      // Outside the caller's transaction, which rolls back when its change is refused.
+      await db.sequelize.query(INSERT_CORRUPT_ENTRY, {
+        bind: [userId, revision, JSON.stringify(entry)],
+      });
+    }
+  }
+  return entries;
+}
+
 export async function readEntry<Entry, Kind extends ChangeKind>(
   db: Database,
   { userId, rules }: UserCollection<Entry, Kind>,
@@ -46,23 +75,9 @@ export async function readEntry<Entry, Kind extends ChangeKind>(
   transaction?: Transaction,
 ): Promise<Entry | undefined> {
   const where = { userId, collection: rules.name, key };
-  const row = await db.ReaderEntry.findOne({ where, transaction, raw: true });
-  return row ? rules.schema.parse(row.entry) : undefined;
-}
-
-/** One collection's entries among these rows. A damaged one must not hold back the rest. */
-export function soundEntries<Entry, Kind extends ChangeKind>(
-  logger: Logger,
-  rules: Collection<Entry, Kind, unknown>,
-  rows: { userId: string; collection: string; revision: number; entry: unknown }[],
-): Entry[] {
-  return rows.flatMap(({ userId, collection, revision, entry }) => {
-    if (collection !== rules.name) return [];
-    const parsed = rules.schema.safeParse(entry);
-    if (parsed.success) return [parsed.data];
-    logger.error({ userId, revision }, 'A row of reader_entries is damaged');
-    return [];
-  });
+  const rows = await db.ReaderEntry.findAll({ where, transaction, raw: true });
+  const [entry] = await parseEntries(db, rules, rows);
+  return entry;
 }
 
 export async function writeEntry<Entry, Kind extends ChangeKind>(

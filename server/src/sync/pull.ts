@@ -5,20 +5,20 @@ import { wordRules } from '@glosa/core/sync/word-rules';
 import { Op } from 'sequelize';
 import { z } from 'zod';
 
-import type { WorkerContext } from '../context';
-import { soundEntries } from './entries';
+import { parseEntries, type SyncContext } from './entries';
 
 export const ENTRIES_PER_PAGE = 500;
 
 const READ_HEAD = `
-  SELECT epoch, coalesce(revision, 0) AS latest,
+  SELECT epoch || '.' || (SELECT count(*) FROM corrupt_entries WHERE user_id = $1) AS epoch,
+    coalesce(revision, 0) AS latest,
     coalesce(last_change_at, to_timestamp(0)) AS "lastChangeAt"
   FROM sync_epoch LEFT JOIN reader_revisions ON user_id = $1`;
 const headSchema = z.object({ epoch: z.string(), latest: z.int(), lastChangeAt: z.date() });
 
 /** The entries that changed after a revision, in the order in which they did. */
 export async function readPage(
-  { db, clock, logger }: WorkerContext,
+  { db, clock }: SyncContext,
   userId: string,
   since: number,
 ): Promise<Omit<SyncPage, 'account'>> {
@@ -42,9 +42,9 @@ export async function readPage(
     more: revision < latest,
     serverTime: new Date(clock.now()).toISOString(),
     lastChangeAt: lastChangeAt.toISOString(),
-    library: soundEntries(logger, libraryRules, rows),
-    positions: soundEntries(logger, positionRules, rows),
-    words: soundEntries(logger, wordRules, rows),
-    facts: soundEntries(logger, factRules, rows),
+    library: await parseEntries(db, libraryRules, rows),
+    positions: await parseEntries(db, positionRules, rows),
+    words: await parseEntries(db, wordRules, rows),
+    facts: await parseEntries(db, factRules, rows),
   };
 }

@@ -22,6 +22,14 @@ CREATE INDEX ON reader_entries (user_id, collection, counted_since, key)
   WHERE counted_since IS NOT NULL;
 CREATE INDEX ON reader_entries (undo_until) WHERE undo_until IS NOT NULL;
 
+-- Copies of the rows of reader_entries that failed validation.
+CREATE TABLE corrupt_entries (
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  revision integer NOT NULL,
+  entry json NOT NULL,
+  PRIMARY KEY (user_id, revision)
+);
+
 -- A dump holds this view's query and not its row, so each restore gets an epoch of its own.
 CREATE MATERIALIZED VIEW sync_epoch AS SELECT left(md5(random()::text), 12) AS epoch;
 `;
