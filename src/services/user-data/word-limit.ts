@@ -21,8 +21,8 @@ export function createWordLimit({ user, device, onClose }: AccountContext, data:
   const waiting = createStore<Lemmas>(new Set());
   let count = 0;
 
-  const room = () =>
-    hasPremium(user.get(), data.clock.now()) ? Infinity : FREE_SAVED_WORDS - count;
+  const isUnlimited = () => hasPremium(user.get(), data.clock.now());
+  const room = () => (isUnlimited() ? Infinity : FREE_SAVED_WORDS - count);
   const isOnPhoneOnly = (lemma: string) => !serverEntry(lemma)?.savedAt.length;
 
   function excess(): string[] {
@@ -60,6 +60,7 @@ export function createWordLimit({ user, device, onClose }: AccountContext, data:
   return {
     readOnly,
     waiting,
+    isUnlimited,
     allows(lemma: string): boolean {
       check();
       return all.get().has(lemma) ? !readOnly.get().has(lemma) : room() > 0;

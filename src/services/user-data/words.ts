@@ -35,7 +35,7 @@ function differences(word: SavedWord, { translation, note }: WordEdit): WordEdit
 
 export function createWords(context: AccountContext, data: LocalData): Words {
   const { all, loaded, load } = data.words;
-  const { readOnly, waiting, allows } = createWordLimit(context, data);
+  const { readOnly, waiting, isUnlimited, allows } = createWordLimit(context, data);
 
   const onceLoaded: LocalData['decide'] = async (decide) => {
     await load();
@@ -44,12 +44,16 @@ export function createWords(context: AccountContext, data: LocalData): Words {
 
   return {
     ...{ all, loaded, load, readOnly, waiting },
-    save: ({ lemma, ...encounter }) =>
-      onceLoaded(async (record) => {
-        if (!allows(lemma)) return 'limit';
+    async save({ lemma, ...encounter }) {
+      // Only the free limit depends on the other words, so a premium save skips loading them.
+      const hasLimit = !isUnlimited();
+      if (hasLimit) await load();
+      return data.decide(async (record) => {
+        if (hasLimit && !allows(lemma)) return 'limit';
         await record({ kind: 'save-word', key: lemma, encounter: fitEncounter(encounter) });
         return 'saved';
-      }),
+      });
+    },
     edit: (lemma, fields) =>
       onceLoaded(async (record) => {
         const word = all.get().get(lemma);
