@@ -90,7 +90,7 @@ export const FAKE_ROUTES = {
   'GET /catalog': {
     takes: countryQuerySchema,
     gives: catalogSchema,
-    answer: () => ({ books: [FAKE_BOOK] }),
+    answer: () => ({ books: [FAKE_BOOK], filling: false }),
   },
   'GET /library': { gives: librarySchema, answer: () => ({ items: [] }) },
   'POST /library': { takes: sync.libraryRequestSchema },

@@ -13,11 +13,33 @@ function createListeners() {
   };
 }
 
+/** Store this in `disk` in place of a value to make reading it throw. */
+export const UNREADABLE = Symbol('unreadable');
+
+function readValue(map, key) {
+  if (map.get(key) === UNREADABLE) throw new Error(`I/O error while reading "${key}"`);
+  return map.get(key) ?? null;
+}
+
+/** Returns a copy of `disk` as plain objects, for `createMemoryDevice`'s `snapshot` option. */
+export function takeSnapshot({ rows, files, secrets }) {
+  return {
+    rows: Object.fromEntries(rows),
+    files: Object.fromEntries(files),
+    secrets: Object.fromEntries(secrets),
+  };
+}
+
+function createDisk({ rows = {}, files = {}, secrets = {} }) {
+  const toMap = (values) => new Map(Object.entries(values));
+  return { rows: toMap(rows), files: toMap(files), secrets: toMap(secrets), full: false };
+}
+
 function memoryStorage(rows, write) {
   return {
-    getItem: async (key) => rows.get(key) ?? null,
+    getItem: async (key) => readValue(rows, key),
     setItem: async (key, value) => write(rows, key, value),
-    multiGet: async (keys) => keys.map((key) => [key, rows.get(key) ?? null]),
+    multiGet: async (keys) => keys.map((key) => [key, readValue(rows, key)]),
     multiSet: async (entries) => entries.forEach(([key, value]) => write(rows, key, value)),
     multiRemove: async (keys) => keys.forEach((key) => rows.delete(key)),
     getAllKeys: async () => [...rows.keys()],
@@ -27,7 +49,7 @@ function memoryStorage(rows, write) {
 function memoryFiles(files, write) {
   const under = (folder) => [...files.keys()].filter((path) => path.startsWith(`${folder}/`));
   return {
-    read: async (path) => files.get(path) ?? null,
+    read: async (path) => readValue(files, path),
     write: async (path, text) => write(files, path, text),
     list: async (folder) => [
       ...new Set(under(folder).map((path) => path.slice(folder.length + 1).split('/')[0])),
@@ -38,10 +60,11 @@ function memoryFiles(files, write) {
 
 /**
  * A whole phone in memory. Starting the services on it again is a restart. A test can also read
- * and damage its `disk`, set `disk.full`, and see its `errors`, `notices`, `spoken` and `shared`.
+ * and damage its `disk`, set `disk.full` or `disk.onWrite`, and see its
+ * `errors`, `notices`, `spoken` and `shared`.
  */
-export function createMemoryDevice(overrides = {}) {
-  const disk = { rows: new Map(), files: new Map(), secrets: new Map(), full: false };
+export function createMemoryDevice({ snapshot = {}, ...overrides } = {}) {
+  const disk = createDisk(snapshot);
   const [errors, notices, spoken, shared] = [[], [], [], []];
   const network = createListeners();
   const resumes = createListeners();
@@ -49,6 +72,7 @@ export function createMemoryDevice(overrides = {}) {
   function write(map, key, value) {
     if (disk.full) throw new Error('database or disk is full');
     map.set(key, value);
+    disk.onWrite?.();
   }
 
   return {
@@ -62,7 +86,7 @@ export function createMemoryDevice(overrides = {}) {
     storage: memoryStorage(disk.rows, write),
     files: memoryFiles(disk.files, write),
     secrets: {
-      get: async (key) => disk.secrets.get(key) ?? null,
+      get: async (key) => readValue(disk.secrets, key),
       set: async (key, value) => write(disk.secrets, key, value),
       remove: async (key) => void disk.secrets.delete(key),
     },

@@ -5,12 +5,17 @@ import { startServices } from '@/services/compose';
 
 import { createMemoryDevice } from './memory-device';
 
-/** The app's services on a phone in memory, for one test. With no `session` it is a guest's. */
+/**
+ * Starts the app's services on an in-memory device, for one test. The device is a guest's unless
+ * `session`, or a `snapshot` of a disk, is given.
+ */
 export async function startPhone({ session = undefined, ...overrides } = {}) {
   const device = createMemoryDevice(overrides);
-  await storedSession(device).write(
-    session ? { mode: 'signed-in', ...session } : { mode: 'guest' },
-  );
+  if (!overrides.snapshot) {
+    await storedSession(device).write(
+      session ? { mode: 'signed-in', ...session } : { mode: 'guest' },
+    );
+  }
   const phone = {
     device,
     services: await startServices(device),

@@ -4,9 +4,8 @@ import { fileURLToPath } from 'node:url';
 import { startChild } from '../../dev/server/child';
 import { TEST_ENVIRONMENT } from './test-api';
 
-/** Starts one of the production commands as a process of its own. */
-export function startCommand(name, environment) {
-  const script = fileURLToPath(new URL(`../../server/src/bin/${name}.ts`, import.meta.url));
+function startScript(relativePath, environment) {
+  const script = fileURLToPath(new URL(relativePath, import.meta.url));
   const command = startChild(['--import', 'tsx', script], {
     env: { ...process.env, ...TEST_ENVIRONMENT, LOG_LEVEL: 'info', ...environment },
     stdio: ['ignore', 'ignore', 'pipe'],
@@ -22,11 +21,22 @@ export function startCommand(name, environment) {
       lines.on('line', check).on('close', () => reject(new Error(log.join('\n'))));
     });
 
-  return { ...command, log, logged };
+  async function kill() {
+    command.child.kill('SIGKILL');
+    await command.exited;
+  }
+
+  return { ...command, log, logged, kill };
 }
 
-export async function startApiProcess(environment) {
-  const api = startCommand('api', environment);
+/** Starts one of the production commands as a process of its own. */
+export const startCommand = (name, environment) =>
+  startScript(`../../server/src/bin/${name}.ts`, environment);
+
+export async function startApiProcess(environment, { cannedSentences = false } = {}) {
+  const api = cannedSentences
+    ? startScript('./canned-api.ts', environment)
+    : startCommand('api', environment);
   const [, port] = await api.logged(/listening on port (\d+)/);
-  return { ...api, url: `http://127.0.0.1:${port}` };
+  return { ...api, port, url: `http://127.0.0.1:${port}` };
 }
