@@ -30,6 +30,11 @@ export function findPreviousVerb(list: PhraseList, phrase: Phrase): VerbGroup | 
   return list.getPreceding(phrase).find(isVerb);
 }
 
+/** The verb whose subject is `noun`. */
+export function findPredicate(list: PhraseList, noun: NounPhrase): VerbGroup | undefined {
+  return list.getVerbs().find(({ subject }) => subject === noun);
+}
+
 export function findDirectObject(list: PhraseList, verb: VerbGroup): NounPhrase | undefined {
   const complement = findComplement(list, verb);
   return isNoun(complement) && !isTimeNoun(complement) ? complement : undefined;

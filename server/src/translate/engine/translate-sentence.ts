@@ -23,6 +23,7 @@ import { PhraseList } from './phrase-list';
 import { placeAdjuncts } from './transfer/adjuncts';
 import { convertArticles } from './transfer/articles';
 import { markProgressives } from './transfer/aspect';
+import { translateConjunctions } from './transfer/conjunctions';
 import { convertDialogue } from './transfer/dialogue';
 import { convertGenitives } from './transfer/genitives';
 import { expandInfinitives } from './transfer/infinitive-clauses';
@@ -69,6 +70,7 @@ const TRANSFER_PASSES: Pass[] = [
   convertReflexives,
   resolvePossessives,
   translateRelatives,
+  translateConjunctions,
   convertSubjunctives,
   markProgressives,
   convertNaming,

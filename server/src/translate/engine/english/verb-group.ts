@@ -37,13 +37,20 @@ function inflectForm(verb: VerbGroup, english: string, form: VerbForm): string {
   }
 }
 
-/** A pronoun precedes a particle: "pick it up". */
+/** The position of an object pronoun inside a verb phrase, by the first pattern that matches. */
+const OBJECT_SLOTS: [pattern: RegExp, template: string][] = [
+  [/ (?:some)?one(?!')\b/, ' %'],
+  [PARTICLE, ' %$&'],
+  [/(?<=^(?:put|hand|turn|try|tried)\w*) (?:on|over)$/, ' %$&'],
+  [/(?<=^\w+) (?:to|in|into|for|at|on|by) .+$/, ' %$&'],
+  [/(?<=^(?:ma[kd]|dr[io]v|le[at]|set|keep|kept)\w*) (?!(?:of|for|with)$)\w+$/, ' %$&'],
+];
+
 function appendObjects(phrase: string, objects: string[]): string {
   const [first, ...others] = objects;
-  if (!first || first.startsWith('to ')) return [phrase, ...objects].join(' ');
-  const particle = PARTICLE.exec(phrase)?.[0] ?? /(?<=^put\w*) on$/.exec(phrase)?.[0] ?? '';
-  const stem = phrase.slice(0, phrase.length - particle.length);
-  return [`${stem} ${first}${particle}`, ...others].join(' ');
+  const slot = OBJECT_SLOTS.find(([pattern]) => pattern.test(phrase));
+  if (!first || first.includes(' ') || !slot) return [phrase, ...objects].join(' ');
+  return [phrase.replace(slot[0], slot[1].replace('%', first)), ...others].join(' ');
 }
 
 function inflectChain(verb: VerbGroup, firstForm: VerbForm): string[] {

@@ -8,7 +8,7 @@ import {
   type VerbGroup,
 } from '../phrase';
 import type { PhraseList } from '../phrase-list';
-import { findComplement, isPrepositional, isTimeNoun } from '../syntax';
+import { findAntecedents, findComplement, isPrepositional, isTimeNoun } from '../syntax';
 
 function convertElapsedTime(list: PhraseList, verb: VerbGroup, duration: Phrase): void {
   const previous = list.getPrevious(verb);
@@ -51,11 +51,14 @@ export function convertExistentials(list: PhraseList): void {
     const isExistential = !verb.person || verb.person === '3s' || verb.english === 'there be';
     verb.english = isExistential ? 'be' : 'have';
     if (!isExistential || !verb.person) continue;
-    const noun = list
-      .getFollowing(verb)
-      .find((next) => isNoun(next) && !isPrepositional(list, next));
-    verb.referent = noun?.isPlural || hasLemma(noun, 'gente') ? 'they' : 'it';
-    verb.subject = createNounPhrase({ english: 'there' });
-    list.insertBefore(verb, verb.subject);
+    const noun = verb.clause.after.find((next) => isNoun(next) && !isPrepositional(list, next));
+    const { subordinator } = verb.clause;
+    // "los libros que hay aquí" is "the books that are here".
+    const [antecedent] =
+      subordinator?.kind === 'relative' && !noun ? findAntecedents(list, subordinator) : [];
+    verb.referent =
+      (noun ?? antecedent ?? subordinator)?.isPlural || hasLemma(noun, 'gente') ? 'they' : 'it';
+    verb.subject = antecedent?.english ? antecedent : createNounPhrase({ english: 'there' });
+    if (verb.subject !== antecedent) list.insertBefore(verb, verb.subject);
   }
 }

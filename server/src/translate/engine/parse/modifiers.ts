@@ -1,6 +1,7 @@
 import { compareAdjective, IRREGULAR_SUPERLATIVES } from '../english/comparison';
 import { hasKind, hasLemma, isNoun, type Phrase, type Term } from '../phrase';
 import type { PhraseList } from '../phrase-list';
+import { getOpeningMark } from '../syntax';
 import { DEGREE_ADVERBS } from '../tables/function-words';
 
 function isModifier(phrase: Phrase | undefined): phrase is Term {
@@ -33,7 +34,9 @@ function absorbDegreeAdverbs(list: PhraseList, modifier: Term): void {
     const isMannerAdverb = modifier.kind === 'adjective' && previous.lemma.endsWith('mente');
     const isDegree =
       previous.kind === 'adverb' && (DEGREE_ADVERBS.has(previous.lemma) || isMannerAdverb);
-    const isExclamative = previous.lemma === 'qué' && modifier.kind === 'adjective';
+    const isExclamative =
+      previous.lemma === 'qué' &&
+      (modifier.kind === 'adjective' || getOpeningMark(list, previous).includes('¡'));
     if (previous.lemma === 'qué' && isNoun(list.getNext(modifier))) return;
     if (!isDegree && !isExclamative) return;
     applyDegree(list, previous, modifier);

@@ -1,4 +1,4 @@
-import { sharesFirstAndThird } from '../../../spanish/verbs/tenses';
+import { sharesFirstAndThird, type Person } from '../../../spanish/verbs/tenses';
 import {
   getBaseVerb,
   hasDeterminer,
@@ -27,6 +27,8 @@ import {
 } from '../syntax';
 import { PERSON_REFERENTS, type Referent } from '../tables/pronouns';
 import { COPULAS, HUMAN_VERBS, IMPERSONAL_VERBS, PERSONAL_ADJECTIVES } from '../tables/verbs';
+
+const COMMAND_SUBJECTS: Partial<Record<Person, Referent>> = { '1p': 'we', '3s': 'formal' };
 
 const createMention = (referent: Referent): Mention => ({ referent, gender: null });
 
@@ -115,7 +117,11 @@ function resolveThirdPerson(list: PhraseList, verb: VerbGroup): Mention {
     PERSONAL_ADJECTIVES.has(predicate?.lemma ?? '');
   const gender = predicate?.gender;
   const speech = getCurrentSpeech(list, verb);
-  const match = findCandidates(list.getHistory(verb)).find((mention) => {
+  // A speaker is not the subject of a third-person verb in the speech.
+  const history = list
+    .getHistory(verb)
+    .filter((phrase) => !(speech && isVerb(phrase) && phrase.isDialogueTag));
+  const match = findCandidates(history).find((mention) => {
     if (gender && mention.gender && mention.gender !== gender) return false;
     const isInSentence = mention.noun !== undefined && list.includes(mention.noun);
     if (mention.referent === 'formal') return !verb.isDialogueTag && (isInSentence || speech);
@@ -139,7 +145,7 @@ export function findSharedSubjectVerb(verb: VerbGroup): VerbGroup | undefined {
 
 function resolveSubject(list: PhraseList, verb: VerbGroup): Mention {
   const person = verb.person ?? '3s';
-  if (verb.form === 'imperative') return createMention(person === '1p' ? 'we' : 'you');
+  if (verb.form === 'imperative') return createMention(COMMAND_SUBJECTS[person] ?? 'you');
   const [shared] = getSubjectMentions([findSharedSubjectVerb(verb)].filter(isVerb));
   const isMismatch = shared?.referent === 'it' && HUMAN_VERBS.has(getBaseVerb(verb));
   if (

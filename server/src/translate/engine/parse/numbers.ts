@@ -1,3 +1,4 @@
+import { figureEntry } from '../../../spanish/morphology/figures';
 import { createNounPhrase, hasKind, hasLemma, isNoun, type Phrase } from '../phrase';
 import type { PhraseList } from '../phrase-list';
 import { MONTHS } from '../tables/nouns';
@@ -8,6 +9,13 @@ const HOUR_FRACTIONS = new Map([
   ['media', 'half past'],
   ['cuarto', 'a quarter past'],
 ]);
+
+const ORDINAL_RULES = new Intl.PluralRules('en', { type: 'ordinal' });
+const ORDINAL_SUFFIXES: Partial<Record<Intl.LDMLPluralRule, string>> = {
+  one: 'st',
+  two: 'nd',
+  few: 'rd',
+};
 
 /** Spanish writes 1.250,5 for 1,250.5. */
 function convertSeparators(figure: string): string {
@@ -72,6 +80,19 @@ function convertClockTime(list: PhraseList, hour: Phrase): void {
   list.remove(article, ...(fraction ? [next, afterNext] : []));
 }
 
+/** "el siglo XIX" is "the 19th century", and "la década de 1970" is "the 1970s". */
+function convertEra(list: PhraseList, numeral: Phrase): void {
+  const [previous, beforePrevious] = list.getPreceding(numeral);
+  const century = Number(figureEntry(numeral.lemma.toLowerCase())?.senses[0]?.english);
+  if (previous?.lemma === 'siglo' && century) {
+    previous.english = `${century}${ORDINAL_SUFFIXES[ORDINAL_RULES.select(century)] ?? 'th'} ${previous.english}`;
+    list.remove(numeral);
+  } else if (beforePrevious?.lemma === 'década' && /^\d+0$/.test(numeral.english)) {
+    beforePrevious.english = `${numeral.english}s`;
+    list.remove(previous, numeral);
+  }
+}
+
 function groupNumeral(list: PhraseList, numeral: Phrase): void {
   numeral.english = convertSeparators(numeral.english);
   absorbFollowingNumerals(list, numeral);
@@ -85,7 +106,13 @@ function groupNumeral(list: PhraseList, numeral: Phrase): void {
 /** Joins compound numerals, and converts figures, percentages, dates and clock times. */
 export function groupNumbers(list: PhraseList): void {
   for (const numeral of list.getAll().filter(({ kind }) => kind === 'numeral')) {
-    for (const convert of [groupNumeral, convertPercentage, convertDate, convertClockTime]) {
+    for (const convert of [
+      groupNumeral,
+      convertPercentage,
+      convertDate,
+      convertClockTime,
+      convertEra,
+    ]) {
       if (list.includes(numeral)) convert(list, numeral);
     }
   }

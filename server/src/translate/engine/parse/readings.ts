@@ -23,10 +23,22 @@ function findPreteriteReading(words: Word[], { candidates, chosen }: Word) {
   return candidates.find(({ lemma, tense }) => lemma === chosen.lemma && tense === 'pret');
 }
 
+/** "Miembros de la Asamblea" is capitalized, but is no name. */
+function findCommonNounReading(words: Word[], index: number, word: Word) {
+  const previous = wordBefore(words, index)?.chosen.role;
+  const isPartOfName =
+    word.isKnownName || previous === 'name' || previous === 'title' || previous === 'noun';
+  if (isPartOfName || wordAfter(words, index)?.chosen.role !== 'of') return undefined;
+  return word.candidates.find(
+    ({ role, entry, suffix }) => role === 'noun' && entry.isOwn && !suffix,
+  );
+}
+
 function findBetterReading(words: Word[], index: number, word: Word): Candidate | undefined {
   const { tense, person, role } = word.chosen;
   if (tense === 'part') return findAdjectiveReading(words, index, word);
   if (tense === 'pres' && person === '1p') return findPreteriteReading(words, word);
+  if (role === 'name') return findCommonNounReading(words, index, word);
   const previous = wordBefore(words, index)?.chosen;
   const noun = previous?.role === 'adjective' ? wordBefore(words, index - 1)?.chosen : previous;
   if (role !== 'noun' || noun?.role !== 'noun' || noun.lemma.startsWith('señor')) return undefined;

@@ -76,8 +76,17 @@ function classifyQue(list: PhraseList, word: Term): Term['kind'] {
       : 'conjunction';
   if (isNoun(previous) || (hasLemma(previous, ',') && isNoun(beforePrevious))) return 'relative';
   if (previous.kind === 'adjective') return isVerb(beforePrevious) ? 'conjunction' : 'relative';
-  if (previous.kind === 'preposition') return isVerb(beforePrevious) ? 'conjunction' : 'relative';
+  if (previous.kind === 'preposition')
+    return isNoun(beforePrevious) && !beforePrevious.isAnimate ? 'relative' : 'conjunction';
   return word.kind;
+}
+
+function isHeadless(list: PhraseList, relative: Phrase): boolean {
+  const preceding = list.getPreceding(relative);
+  return (
+    hasKind(preceding[0], 'verb', 'conjunction') ||
+    !preceding.some((phrase) => isNoun(phrase) && phrase.isAnimate)
+  );
 }
 
 /** Tells relative "que" from the conjunction, and gives "el que", "lo que" and "quien" a head. */
@@ -85,18 +94,16 @@ export function resolveRelatives(list: PhraseList): void {
   for (const word of list.getByLemma('que', 'cual', 'quien')) {
     if (word.kind !== 'relative' && word.kind !== 'conjunction') continue;
     const previous = list.getPrevious(word);
-    if (previous && word.lemma !== 'quien' && hasLemma(previous, 'lo', 'el')) {
+    if (previous && word.lemma !== 'quien' && hasLemma(previous, 'el', 'lo', 'eso', 'aquello')) {
       word.kind = 'relative';
-      const resolve = previous.lemma === 'lo' ? resolveNeuterRelative : resolveArticleRelative;
+      const resolve = previous.lemma === 'el' ? resolveArticleRelative : resolveNeuterRelative;
       resolve(list, previous, word);
     } else if (word.lemma === 'que') {
       word.kind = classifyQue(list, word);
-    } else if (
-      word.lemma === 'quien' &&
-      (hasKind(previous, 'verb', 'conjunction') || hasLemma(previous, '.'))
-    ) {
+    } else if (word.lemma === 'quien' && isHeadless(list, word)) {
       const { isPlural } = word;
-      const singular = isVerb(previous) ? 'someone' : 'he';
+      const singular =
+        hasKind(previous, 'verb', 'preposition') || hasLemma(previous, 'como') ? 'one' : 'he';
       const english = isPlural ? 'those' : singular;
       list.insertBefore(word, createNounPhrase({ english, isPlural, isAnimate: true }));
     }

@@ -23,8 +23,16 @@ import {
   isPrepositional,
   isTimeNoun,
 } from '../syntax';
-import { isAccusative, PERSON_REFERENTS, PERSONAL_PRONOUNS } from '../tables/pronouns';
-import { COPULAS, HUMAN_VERBS, INTRANSITIVE_VERBS, PRESENTATIVE_VERBS } from '../tables/verbs';
+import { isAccusative, PERSON_REFERENTS, PERSONAL_PRONOUNS, PRONOUNS } from '../tables/pronouns';
+import {
+  COPULAS,
+  ERGATIVE_VERBS,
+  HUMAN_VERBS,
+  INTRANSITIVE_VERBS,
+  MOTION_VERBS,
+  PRESENTATIVE_VERBS,
+} from '../tables/verbs';
+import { agreesWith } from './modifiers';
 
 /** Whether a singular `noun` heads a plural subject: "Ana y Luis", "la mayoría de los niños". */
 function isCoordinated(list: PhraseList, noun: NounPhrase, phrases: Phrase[]): boolean {
@@ -113,10 +121,12 @@ function isPostverbalSubject(list: PhraseList, verb: VerbGroup, noun: NounPhrase
   if (verb.isDialogueTag && list.getNext(verb) === noun && !isInalienable(noun)) return true;
   if (verb.form === 'imperative' || hasLemma(noun, 'mucho', 'poco', 'tanto')) return false;
   if (hasLemma(verb, 'ser', 'parecer')) return isCopularSubject(list, verb, noun);
-  if (isIntransitive(verb) || verb.clitics.some(isAccusative)) return true;
+  if (verb.clitics.some(isAccusative)) return true;
+  if (isIntransitive(verb))
+    return noun.isAnimate || !hasLemma(verb, 'vivir', 'dormir', 'llorar', 'andar', 'trabajar');
   // As an object, a particular person would need the personal "a".
   if (noun.isAnimate && (noun.type !== 'common' || isDefinite(noun))) return true;
-  if (isDefinite(noun) && hasExtractedObject(list, verb)) return true;
+  if (!isBareNoun(noun) && hasExtractedObject(list, verb)) return true;
   if (verb.clitics[0] === 'se') return !takesObjectWithSe(verb, noun);
   const next = list.getNext(findNounPhraseEnd(list, noun));
   return isDefinite(noun) && isNoun(next) && !isTimeNoun(next);
@@ -157,6 +167,24 @@ function hasObject(list: PhraseList, verb: VerbGroup): boolean {
   return hasObjectClitic || isClausal || hasKind(complement, 'noun', 'adjective');
 }
 
+/** Whether a verb with no object in its clause must take the antecedent as one. */
+function lacksObject(list: PhraseList, verb: VerbGroup, antecedent?: NounPhrase): boolean {
+  const baseVerb = getBaseVerb(verb);
+  const hasVolition = verb.auxiliaries.some(({ english }) =>
+    /^(?:want|try|intend|know)/.test(english),
+  );
+  if (HUMAN_VERBS.has(baseVerb) || hasVolition)
+    return !antecedent?.isAnimate || hasLemma(verb, 'conocer', 'amar', 'ver');
+  if (hasLemma(verb, 'tener', 'traer', 'dar', 'hacer', 'recibir', 'dejar', 'poner')) return true;
+  const canStandAlone =
+    ERGATIVE_VERBS.has(baseVerb) ||
+    COPULAS.has(baseVerb) ||
+    MOTION_VERBS.has(baseVerb) ||
+    verb.lemma.includes(' ');
+  const endsClause = !hasKind(list.getNext(verb), 'preposition', 'adverb', 'conjunction');
+  return endsClause && !canStandAlone && !antecedent?.isAnimate && verb.clitics.length === 0;
+}
+
 /** The antecedent of a relative pronoun, or the question word, when that is the subject. */
 function findExtractedSubject(list: PhraseList, verb: VerbGroup): NounPhrase | undefined {
   const { subordinator } = verb.clause;
@@ -170,24 +198,7 @@ function findExtractedSubject(list: PhraseList, verb: VerbGroup): NounPhrase | u
   if (subordinator.kind !== 'relative') return undefined;
   const antecedent = findAntecedents(list, subordinator).find((noun) => agreesWithVerb(noun, verb));
   if (hasObject(list, verb) || isIntransitive(verb)) return antecedent;
-  const isNonRestrictive = hasLemma(list.getPrevious(subordinator), ',');
-  if (isNonRestrictive && hasKind(findComplement(list, verb), 'preposition')) return antecedent;
-  const needsObject = hasLemma(
-    verb,
-    'tener',
-    'traer',
-    'llevar',
-    'dar',
-    'hacer',
-    'conocer',
-    'amar',
-    'encontrar',
-    'recibir',
-    'dejar',
-    'poner',
-  );
-  const needsPerson = HUMAN_VERBS.has(getBaseVerb(verb)) && !antecedent?.isAnimate;
-  return needsObject || needsPerson ? undefined : antecedent;
+  return lacksObject(list, verb, antecedent) ? undefined : antecedent;
 }
 
 function findSubject(list: PhraseList, verb: VerbGroup): NounPhrase | undefined {
@@ -207,12 +218,24 @@ function findSubject(list: PhraseList, verb: VerbGroup): NounPhrase | undefined 
   return extracted && (isIntransitive(verb) || !postverbal) ? extracted : postverbal;
 }
 
+/** In narration, "éste" is the person named last. */
+function markDemonstrative(list: PhraseList, verb: VerbGroup, subject: NounPhrase): void {
+  if (subject.lemma !== 'este' || subject.type !== 'pronoun' || verb.lemma === 'ser') return;
+  const antecedent = list
+    .getHistory(subject)
+    .filter(isNoun)
+    .find((noun) => agreesWith(noun, subject));
+  subject.isAnimate = antecedent?.isAnimate ?? true;
+  subject.english = subject.isAnimate ? 'the latter' : PRONOUNS[getReferent(subject)].subject;
+}
+
 /** Sets `subject` on each conjugated verb whose subject is written. */
 export function findSubjects(list: PhraseList): void {
   for (const verb of getConjugatedVerbs(list)) {
     if (verb.referent) continue;
     verb.subject = findSubject(list, verb);
     if (!verb.subject) continue;
+    markDemonstrative(list, verb, verb.subject);
     const isCompound = verb.person?.endsWith('p') && !verb.subject.isPlural;
     verb.referent = isCompound ? PERSON_REFERENTS[verb.person ?? '3p'] : getReferent(verb.subject);
   }

@@ -54,8 +54,8 @@ function createCommonNoun(fields: Fields, { entry, suffix }: Inflection, sense?:
     type: sense?.isFixed && !fields.isPlural ? 'pronoun' : 'common',
     english: fields.isPlural && !sense?.isFixed ? toPlural(fields.english) : fields.english,
     isAnimate:
-      entry.hasFeminine ||
-      (entry.gender === 'mf' && entry.isOwn && entry.lemma !== 'mar') ||
+      (entry.hasFeminine && entry.isOwn) ||
+      (entry.gender === 'mf' && entry.lemma.endsWith('nte')) ||
       ANIMATE_NOUNS.has(headWord) ||
       PERSON_ENDING.test(`${entry.lemma} ${headWord}`),
     modifiers: suffix && !isQualified ? [NOUN_QUALIFIERS[suffix]] : [],

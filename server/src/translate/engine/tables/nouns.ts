@@ -3,24 +3,25 @@ import { wordSet } from '../../../spanish/text/word-set';
 
 /** English head words of people, and of the animals that stories call "he" or "she". */
 export const ANIMATE_NOUNS = wordSet(`
-  abbot actor actress adult angel apothecary archbishop assistant athlete aunt author baby
-  bachelor baker bandit banker barber baron beggar bishop boss boy boyfriend bricklayer bride
-  bridegroom brother brother-in-law canon captain captive cat chaplain chief child christian
-  citizen clerk coachman colleague colonel companion cook corporal count countess cousin creature
-  criminal customer dad damsel darling daughter dean devil director doctor dog donkey driver
-  duchess duenna duke emperor empress enemy fairy fan farmer father father-in-law fellow fool fox
-  friar friend general gentleman giant girl girlfriend goatherd god goddess godfather godmother
-  governor granddaughter grandfather grandmother grandson guard guest guide gypsy hero heroine
-  host hostess housekeeper hunter husband infant inhabitant innkeeper judge kid king knight lad
-  lady landlady landlord lawyer leader licentiate lieutenant lion lord lover magician magistrate
-  maid maiden majesty marchioness marquis master mayor member merchant milkmaid miller minister
-  mistress mom monk moor mother mother-in-law muleteer musician neighbor nephew niece notary nun
-  nurse officer ogre orphan owner painter parent partner patient peasant person player poet police
-  pope preacher president priest prince princess prisoner pupil queen rascal relative researcher
-  rider robber rooster sailor saint scientist secretary sergeant servant shepherd shepherdess sir
-  sister slave soldier son spokesperson squire stranger student sultan teacher teenager thief
-  tourist traveler twin uncle vicar viceroy victim villain visitor waiter warrior widow wife witch
-  witness wizard wolf worker worship wretch youngster`);
+  abbot accused actor actress adult angel apothecary archbishop assistant athlete aunt author baby
+  bachelor baker bandit banker barber baron beggar bishop blonde boss boy boyfriend bricklayer
+  bride bridegroom brother brother-in-law canon captain captive cat chaplain chief child christian
+  citizen clerk coachman colleague colonel companion compatriot cook corporal count countess
+  cousin creature criminal customer dad damsel darling daughter dean devil director doctor dog
+  donkey driver duchess duenna duke emperor empress enemy fairy fan farmer father father-in-law
+  fellow fool fox friar friend general gentleman giant girl girlfriend gnome goatherd god goddess
+  godfather godmother governor granddaughter grandfather grandmother grandson guard guest guide
+  gypsy hero heroine host hostess housekeeper hunter husband infant inhabitant innkeeper judge kid
+  king kinsman knight lad lady landlady landlord lawyer leader licentiate lieutenant lion lord
+  lover madam magician magistrate maid maiden majesty marchioness marquis master mayor member
+  merchant milkmaid miller minister mistress mom monk moor mother mother-in-law muleteer musician
+  neighbor nephew niece notary nun nurse officer ogre orphan owner painter parent partner patient
+  peasant person player poet police pope preacher president priest prince princess prisoner pupil
+  queen rascal relative researcher rider robber rooster sailor saint scientist secretary sergeant
+  servant sexton shepherd shepherdess sir sister slave soldier son spokesperson squire steward
+  stranger student sultan teacher teenager thief tourist traveler twin uncle vicar viceroy victim
+  villain visitor waiter warrior widow wife witch witness wizard wolf worker worship wretch
+  youngster`);
 
 /** English nouns that take no article in a general sense. */
 export const UNCOUNTABLE_NOUNS = new Set([
@@ -158,6 +159,7 @@ export const COURTESY_TITLES = new Map(
     fray: 'Brother',
     sor: 'Sister',
     san: 'Saint',
+    santo: 'Saint',
   }),
 );
 

@@ -27,10 +27,10 @@ const GOVERNMENT_ROWS: [spanish: string, english: string, governors: string][] =
     '',
     'abuse change distrust doubt enjoy forget lack leave like need pity realize regret remember suspect trust use',
   ],
-  ['de', 'about', 'care complain glad happy hear know learn speak talk think worried worry'],
+  ['de', 'about', 'complain glad happy hear know learn speak talk think worried worry'],
   ['de', 'at', 'amazed astonished laugh marvel surprised'],
   ['de', 'by', 'accompanied followed preceded surrounded'],
-  ['de', 'for', 'desire eager need reason responsible sorry'],
+  ['de', 'for', 'desire eager reason responsible sorry'],
   [
     'de',
     'from',

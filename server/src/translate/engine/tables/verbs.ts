@@ -64,8 +64,8 @@ export const PERSONAL_OBJECT_VERBS = wordSet(`
 
 /** Verbs whose subjunctive clause becomes an object and an infinitive: "wants him to go". */
 export const OBJECT_CONTROL_VERBS = wordSet(`
-  advise allow ask beg cause command entreat expect forbid force get implore invite let like make
-  need order permit persuade prefer request tell urge want wish`);
+  advise allow ask beg cause command convince encourage entreat expect forbid force get implore
+  invite let like make need order permit persuade prefer request tell urge want wish`);
 
 export const BARE_INFINITIVE_VERBS = wordSet('feel have hear let make see watch');
 
@@ -106,7 +106,8 @@ export const SOURCE_VERBS = wordSet(
 );
 
 /** Spanish verbs whose indirect object loses something: "le quitó el libro" is "took the book from him". */
-export const REMOVAL_VERBS = wordSet('arrancar arrebatar esconder hurtar ocultar quitar robar');
+export const REMOVAL_VERBS = wordSet(`
+  arrancar arrebatar desasir escapar esconder hurtar ocultar quitar robar`);
 
 /** Spanish verbs whose indirect object is the subject of this English verb. */
 export const EXPERIENCER_VERBS = new Map(

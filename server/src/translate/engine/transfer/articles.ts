@@ -79,6 +79,7 @@ function addIndefiniteArticle(list: PhraseList, noun: NounPhrase): void {
     setDeterminer(noun, isExclamation ? 'what a' : 'such a');
     return;
   }
+  noun.modifiers = noun.modifiers.map((modifier) => modifier.replace(/\bso /g, 'very '));
   const governor = findGovernor(list, noun);
   const hasAdjective =
     noun.modifiers.length > 0 &&

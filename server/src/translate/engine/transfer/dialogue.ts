@@ -1,43 +1,61 @@
-import { isVerb, type Punctuation } from '../phrase';
+import { isConjugated, isVerb, type Punctuation } from '../phrase';
 import type { PhraseList } from '../phrase-list';
 
 const DASH = /\s*(?:[—―–]|--|(?<=^|\s)-|-(?=$|[\s.,;:]))\s*/;
 
+const hasDash = ({ lemma, english }: Punctuation) => lemma === '.' && DASH.test(english);
+
 function splitAtDash({ english }: Punctuation): [before: string, after: string] {
   const [before = '', ...after] = english.split(DASH);
-  return [before, after.join(' ')];
+  return [before.trim(), after.join(' ')];
 }
 
 function closeSpeech(mark: Punctuation, isLast: boolean): void {
   const [before, after] = splitAtDash(mark);
-  mark.english = isLast ? `${before}${after}”` : `${before || ','}” ${after}`;
+  const ending = before.replace(/[»”"]/, '');
+  mark.english = isLast ? `${ending}${after}”` : `${ending || ','}” ${after}`;
 }
 
-function openSpeech(mark: Punctuation): void {
-  const [before, after] = splitAtDash(mark);
-  const [, closing = '', opening = ''] = /^([.,;:]?(?!\.))\s*(.*)$/s.exec(after) ?? ['', '', after];
-  mark.english = `${before}${closing} “${opening}`;
+function openSpeech(mark: Punctuation, isFirst: boolean): void {
+  const marks = splitAtDash(mark)
+    .join('')
+    .replace(/[\s«“"]/g, '');
+  const closing = isFirst ? '' : marks.replace(/[¿¡].*/, '');
+  mark.english = `${closing || (isFirst ? '' : ',')} “${marks.slice(closing.length)}`;
+}
+
+function opensTag(list: PhraseList, mark: Punctuation): boolean {
+  const next = list
+    .getFollowing(mark)
+    .find((phrase) => isVerb(phrase) || phrase.kind === 'punctuation');
+  return isVerb(next) && next.isDialogueTag;
+}
+
+/** Older books open a speech with a dash, and set off its tag with commas. */
+function findCommaTagMarks(list: PhraseList, marks: Punctuation[]): Punctuation[] {
+  const startIndex = marks.findIndex((mark, index) => index > 0 && opensTag(list, mark));
+  const [start, end] = startIndex === -1 ? [] : marks.slice(startIndex);
+  if (!start) return [];
+  return end && list.getFollowing(end).some(isConjugated) ? [start, end] : [start];
 }
 
 /** Changes dialogue dashes to quotation marks. Dashes around an aside stay. */
 export function convertDialogue(list: PhraseList): void {
   const marks = list.getAll().filter((phrase) => phrase.kind === 'punctuation');
   const [first, last] = [marks[0], marks.at(-1)];
-  const dashes = marks.filter(({ lemma, english }) => lemma === '.' && DASH.test(english));
-  const opensTag = (mark: Punctuation) =>
-    list.getFollowing(mark).some((phrase) => isVerb(phrase) && phrase.isDialogueTag);
-  const [firstDash] = dashes;
-  if (!first || !last || !firstDash) return;
+  const [firstDash, ...otherDashes] = marks.filter(hasDash);
+  if (!first || !last || !firstDash || first === last) return;
   const startsWithDash = firstDash === first || firstDash.english.includes(':');
-  if (!startsWithDash && !opensTag(firstDash)) return;
+  if (!startsWithDash && !opensTag(list, firstDash)) return;
 
+  const usesCommas = firstDash === first && otherDashes.length === 0;
   let isInSpeech = !startsWithDash;
-  if (isInSpeech) first.english = `“${first.english.replace(/[«“"]/, '')}`;
-  for (const dash of dashes) {
-    if (isInSpeech) closeSpeech(dash, dash === last);
-    else if (dash === last) dash.english = splitAtDash(dash).join('');
-    else openSpeech(dash);
-    isInSpeech = !isInSpeech && dash !== last;
+  if (isInSpeech) openSpeech(first, true);
+  for (const mark of [firstDash, ...(usesCommas ? findCommaTagMarks(list, marks) : otherDashes)]) {
+    if (isInSpeech) closeSpeech(mark, mark === last);
+    else if (mark === last) mark.english = splitAtDash(mark).join('');
+    else openSpeech(mark, mark === first);
+    isInSpeech = !isInSpeech && mark !== last;
   }
-  if (isInSpeech && !/[»”"]/.test(last.english)) last.english += '”';
+  if (isInSpeech) closeSpeech(last, true);
 }

@@ -1,6 +1,7 @@
 import {
   createTerm,
   hasDeterminer,
+  hasKind,
   hasLemma,
   isBareNoun,
   isConjugated,
@@ -23,6 +24,12 @@ function getScope(list: PhraseList, negator: Phrase): Phrase[] {
 
 function removeConcord(list: PhraseList, negator: Phrase): void {
   for (const phrase of getScope(list, negator)) {
+    if (
+      phrase.lemma === 'más' &&
+      hasKind(list.getNext(phrase), 'punctuation') &&
+      phrase.english === 'more'
+    )
+      phrase.english = 'any more';
     for (const word of isNoun(phrase) ? [phrase, ...phrase.determiners] : [phrase]) {
       word.english = NEGATIVE_CONCORD.get(word.lemma) ?? word.english;
     }

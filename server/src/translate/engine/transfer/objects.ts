@@ -16,7 +16,13 @@ import {
   PRONOUNS,
   type Referent,
 } from '../tables/pronouns';
-import { CLAUSE_VERBS, DATIVE_VERBS, PERSONAL_OBJECT_VERBS, REMOVAL_VERBS } from '../tables/verbs';
+import {
+  CLAUSE_VERBS,
+  DATIVE_VERBS,
+  INTRANSITIVE_VERBS,
+  PERSONAL_OBJECT_VERBS,
+  REMOVAL_VERBS,
+} from '../tables/verbs';
 
 /** The "a Ana" or "a mí" that repeats a clitic. */
 function findDoubledNoun(list: PhraseList, verb: VerbGroup, clitic: string) {
@@ -82,22 +88,39 @@ function chooseSayOrTell(list: PhraseList, verb: VerbGroup): void {
   verb.english = isTold ? 'tell' : 'say';
 }
 
+/** The preposition before an indirect object, which is empty where English needs none. */
+function chooseDativePreposition(verb: VerbGroup): string {
+  if (REMOVAL_VERBS.has(verb.lemma)) return 'from';
+  const includesObject =
+    verb.lemma.includes(' ') &&
+    /^(?:pay|give|do|cause|take|lend) \w+/.test(verb.english) &&
+    !/ (?:of|to|for|with)$/.test(verb.english);
+  return verb.objects.length > 0 || includesObject || TAKES_TO.has(verb.english) ? 'to' : '';
+}
+
 function placeIndirectObject(list: PhraseList, verb: VerbGroup, pronoun: string): void {
+  const baseVerb = getBaseVerb(verb);
+  const preposition = chooseDativePreposition(verb);
   const object = findDirectObject(list, verb);
-  const needsTo = verb.objects.length > 0 || TAKES_TO.has(verb.english);
-  const preposition = REMOVAL_VERBS.has(verb.lemma) ? 'from' : 'to';
   const complement = findComplement(list, verb);
-  if (getBaseVerb(verb) === 'be' && complement?.kind === 'adjective') {
+  if (baseVerb === 'be' && complement?.kind === 'adjective') {
     list.insertAfter(complement, createTerm('literal', `to ${pronoun}`));
-  } else if (!needsTo && preposition === 'to') {
-    verb.objects.push(pronoun);
-  } else if (object && verb.english !== 'seem') {
+  } else if (preposition && object && baseVerb !== 'seem') {
     list.insertAfter(
       findNounPhraseEnd(list, object),
       createTerm('literal', `${preposition} ${pronoun}`),
     );
-  } else {
+  } else if (preposition) {
     verb.objects.push(`${preposition} ${pronoun}`);
+  } else {
+    const isObjectless =
+      (INTRANSITIVE_VERBS.has(baseVerb) || baseVerb === 'be') &&
+      !hasLemma(verb, 'doler', 'sonreír', 'devolver');
+    verb.objects.push(
+      isObjectless && !/ (?:of|to|for|with|over|at)$|one/.test(verb.english)
+        ? `for ${pronoun}`
+        : pronoun,
+    );
   }
 }
 
@@ -106,7 +129,8 @@ function convertClitics(list: PhraseList, verb: VerbGroup): void {
   for (const clitic of verb.clitics.toReversed()) {
     // English leaves out the "lo" of "lo es" and "no lo sé".
     if (clitic === 'lo' && hasLemma(verb, 'ser', 'estar', 'saber', 'preguntar')) continue;
-    if (clitic === 'lo' && hasLemma(list.getNext(verb), 'todo')) continue;
+    if (verb.lemma === 'haber' || (clitic === 'lo' && hasLemma(list.getNext(verb), 'todo')))
+      continue;
     const referent = takeReferent(list, verb, clitic);
     if (!referent) continue;
     if (isAccusative(clitic)) verb.objects.push(PRONOUNS[referent].object);

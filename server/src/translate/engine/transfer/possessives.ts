@@ -15,7 +15,7 @@ import {
   resolveClitic,
   type Mention,
 } from '../referents';
-import { findPreviousVerb, isInalienable } from '../syntax';
+import { findPredicate, findPreviousVerb, isInalienable } from '../syntax';
 import { isAccusative, PRONOUNS, type Referent } from '../tables/pronouns';
 
 const isAnimateOwner = (mention: Mention) =>
@@ -75,13 +75,13 @@ function takeInalienableOwner(list: PhraseList, verb: VerbGroup, noun: NounPhras
 
 function resolveInalienable(list: PhraseList, noun: NounPhrase): void {
   if (!isInalienable(noun) || hasLemma(list.getNext(noun), 'de', 'que')) return;
+  if (hasLemma(list.getPrevious(noun), ',') && !findPredicate(list, noun)) return;
   const [conjunction, conjunct] = list.getPreceding(noun);
   if (hasLemma(conjunction, 'y') && isNoun(conjunct) && conjunct.determiners[0]?.lemma === '') {
     noun.determiners[0] = conjunct.determiners[0];
     return;
   }
-  const verb =
-    list.getVerbs().find(({ subject }) => subject === noun) ?? findPreviousVerb(list, noun);
+  const verb = findPredicate(list, noun) ?? findPreviousVerb(list, noun);
   const owner = verb && takeInalienableOwner(list, verb, noun);
   if (owner) noun.determiners[0] = createTerm('determiner', PRONOUNS[owner].possessive);
 }

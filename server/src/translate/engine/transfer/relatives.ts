@@ -1,6 +1,6 @@
 import { getBaseVerb, hasLemma, type Phrase, type VerbGroup } from '../phrase';
 import type { PhraseList } from '../phrase-list';
-import { findAntecedents, findDirectObject } from '../syntax';
+import { findAntecedents, findDirectObject, findPreviousVerb } from '../syntax';
 import { isAccusative } from '../tables/pronouns';
 import { COPULAS, INTRANSITIVE_VERBS } from '../tables/verbs';
 
@@ -20,15 +20,17 @@ function chooseRelative(list: PhraseList, relative: Phrase): string {
   const verb = list.getVerbs().find(({ clause }) => clause.subordinator === relative);
   const subject = antecedents.find((noun) => noun === verb?.subject);
   const isAnimate = relative.lemma === 'quien' || (subject ?? antecedents[0])?.isAnimate;
-  // After a comma, "que" before a complete clause gives a reason: "ven, que es tarde".
   if (
     relative.lemma === 'que' &&
     hasLemma(previous, ',') &&
     verb &&
     !subject &&
     isComplete(list, verb)
-  )
-    return 'for';
+  ) {
+    // After a command, "que" gives the reason: "ven, que es tarde".
+    const main = findPreviousVerb(list, relative);
+    return !main || main.form === 'imperative' || main.referent === 'you' ? 'for' : 'that';
+  }
   if (previous?.kind === 'preposition') return isAnimate ? 'whom' : 'which';
   if (isAnimate && (subject || !verb || relative.lemma === 'quien')) return 'who';
   if (!hasLemma(previous, ',', '.', '(')) return 'that';
@@ -38,7 +40,6 @@ function chooseRelative(list: PhraseList, relative: Phrase): string {
 /** Chooses who, whom, which or that for each relative pronoun. */
 export function translateRelatives(list: PhraseList): void {
   for (const word of list.getByLemma('que', 'cual', 'quien')) {
-    if (word.kind === 'conjunction' && word.lemma === 'que') word.english = 'that';
     if (word.kind !== 'relative' || hasLemma(list.getPrevious(word), 'lo')) continue;
     word.english = chooseRelative(list, word);
   }

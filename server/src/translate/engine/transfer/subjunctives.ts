@@ -28,7 +28,8 @@ function convertControlClause(list: PhraseList, verb: VerbGroup, conjunction: Ph
   else reduceClause(list, verb, form);
   governor.english = baseVerb;
   governor.lemma = '';
-  list.remove(conjunction);
+  const previous = list.getPrevious(conjunction);
+  list.remove(conjunction, previous?.kind === 'preposition' ? previous : undefined);
   return true;
 }
 

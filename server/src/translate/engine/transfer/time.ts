@@ -8,7 +8,7 @@ import {
   type NounPhrase,
 } from '../phrase';
 import type { PhraseList } from '../phrase-list';
-import { findGovernor, isTimeNoun } from '../syntax';
+import { findGovernor, findPredicate, isTimeNoun } from '../syntax';
 
 const PARTS_OF_DAY = ['día', 'mañana', 'tarde', 'noche', 'madrugada'];
 
@@ -56,7 +56,7 @@ function convertTimeAdverbial(list: PhraseList, noun: NounPhrase): void {
       'perder',
       'necesitar',
       'faltar',
-    ) || list.getVerbs().some(({ subject }) => subject === noun);
+    ) || findPredicate(list, noun) !== undefined;
   if (governor?.kind === 'preposition') {
     if (governor.lemma === 'durante' && isDuration(noun)) governor.english = 'for';
     const followsClockTime =
