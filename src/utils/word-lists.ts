@@ -18,13 +18,18 @@ export function sortWords(words: Iterable<SavedWord>, order: WordOrder): SavedWo
   return Array.from(words).sort(COMPARISONS[order]);
 }
 
-export function searchWords(words: SavedWord[], query: string): SavedWord[] {
-  return search(words, query, (word) => [
-    word.lemma,
-    word.translation,
-    word.surface,
-    word.note ?? '',
-  ]);
+function getSearchFields({ lemma, translation, surface, note }: SavedWord): string[] {
+  return [lemma, translation, surface, note ?? ''];
+}
+
+/** A query that extends the previous one scans only the previous matches, not all of `words`. */
+export function createWordSearch(words: SavedWord[]): (query: string) => SavedWord[] {
+  let previous = { query: '', matches: words };
+  return (query) => {
+    const candidates = query.startsWith(previous.query) ? previous.matches : words;
+    previous = { query, matches: search(candidates, query, getSearchFields) };
+    return previous.matches;
+  };
 }
 
 export function liveWords(all: ReadonlyMap<string, SavedWord>, readOnly: ReadonlySet<string>) {

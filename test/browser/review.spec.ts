@@ -85,12 +85,15 @@ test('offline, a review blanks the word, undoes a grade and ends with a summary'
 });
 
 test(
-  "practice drills one book's words and leaves the schedule alone",
+  "offline practice uses one book's words and does not change the schedule",
   { tag: '@tutor' },
   async ({ page, backend }) => {
     await openWords(page, backend, [HOMBRO, VENIR]);
     await button(page, 'Practice').click();
-    await button(page, 'El gato con botas 1 word').click();
+    const bookOption = button(page, 'El gato con botas 1 word');
+    await expect(bookOption).toBeVisible();
+    await setAirplaneMode(page, true);
+    await bookOption.click();
     await expect(card(page, 'venir')).toBeVisible();
     await answer(page, 'Got it');
     await expect(card(page, 'Practice complete')).toBeVisible();

@@ -12,7 +12,7 @@ const REAL_WORDS = [
   'disfrazar hilar brinco estropear encina suegro estruendo letrero ladrido pellizco ceño postigo tieso lodo codicia martillo peine lápiz ruidoso préstamo',
   'tecla goloso gatillo derrumbar junco titubear hígado arado estribillo zarza higuera manteca rechinar sótano yeso césped cauce multa bullicio hojear',
   'fangoso andrajoso parejo boina surtir desmán ahijado enjaular timón pulla sandía ahuecar murciélago coscorrón bozal racha garita añejo nabo centeno',
-  'grumete marrullero regordete mentón arrumaco zopenco lebrel cenicero gavilán yunque velludo sabandija hacinar juerga espliego zambullir derroche alacena urdir reacio',
+  'grumete marrullero regordete mentón arrumaco zopenco lebrel cenicero gavilán yunque hollín sabandija hacinar juerga espliego zambullir derroche alacena urdir reacio',
 ];
 
 const INVENTED_WORDS =

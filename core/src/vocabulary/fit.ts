@@ -1,4 +1,4 @@
-import type { Level } from '../catalog';
+import { LEVELS, type Level } from '../catalog';
 import { inBand, sumOf, type ByBand } from './bands';
 import type { Vocabulary } from './estimate';
 
@@ -11,6 +11,8 @@ const IDEAL_COVERAGE = 96;
 const EASY_GROWTH = 4;
 /** Lemma counts miss long sentences and archaic forms: by them alone, Don Quijote is easy. */
 const C1_PENALTY_POINTS = 3;
+/** Per level below the finished book, so that a novel is not followed by a beginner's story. */
+const LEVEL_DROP_POINTS = 3;
 
 const VERDICT_FLOORS = [
   ['easy', 98],
@@ -61,14 +63,23 @@ export function sortByFit<Book extends TextProfile>(
   return lowestFirst(books, (book) => misfit(getEaseScore(known, book), IDEAL_COVERAGE));
 }
 
+function countLevelsDropped(previous: TextProfile, next: TextProfile): number {
+  if (!previous.level || !next.level) return 0;
+  return Math.max(0, LEVELS.indexOf(previous.level) - LEVELS.indexOf(next.level));
+}
+
 /** With no estimate yet, the best guide to what fits is the book just finished. */
 export function nextBook<Book extends TextProfile>(
   unread: readonly Book[],
   finished: TextProfile,
   { known, grounded }: Vocabulary,
 ): Book | undefined {
-  const target = grounded ? IDEAL_COVERAGE : coverage(known, finished);
+  const target = grounded ? IDEAL_COVERAGE : getEaseScore(known, finished);
   const easyLength = EASY_GROWTH * Math.max(1, wordsIn(finished));
   const leap = (book: Book) => Math.max(0, Math.log2(wordsIn(book) / easyLength));
-  return lowestFirst(unread, (book) => misfit(getEaseScore(known, book), target) + leap(book))[0];
+  const getCost = (book: Book) =>
+    misfit(getEaseScore(known, book), target) +
+    leap(book) +
+    LEVEL_DROP_POINTS * countLevelsDropped(finished, book);
+  return lowestFirst(unread, getCost)[0];
 }

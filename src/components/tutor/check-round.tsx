@@ -1,6 +1,6 @@
 import { CHECK_ROUNDS, type CheckAnswer } from '@glosa/core/vocabulary/check';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
@@ -17,8 +17,12 @@ import type { VocabularyCheck } from '@/hooks/tutor/use-vocabulary-check';
 import { useConfirmLeave } from '@/hooks/use-confirm-leave';
 import { usePalette } from '@/hooks/use-palette';
 
+/** Scaled with the system font size, so that large text gets a single column. */
+const MIN_TILE_WIDTH = 130;
+
 function WordTile({ text, claimed, onPress }: CheckAnswer & { onPress(): void }) {
   const palette = usePalette();
+  const { fontScale } = useWindowDimensions();
   return (
     <Touchable
       role="checkbox"
@@ -29,6 +33,7 @@ function WordTile({ text, claimed, onPress }: CheckAnswer & { onPress(): void })
       style={[
         useCardStyle(),
         styles.tile,
+        { minWidth: MIN_TILE_WIDTH * Math.min(fontScale, 2) },
         claimed && { backgroundColor: palette.tint, borderColor: palette.accent },
       ]}>
       <AppText variant="spanish">{text}</AppText>
@@ -97,7 +102,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     flexGrow: 1,
-    minWidth: '48%',
+    flexBasis: '40%',
     paddingLeft: Space.md,
     paddingRight: Space.sm,
   },

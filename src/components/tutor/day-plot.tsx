@@ -15,6 +15,8 @@ const BASE = HEIGHT - 4;
 const BAR = { share: 0.62, widest: 28, lowest: 2 };
 const DOT_RADIUS = 3.5;
 const FIGURE_WIDTH = 64;
+/** Labels of five digits would overlap on a narrow screen. */
+const MIN_ABBREVIATED_VALUE = 10_000;
 
 export type DayPlotProps = { days: DayValue[]; shape: 'bars' | 'line' };
 
@@ -71,7 +73,9 @@ export function DayPlot({ days, shape }: DayPlotProps) {
             centered
             maxFontSizeMultiplier={1.1}
             style={[styles.figure, { left: x - FIGURE_WIDTH / 2, bottom: HEIGHT - y + Space.xs }]}>
-            {t('number', { value })}
+            {value < MIN_ABBREVIATED_VALUE
+              ? t('number', { value })
+              : t('thousands', { value: Math.round(value / 1000) })}
           </AppText>
         ))}
     </View>

@@ -1,5 +1,5 @@
 import type { SavedWord } from '@glosa/core/words';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,16 +10,16 @@ import { Space } from '@/constants/theme';
 import { useFocusedStore } from '@/hooks/use-focused-store';
 import { useAccount } from '@/hooks/use-services';
 import { useToday } from '@/hooks/use-today';
-import { searchWords, sortWords, type WordOrder } from '@/utils/word-lists';
+import { createWordSearch, sortWords, type WordOrder } from '@/utils/word-lists';
 
 import { WordOrderChoice } from './word-order-choice';
 import { WordRow } from './word-row';
 import { WordsOverview } from './words-overview';
 
 /** A hook of its own, or the compiler would sort again for each letter of a search. */
-function useSortedWords(all: ReadonlyMap<string, SavedWord>) {
+function useWordSearch(all: ReadonlyMap<string, SavedWord>) {
   const [order, setOrder] = useState<WordOrder>('added');
-  return { order, setOrder, sorted: sortWords(all.values(), order) };
+  return { order, setOrder, searchWords: createWordSearch(sortWords(all.values(), order)) };
 }
 
 export function WordList({ all }: { all: ReadonlyMap<string, SavedWord> }) {
@@ -28,21 +28,23 @@ export function WordList({ all }: { all: ReadonlyMap<string, SavedWord> }) {
   const readOnly = useFocusedStore(words.readOnly);
   const today = useToday();
   const [query, setQuery] = useState('');
-  const { order, setOrder, sorted } = useSortedWords(all);
+  // Rendering the matches must not delay the next keystroke.
+  const deferredQuery = useDeferredValue(query);
+  const { order, setOrder, searchWords } = useWordSearch(all);
   return (
     <>
       <ListSearch label={t('search')} value={query} onChangeText={setQuery} />
       <CardList
-        data={searchWords(sorted, query)}
+        data={searchWords(deferredQuery)}
         keyExtractor={(word) => word.lemma}
         renderItem={({ item }) => (
           <WordRow word={item} readOnly={readOnly.has(item.lemma)} today={today} />
         )}
-        view={`${order} ${query}`}
+        view={`${order} ${deferredQuery}`}
         onPull={sync.now}
         ListHeaderComponent={
           <View style={styles.header}>
-            {query === '' && <WordsOverview today={today} />}
+            {deferredQuery === '' && <WordsOverview today={today} />}
             <WordOrderChoice value={order} onChange={setOrder} />
           </View>
         }

@@ -11,8 +11,8 @@ import { useVocabulary } from './use-vocabulary';
 export function useNextBook(finished: BookOutline): ListedBook | undefined {
   const positions = useStore(useAccount().positions.all);
   const vocabulary = useVocabulary();
-  const unread = (useListing()?.books ?? []).filter(
-    ({ id }) => id !== finished.id && positions.get(id)?.percent !== 100,
-  );
-  return vocabulary ? nextBook(unread, finished, vocabulary) : undefined;
+  const books = useListing()?.books ?? [];
+  const catalogEntry = books.find(({ id }) => id === finished.id);
+  const unread = books.filter(({ id }) => id !== finished.id && positions.get(id)?.percent !== 100);
+  return vocabulary ? nextBook(unread, catalogEntry ?? finished, vocabulary) : undefined;
 }

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { liveWords, practiceCards, reviewCards } from '../word-lists';
+import { createWordSearch, liveWords, practiceCards, reviewCards } from '../word-lists';
 
 const lemmas = (words) => words.map((word) => word.lemma);
 const dueOn = (lemma, day, hour) => ({ lemma, dueAt: new Date(2027, 0, day, hour).toISOString() });
@@ -23,4 +23,20 @@ test('practice deals up to 20 different words, of one book or of all', () => {
   }));
   expect(new Set(practiceCards(words, null)).size).toBe(20);
   expect(lemmas(practiceCards(words, 'short')).sort()).toEqual(['w0', 'w1', 'w2']);
+});
+
+test.each([
+  ['o', 'ol', ['olla']],
+  ['ol', 'o', ['olla', 'oso']],
+  ['ol', 'jar', ['jarra']],
+  ['ol', '', ['olla', 'oso', 'jarra']],
+])('after a search for %j, the query %j finds %j', (previousQuery, query, expected) => {
+  const words = ['olla', 'oso', 'jarra'].map((lemma) => ({
+    lemma,
+    surface: lemma,
+    translation: '',
+  }));
+  const searchWords = createWordSearch(words);
+  searchWords(previousQuery);
+  expect(lemmas(searchWords(query))).toEqual(expected);
 });

@@ -132,6 +132,14 @@ describe('choosing books', () => {
     expect(nextBook([book(96, 20_000), book(95, 300)], book(96), reader)).toEqual(book(95, 300));
   });
 
+  test('the next book keeps the level when an easier one fits only slightly better', () => {
+    const unread = [
+      { ...book(96), level: 'A2' },
+      { ...book(94), level: 'B1' },
+    ];
+    expect(nextBook(unread, { ...book(93), level: 'B1' }, reader).level).toBe('B1');
+  });
+
   test('without an estimate, the next book is about as hard as the last', () => {
     expect(nextBook([book(96), book(86)], book(85), { ...reader, grounded: false })).toEqual(
       book(86),

@@ -60,7 +60,7 @@ test('the CSV file is marked as UTF-8, and keeps commas, quotes and lines in the
   ]);
 });
 
-test.each(['=1+1', '+1', '-Hola', '@SUM(A1)', '=1+1\nx', ' =1+1', '\t=1', '＝1'])(
+test.each(['=1+1', '+1', '-Hola', '@SUM(A1)', '=1+1\nx', ' =1+1', '\t1', '＝1'])(
   '%j is no formula in a spreadsheet',
   (note) => {
     expect(csvRows(word('olla', { note }))[0].Note).toBe(`'${note}`);
@@ -69,6 +69,7 @@ test.each(['=1+1', '+1', '-Hola', '@SUM(A1)', '=1+1\nx', ' =1+1', '\t=1', '＝1'
 
 test.each([
   ['a;=1+1;b', "a;'=1+1;b"],
+  ['a\t=1', "a\t'=1"],
   ['a\n@SUM(A1)', "a\n'@SUM(A1)"],
   ['a;"=1+1', `a;'"=1+1`],
 ])('%j is escaped for a spreadsheet that splits cells at semicolons', (note, expected) => {
