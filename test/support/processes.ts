@@ -1,12 +1,23 @@
+import { execFileSync } from 'node:child_process';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 
 import { startChild } from '../../dev/server/child';
 import { TEST_ENVIRONMENT } from './test-api';
 
-function startScript(relativePath, environment) {
-  const script = fileURLToPath(new URL(relativePath, import.meta.url));
-  const command = startChild(['--import', 'tsx', script], {
+const resolvePath = (relativePath) => fileURLToPath(new URL(relativePath, import.meta.url));
+
+let isApiBuilt = false;
+
+/** Builds the API once per process, as `npm start` does, and returns the bundle's path. */
+function buildApi() {
+  if (!isApiBuilt) execFileSync(process.execPath, [resolvePath('../../server/build.js')]);
+  isApiBuilt = true;
+  return resolvePath('../../server/dist/api.js');
+}
+
+function startNode(args, environment) {
+  const command = startChild(args, {
     env: { ...process.env, ...TEST_ENVIRONMENT, LOG_LEVEL: 'info', ...environment },
     stdio: ['ignore', 'ignore', 'pipe'],
   });
@@ -29,9 +40,15 @@ function startScript(relativePath, environment) {
   return { ...command, log, logged, kill };
 }
 
+const startScript = (relativePath, environment) =>
+  startNode(['--import', 'tsx', resolvePath(relativePath)], environment);
+
 /** Starts one of the production commands as a process of its own. */
-export const startCommand = (name, environment) =>
-  startScript(`../../server/src/bin/${name}.ts`, environment);
+export function startCommand(name, environment) {
+  return name === 'api'
+    ? startNode([buildApi()], environment)
+    : startScript(`../../server/src/bin/${name}.ts`, environment);
+}
 
 export async function startApiProcess(environment, { cannedSentences = false } = {}) {
   const api = cannedSentences

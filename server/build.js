@@ -1,0 +1,38 @@
+/* Bundles the API into dist/api.js. Loading its modules through tsx would double the start-up time. */
+import { readFile, rename } from 'node:fs/promises';
+import { join, relative } from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+import { build } from 'esbuild';
+
+const serverDirectory = fileURLToPath(new URL('.', import.meta.url));
+const outputDirectory = join(serverDirectory, 'dist');
+const temporaryPath = join(outputDirectory, `api-${process.pid}.js`);
+
+/** Modules locate data files from `import.meta.url`, so it must still name the source file. */
+const preserveModuleUrls = {
+  name: 'preserve-module-urls',
+  setup({ onLoad }) {
+    onLoad({ filter: /\.ts$/ }, async ({ path }) => {
+      const relativePath = JSON.stringify(relative(outputDirectory, path));
+      const sourceUrl = `new URL(${relativePath}, import.meta.url).href`;
+      const source = await readFile(path, 'utf8');
+      return { contents: source.replaceAll('import.meta.url', sourceUrl), loader: 'ts' };
+    });
+  },
+};
+
+await build({
+  absWorkingDir: serverDirectory,
+  entryPoints: ['src/bin/api.ts'],
+  outfile: temporaryPath,
+  bundle: true,
+  platform: 'node',
+  target: 'node20.19',
+  format: 'esm',
+  packages: 'external',
+  alias: { '@glosa/core': '../core/src' },
+  plugins: [preserveModuleUrls],
+});
+// A rename is atomic, so an API process that starts meanwhile never reads a partial file.
+await rename(temporaryPath, join(outputDirectory, 'api.js'));
