@@ -1,7 +1,8 @@
+/* Runs the backup and restore commands of docs/production.md. */
 import { execFile } from 'node:child_process';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 import { promisify } from 'node:util';
 
 import { beforeEach, expect, onTestFinished, test } from 'vitest';
@@ -26,7 +27,6 @@ beforeEach(async ({ skip }) => {
   onTestFinished(api.stop);
 });
 
-/** The commands here and in `restoreBackup` are those of docs/production.md. */
 async function createBackup() {
   const directory = await mkdtemp(join(tmpdir(), 'glosa-backup-'));
   onTestFinished(() => rm(directory, { recursive: true }));
@@ -114,4 +114,22 @@ test('an import that was queued at the time of the backup completes', async () =
   await expect
     .poll(fetchLibrary, { timeout: 50_000 })
     .toMatchObject({ body: { items: [{ status: 'ready' }] } });
+});
+
+test('an account deleted after the backup can be deleted again from the exported hashes', async () => {
+  const [deletedUser, keptUser] = [await api.signUp(), await api.signUp()];
+  const backupPath = await createBackup();
+  await deletedUser.call('DELETE', '/account');
+  const options = { cwd: dirname(backupPath) };
+  const exportCommand = '--command=\\copy deleted_accounts TO deleted.txt';
+  await runProgram('psql', [api.settings.DATABASE_URL, exportCommand], options);
+
+  const { db, settings } = await restoreBackup(backupPath);
+  const commands = [
+    '--command=TRUNCATE deleted_accounts',
+    '--command=\\copy deleted_accounts FROM deleted.txt',
+    '--command=DELETE FROM users WHERE sha256(uuid_send(id)) IN (TABLE deleted_accounts)',
+  ];
+  await runProgram('psql', [settings.DATABASE_URL, '--single-transaction', ...commands], options);
+  expect(await db.User.findAll({ raw: true })).toMatchObject([{ id: keptUser.id }]);
 });
