@@ -1,5 +1,5 @@
 import type { Sentence } from '@glosa/core/book';
-import { useEffect, useRef, type Ref } from 'react';
+import { useDeferredValue, useEffect, useRef, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, Pressable, StyleSheet, View } from 'react-native';
 
@@ -61,21 +61,19 @@ type SpokenPageProps = { reading: Reading; actions: ReaderActions };
 /** The page as a screen reader or a keyboard meets it: sentences, between two page-turn buttons. */
 export function SpokenPage({ reading: { session, narrator }, actions }: SpokenPageProps) {
   const { t } = useTranslation('reader', { keyPrefix: 'spoken' });
-  const page = useStoreSelector(session.state, ({ view }) => view?.page);
+  // This layer is invisible, so it renders after the new page's text has been committed.
+  const page = useDeferredValue(useStoreSelector(session.state, ({ view }) => view?.page));
   const translateLabel = t('translate');
   const opening = useRef<View>(null);
 
   // Reading goes on from the top of a new page. In a browser, the focus stays on the button.
-  useEffect(
-    () =>
-      session.lastMove.subscribe(() => {
-        if (Platform.OS === 'web' || session.lastMove.get()?.by === 'jump') return;
-        // Moving the focus would make the screen reader speak over the narration.
-        if (narrator.active.get()) return;
-        requestAnimationFrame(() => moveAccessibilityFocus(opening.current));
-      }),
-    [session, narrator],
-  );
+  useEffect(() => {
+    const move = session.lastMove.get();
+    const isPageTurn = move !== null && move.by !== 'jump' && move.to.page === page;
+    // Moving the focus during narration would make the screen reader speak over it.
+    if (!isPageTurn || narrator.active.get() || Platform.OS === 'web') return;
+    requestAnimationFrame(() => moveAccessibilityFocus(opening.current));
+  }, [session, narrator, page]);
 
   if (!page) return null;
   return (

@@ -1,5 +1,5 @@
 import { placeOf } from '@glosa/core/book';
-import { describe, expect, test, vi } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { ApiError } from '@/api/client';
 
