@@ -31,7 +31,7 @@ const sentenceRequestSchema = requestSchema.extend({
     .optional(),
   /** Where the sentence stands, which decides who may share its translation. */
   source: z.object({ bookId: bookIdSchema, place: z.int32().nonnegative() }).optional(),
-  /** The text before the sentence, where its pronouns find their antecedents. */
+  /** The text before the sentence, where pronouns find their antecedents. "\n" ends a paragraph. */
   before: z.string().optional(),
 });
 export type SentenceRequest = z.infer<typeof sentenceRequestSchema>;
@@ -68,7 +68,7 @@ export function clipSentence(text: string): string {
 
 /** Collapses white space, and keeps the last whole words of `before` within MAX_SENTENCE_CHARS. */
 export function normalizePassage({ text, before = '' }: Passage): Required<Passage> {
-  const context = collapseSpaces(before);
+  const context = before.split('\n').map(collapseSpaces).join('\n');
   const isTooLong = context.length > MAX_SENTENCE_CHARS;
   return {
     text: collapseSpaces(text),

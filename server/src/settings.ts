@@ -37,7 +37,7 @@ export const apiSettingsSchema = workerSettingsSchema.extend({
   TRUSTED_PROXIES: z.coerce.number().int().min(0).default(0),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string(),
-  SIGN_IN_REDIRECTS: list.default(['glosa://sign-in']),
+  SIGN_IN_REDIRECTS: list.pipe(z.array(z.url())).default(['glosa://sign-in']),
   BROWSER_ORIGINS: list.default([]),
 });
 export type ApiSettings = z.infer<typeof apiSettingsSchema>;

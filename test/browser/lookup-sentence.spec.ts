@@ -96,3 +96,22 @@ test('a sentence of over 500 characters is cut, with a note', async ({ page, bac
   await expect(sheet).toContainText('Only the first 500 characters');
   await expect(sheet).not.toContainText('ronca');
 });
+
+test('a sentence held at the foot of the page stays visible above the sheet', async ({
+  page,
+  backend,
+}) => {
+  await startReading(page, backend, await backend.signUp(), [
+    ...Array(12).fill('La casa es grande.'),
+    WINTER_NIGHT,
+  ]);
+  const sheet = await openSentenceSheet(page, 'invierno');
+  await expect(sheet.getByText('9 of 10')).toBeInViewport();
+
+  async function getClearance() {
+    const mark = await page.getByTestId('sentence-mark').last().boundingBox();
+    return (await sheet.boundingBox()).y - (mark.y + mark.height);
+  }
+  await expect.poll(getClearance).toBeGreaterThan(0);
+  await expect(page.getByTestId('sentence-mark').first()).toBeInViewport();
+});

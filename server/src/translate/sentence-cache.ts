@@ -29,7 +29,7 @@ async function standsInBook(db: Database, book: BookColumns, place: number, pass
   const chunk = await db.BookChunk.findOne({ where: { bookId: book.id, index }, raw: true });
   if (!chunk) return false;
   const { texts } = await gunzipJson<PackedChunk>(chunk.data);
-  const whole = [passage.before, passage.text].filter(Boolean).join(' ');
+  const whole = collapseSpaces([passage.before, passage.text].join(' '));
   return collapseSpaces(texts.join(' ')).includes(whole);
 }
 

@@ -41,7 +41,7 @@ export function SentenceSheet({ bookId, word, before, onClose }: SentenceSheetPr
       <Row>
         <Fill>
           <AppText role="heading" variant="small" color="textSecondary">
-            {t('sentence.heading')}
+            {t(outcome?.kind === 'translated' ? 'sentence.machineHeading' : 'sentence.heading')}
           </AppText>
         </Fill>
         <SpeakButton text={sentence.text} />

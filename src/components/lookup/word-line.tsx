@@ -58,6 +58,8 @@ const styles = StyleSheet.create({
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    columnGap: Space.xs,
+    rowGap: Space.xs,
     marginHorizontal: -Space.xs,
     marginTop: -Space.sm,
   },

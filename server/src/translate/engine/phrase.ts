@@ -32,6 +32,8 @@ export type Punctuation = PhraseBase & {
   kind: 'punctuation';
   lemma: '.' | ',' | '(' | ')' | '"';
   precedesCapital: boolean;
+  /** What follows the mark. A tag is the narration that interrupts a speech. */
+  mode: 'narration' | 'speech' | 'tag';
 };
 
 export type NounPhrase = PhraseBase & {
@@ -153,6 +155,6 @@ export function isBareNoun(phrase: Phrase | undefined): boolean {
 }
 
 /** The first word of a verb's English, which is the key of the verb tables: "go" for "go out". */
-export function getBaseVerb({ english }: VerbGroup): string {
+export function getBaseVerb({ english }: VerbGroup | Auxiliary): string {
   return english.replace(/ .*/, '');
 }

@@ -16,6 +16,12 @@ import type { PhraseList } from './phrase-list';
 import { INALIENABLE_NOUNS, TIME_NOUNS } from './tables/nouns';
 import { PERSONAL_PRONOUNS } from './tables/pronouns';
 
+export const DASH = /\s*(?:[—―–]|--|(?<=^|\s)-|-(?=$|[\s.,;:]))\s*/;
+
+export function hasDash({ lemma, english }: Phrase): boolean {
+  return lemma === '.' && DASH.test(english);
+}
+
 /** The phrase after `phrase`, skipping adverbs. */
 export function findComplement(list: PhraseList, phrase: Phrase): Phrase | undefined {
   return list.getFollowing(phrase).find((next) => next.kind !== 'adverb' || next.isInterrogative);
@@ -77,8 +83,16 @@ export function findAntecedents(list: PhraseList, relative: Phrase): NounPhrase[
 }
 
 /** The text of the stop that opens the part of the sentence containing `phrase`. */
-export function getOpeningMark(list: PhraseList, phrase: Phrase): string {
+function getOpeningMark(list: PhraseList, phrase: Phrase): string {
   return list.getHistory(phrase).find(({ lemma }) => lemma === '.')?.english ?? '';
+}
+
+export function isInQuestion(list: PhraseList, phrase: Phrase): boolean {
+  return getOpeningMark(list, phrase).includes('¿');
+}
+
+export function isInExclamation(list: PhraseList, phrase: Phrase): boolean {
+  return getOpeningMark(list, phrase).includes('¡');
 }
 
 export function getConjugatedVerbs(list: PhraseList): VerbGroup[] {

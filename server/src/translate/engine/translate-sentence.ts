@@ -15,6 +15,7 @@ import { resolveNullSubjects } from './parse/null-subjects';
 import { groupNumbers } from './parse/numbers';
 import { groupPrepositions } from './parse/prepositions';
 import { resolveRelatives } from './parse/relatives';
+import { markSpeech } from './parse/speech';
 import { findSubjects } from './parse/subjects';
 import { convertTokens } from './parse/tokens';
 import { groupVerbs } from './parse/verb-groups';
@@ -45,6 +46,7 @@ export type EngineResources = { spanish: Pick<Spanish, 'tag'>; lexicon: Transfer
 
 /** From words to phrases, clauses and subjects. Each pass relies on those before it. */
 const PARSE_PASSES: Pass[] = [
+  markSpeech,
   groupNumbers,
   groupNames,
   groupPrepositions,

@@ -1,7 +1,7 @@
+import { findAddress } from '../discourse';
 import { hasLemma, isNoun, type Phrase, type VerbGroup } from '../phrase';
 import type { PhraseList } from '../phrase-list';
-import { addressesListener } from '../referents';
-import { getOpeningMark, isPrepositional } from '../syntax';
+import { isInQuestion, isPrepositional } from '../syntax';
 import { IMPERSONAL_VERBS, NON_COMMAND_VERBS } from '../tables/verbs';
 
 function rulesOutCommand(list: PhraseList, phrase: Phrase): boolean {
@@ -19,7 +19,7 @@ function isFamiliarCommand(list: PhraseList, verb: VerbGroup): boolean {
     return false;
   const next = list.getNext(verb);
   if (verb.isDialogueTag || (isNoun(next) && next.isAnimate)) return false;
-  return !getOpeningMark(list, verb).includes('¿') && addressesListener(list, verb);
+  return !isInQuestion(list, verb) && findAddress(list, verb) === 'tú';
 }
 
 function isCommand(list: PhraseList, verb: VerbGroup): boolean {
@@ -39,5 +39,8 @@ function isCommand(list: PhraseList, verb: VerbGroup): boolean {
 export function markCommands(list: PhraseList): void {
   for (const verb of list.getVerbs()) {
     if (isCommand(list, verb)) verb.form = 'imperative';
+    const isCheer =
+      verb.lemma === 'vivir' && verb.form === 'imperative' && isNoun(list.getNext(verb));
+    if (isCheer) verb.adverbs.push('long');
   }
 }

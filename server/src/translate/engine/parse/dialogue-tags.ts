@@ -19,7 +19,9 @@ function isDialogueTag(list: PhraseList, verb: VerbGroup): boolean {
   );
   const isQuoted =
     /[!?»”"]/.test(mark.english) ||
-    (mark.lemma === ',' && !verb.clause.before.some(isNoun) && verb.tense === 'pret');
+    (mark.lemma === ',' &&
+      verb.tense === 'pret' &&
+      (mark.mode === 'speech' || !verb.clause.before.some(isNoun)));
   return isSpeechVerb && isQuoted && !hasClause;
 }
 

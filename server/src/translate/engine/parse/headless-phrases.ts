@@ -1,5 +1,6 @@
 import { createNounPhrase, hasKind, hasLemma, isVerb, type Phrase, type Term } from '../phrase';
 import type { PhraseList } from '../phrase-list';
+import { STRESSED_POSSESSIVES } from '../tables/pronouns';
 import { absorbPremodifiers } from './noun-phrases';
 
 /** English adjectives that need no "one" or "thing" after them. */
@@ -26,6 +27,9 @@ function resolveNeuterArticle(list: PhraseList, article: Phrase, modifier: Term)
     modifier.english = `how ${english}`;
     modifier.isInterrogative = true;
     list.remove(article, next);
+  } else if (STRESSED_POSSESSIVES.has(modifier.lemma)) {
+    article.english = hasLemma(list.getPrevious(article), 'todo') ? 'that is' : 'what is';
+    replaceWithNoun(list, modifier, english);
   } else if (modifier.kind === 'adverb') {
     list.remove(article);
   } else {
@@ -36,7 +40,7 @@ function resolveNeuterArticle(list: PhraseList, article: Phrase, modifier: Term)
 function nominalizeAdjective(list: PhraseList, determiner: Phrase, adjective: Term): void {
   const superlative = determiner.lemma === 'el' ? adjective.superlative : undefined;
   const placeholder = adjective.isPlural ? 'ones' : 'one';
-  if (hasLemma(adjective, 'mío', 'tuyo', 'suyo')) {
+  if (STRESSED_POSSESSIVES.has(adjective.lemma)) {
     list.remove(determiner);
     replaceWithNoun(list, adjective, adjective.english);
   } else if (superlative || SELF_SUFFICIENT.test(adjective.english)) {

@@ -1,14 +1,40 @@
 import {
   createNounPhrase,
   createTerm,
+  getBaseVerb,
   hasKind,
   hasLemma,
+  isInfinitive,
   isNoun,
   type Phrase,
   type VerbGroup,
 } from '../phrase';
 import type { PhraseList } from '../phrase-list';
 import { findAntecedents, findComplement, isPrepositional, isTimeNoun } from '../syntax';
+import { IMPERSONAL_VERBS } from '../tables/verbs';
+
+/** "es verdad", "es fácil hacerlo", "parece que llueve". */
+function isImpersonalCopula(list: PhraseList, verb: VerbGroup): boolean {
+  const predicate = findComplement(list, verb);
+  const next = list.getNext(predicate);
+  if (isNoun(predicate))
+    return !predicate.isAnimate || predicate.type === 'name' || hasLemma(next, 'quien');
+  if (predicate?.kind !== 'adjective')
+    return !hasLemma(predicate, 'de') && verb.clitics[0] !== 'lo';
+  return isInfinitive(next) || (hasLemma(next, 'que') && !predicate.english.startsWith('so '));
+}
+
+/** Whether the missing subject of `verb` is an "it" that refers to nothing earlier. */
+export function isImpersonal(list: PhraseList, verb: VerbGroup): boolean {
+  const baseVerb = getBaseVerb(verb);
+  if (IMPERSONAL_VERBS.has(verb.lemma) || baseVerb === 'happen') return true;
+  if (baseVerb === 'be' && /^(?:hacer|tratar|valer|ser .*)\b/.test(verb.lemma)) return true;
+  if (verb.lemma === 'estar')
+    return hasLemma(list.getNext(verb), 'bien', 'mal', 'claro', 'prohibir', 'prohibido');
+  return (
+    (hasLemma(verb, 'ser', 'resultar') || baseVerb === 'seem') && isImpersonalCopula(list, verb)
+  );
+}
 
 function convertElapsedTime(list: PhraseList, verb: VerbGroup, duration: Phrase): void {
   const previous = list.getPrevious(verb);
@@ -22,7 +48,10 @@ function convertElapsedTime(list: PhraseList, verb: VerbGroup, duration: Phrase)
     verb.referent = 'it';
     list.replace(next, createTerm('conjunction', 'since'));
   } else {
-    list.insertAfter(duration, createTerm('adverb', verb.tense === 'impf' ? 'before' : 'ago'));
+    list.insertAfter(duration, {
+      ...createTerm('adverb', verb.tense === 'impf' ? 'before' : 'ago'),
+      lemma: 'hacer',
+    });
     list.replace(verb, createTerm('adverb', verb.isNegated ? 'not' : verb.adverbs.join(' ')));
   }
 }
@@ -31,8 +60,9 @@ function convertElapsedTime(list: PhraseList, verb: VerbGroup, duration: Phrase)
 export function convertElapsedTimes(list: PhraseList): void {
   for (const verb of list.getVerbs()) {
     const duration = findComplement(list, verb);
-    const isImpersonal = verb.person === '3s' && verb.tense !== 'pret' && verb.clitics.length === 0;
-    if (verb.lemma !== 'hacer' || !isImpersonal || verb.auxiliaries.length > 0 || !duration)
+    const isSubjectless =
+      verb.person === '3s' && verb.tense !== 'pret' && verb.clitics.length === 0;
+    if (verb.lemma !== 'hacer' || !isSubjectless || verb.auxiliaries.length > 0 || !duration)
       continue;
     const isWeather =
       isNoun(duration) &&

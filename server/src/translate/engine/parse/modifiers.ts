@@ -1,8 +1,9 @@
 import { compareAdjective, IRREGULAR_SUPERLATIVES } from '../english/comparison';
 import { hasKind, hasLemma, isNoun, type Phrase, type Term } from '../phrase';
 import type { PhraseList } from '../phrase-list';
-import { getOpeningMark } from '../syntax';
+import { isInExclamation } from '../syntax';
 import { DEGREE_ADVERBS } from '../tables/function-words';
+import { agreesWith } from './agreement';
 
 function isModifier(phrase: Phrase | undefined): phrase is Term {
   return hasKind(phrase, 'adjective', 'adverb');
@@ -36,17 +37,12 @@ function absorbDegreeAdverbs(list: PhraseList, modifier: Term): void {
       previous.kind === 'adverb' && (DEGREE_ADVERBS.has(previous.lemma) || isMannerAdverb);
     const isExclamative =
       previous.lemma === 'qué' &&
-      (modifier.kind === 'adjective' || getOpeningMark(list, previous).includes('¡'));
+      (modifier.kind === 'adjective' || isInExclamation(list, previous));
     if (previous.lemma === 'qué' && isNoun(list.getNext(modifier))) return;
     if (!isDegree && !isExclamative) return;
     applyDegree(list, previous, modifier);
     list.remove(previous);
   }
-}
-
-export function agreesWith(first: Phrase, second: Phrase): boolean {
-  const hasSameGender = !first.gender || !second.gender || first.gender === second.gender;
-  return hasSameGender && first.isPlural === second.isPlural;
 }
 
 function absorbPrecedingConjunct(list: PhraseList, adjective: Term): void {

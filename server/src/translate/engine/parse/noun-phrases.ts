@@ -8,9 +8,10 @@ import {
   type Term,
 } from '../phrase';
 import type { PhraseList } from '../phrase-list';
+import { isInalienable } from '../syntax';
 import { findGovernedPreposition } from '../tables/prepositions';
 import { PRONOUNS, STRESSED_POSSESSIVES } from '../tables/pronouns';
-import { agreesWith } from './modifiers';
+import { agreesWith } from './agreement';
 
 /** English adjectives that cannot stand before a noun. */
 const PREDICATIVE =
@@ -66,17 +67,30 @@ function applyStressedPossessive(noun: NounPhrase, lemma: string): boolean {
   return true;
 }
 
+function takesName(noun: NounPhrase): boolean {
+  return noun.isAnimate || hasLemma(noun, 'río', 'monte', 'lago', 'calle', 'hotel', 'familia');
+}
+
 function absorbPostmodifiers(list: PhraseList, noun: NounPhrase): void {
   const insertionIndex = noun.modifiers.length;
   for (const next of list.getFollowing(noun)) {
-    if (isNoun(next) && next.type === 'name' && noun.type === 'common' && noun.isAnimate) {
+    if (isNoun(next) && next.type === 'name' && noun.type === 'common' && takesName(noun)) {
       noun.postmodifiers.push(next.english);
+    } else if (
+      next.lemma === 'más' &&
+      hasKind(list.getNext(next), 'punctuation') &&
+      noun.isPlural
+    ) {
+      noun.modifiers.unshift(next.english);
     } else if (hasLemma(next, 'alguno') && noun.determiners.length === 0) {
       noun.determiners.push({ ...createTerm('determiner', 'no'), lemma: 'ninguno' });
     } else if (next.kind !== 'adjective' || !agreesWith(noun, next)) {
       return;
     } else if (!applyStressedPossessive(noun, next.lemma)) {
-      if (hasComplement(list, next) || PREDICATIVE.test(next.english)) return;
+      // "con los ojos cerrados" is "with his eyes closed".
+      const isResultative =
+        next.isParticiple && isInalienable(noun) && hasLemma(list.getPrevious(noun), 'con');
+      if (isResultative || hasComplement(list, next) || PREDICATIVE.test(next.english)) return;
       noun.modifiers.splice(
         next.superlative ? 0 : insertionIndex,
         0,

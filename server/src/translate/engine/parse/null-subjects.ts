@@ -1,139 +1,120 @@
 import { sharesFirstAndThird, type Person } from '../../../spanish/verbs/tenses';
+import { findAddress, getSpeakerHistory, isInSpeech } from '../discourse';
 import {
   getBaseVerb,
   hasDeterminer,
   hasLemma,
-  isInfinitive,
   isNoun,
   isVerb,
   type Phrase,
   type VerbGroup,
 } from '../phrase';
 import type { PhraseList } from '../phrase-list';
-import {
-  addressesListener,
-  getCurrentSpeech,
-  getNounMentions,
-  getSubjectMentions,
-  isPerson,
-  type Mention,
-} from '../referents';
+import { getNounMentions, getSubjectMentions, isPerson, type Mention } from '../referents';
 import {
   findComplement,
   findPreviousVerb,
   getConjugatedVerbs,
-  getOpeningMark,
+  isInQuestion,
   isPastTense,
 } from '../syntax';
 import { PERSON_REFERENTS, type Referent } from '../tables/pronouns';
-import { COPULAS, HUMAN_VERBS, IMPERSONAL_VERBS, PERSONAL_ADJECTIVES } from '../tables/verbs';
+import { COPULAS, HUMAN_VERBS, PERSONAL_ADJECTIVES } from '../tables/verbs';
+import { isImpersonal } from './impersonals';
 
 const COMMAND_SUBJECTS: Partial<Record<Person, Referent>> = { '1p': 'we', '3s': 'formal' };
 
 const createMention = (referent: Referent): Mention => ({ referent, gender: null });
 
-/** A subjunctive complement has another subject than its main clause: "me pidió que fuera". */
-function isFirstPersonComplement(list: PhraseList, verb: VerbGroup): boolean {
-  const main = findPreviousVerb(list, verb);
-  return (
-    main?.referent === 'you' || (main?.referent !== 'I' && main?.clitics.includes('me') === true)
-  );
+function refersToSpeaker(phrase: Phrase): boolean {
+  return isVerb(phrase) ? phrase.person === '1s' : isNoun(phrase) && hasDeterminer(phrase, 'mi');
 }
 
 /** "tenía", "tendría" and "tenga" are first or third person. */
 function isFirstPerson(list: PhraseList, verb: VerbGroup): boolean {
-  if (!sharesFirstAndThird(verb.tense)) return verb.person === '1s';
-  if (verb.clitics[0] === 'se' || isImpersonal(list, verb)) return false;
-  if (verb.clitics[0] === 'me') return verb.isPronominal;
-  if (verb.tense.startsWith('subj') && hasLemma(verb.clause.subordinator, 'que', 'para que')) {
-    return isFirstPersonComplement(list, verb);
+  const { tense, clitics, clause } = verb;
+  if (!sharesFirstAndThird(tense)) return verb.person === '1s';
+  if (clitics[0] === 'se' || isImpersonal(list, verb)) return false;
+  if (clitics[0] === 'me') return verb.isPronominal;
+  if (tense.startsWith('subj') && hasLemma(clause.subordinator, 'que', 'para que')) {
+    // The clause has another subject than its main clause: "me pidió que fuera".
+    const main = findPreviousVerb(list, verb);
+    return main?.referent === 'you' || (main?.referent !== 'I' && main?.clitics[0] === 'me');
   }
-  const speech = getCurrentSpeech(list, verb);
-  const narration = list
-    .getHistory(verb)
-    .filter((phrase) => isVerb(phrase) && (isPastTense(phrase) || list.includes(phrase)));
-  const nearest = getSubjectMentions(speech ?? narration).find(
+  const nearest = getSubjectMentions(getSpeakerHistory(list, verb)).find(
     (mention) => isPerson(mention) || mention.referent === 'I',
   );
-  if (verb.lemma === 'ser')
-    return nearest?.referent === 'I' && hasLemma(verb.clause.subordinator, 'cuando', 'si');
+  if (verb.lemma === 'ser' && !hasLemma(clause.subordinator, 'cuando', 'si')) return false;
   if (nearest) return nearest.referent === 'I';
-  const isSpoken = speech !== undefined || addressesListener(list, verb) || verb.tense !== 'impf';
-  const mentionsSpeaker = list
-    .getAll()
-    .some((phrase) =>
-      isVerb(phrase) ? phrase.person === '1s' : isNoun(phrase) && hasDeterminer(phrase, 'mi'),
-    );
-  return mentionsSpeaker || (isSpoken && !verb.clause.subordinator);
-}
-
-function isImpersonal(list: PhraseList, verb: VerbGroup): boolean {
-  if (IMPERSONAL_VERBS.has(verb.lemma) || verb.english === 'happen') return true;
-  if (/^(?:hacer|tratar|valer|ser .*)\b/.test(verb.lemma) && getBaseVerb(verb) === 'be')
-    return true;
-  if (verb.lemma === 'estar')
-    return hasLemma(list.getNext(verb), 'bien', 'mal', 'claro', 'prohibir', 'prohibido');
-  if (!hasLemma(verb, 'ser', 'resultar') && verb.english !== 'seem') return false;
-  const predicate = findComplement(list, verb);
-  const next = list.getNext(predicate);
-  if (isNoun(predicate)) return !predicate.isAnimate || predicate.type === 'name';
-  if (predicate?.kind !== 'adjective') return !hasLemma(predicate, 'de');
-  return isInfinitive(next) || (hasLemma(next, 'que') && !predicate.superlative);
+  if (isInQuestion(list, verb)) return false;
+  const isSpoken = isInSpeech(list, verb) || findAddress(list, verb) === 'tú' || tense !== 'impf';
+  return list.getAll().some(refersToSpeaker) || (isSpoken && !clause.subordinator);
 }
 
 /** Earlier subjects first, then other nouns. */
 function findCandidates(phrases: Phrase[]): Mention[] {
-  return [...getSubjectMentions(phrases), ...getNounMentions(phrases)].filter(
-    (mention) =>
-      isPerson(mention) ||
-      (mention.referent === 'it' && mention.noun?.type !== 'pronoun' && mention.noun),
-  );
+  return [...getSubjectMentions(phrases), ...getNounMentions(phrases)].filter((mention) => {
+    const isThing = mention.referent === 'it' && mention.noun && mention.noun.type !== 'pronoun';
+    return isThing || isPerson(mention);
+  });
 }
 
-/** A question in the third person, with nobody else in view, is put to "usted". */
-function isFormalQuestion(list: PhraseList, verb: VerbGroup): boolean {
-  if (isPastTense(verb) || !getOpeningMark(list, verb).includes('¿')) return false;
-  const hasAntecedent = findCandidates(getCurrentSpeech(list, verb) ?? list.getHistory(verb)).some(
-    isPerson,
+/** The adjective or personal noun that shows the gender of the subject: "está cansada". */
+function findAttribute(list: PhraseList, verb: VerbGroup): Phrase | undefined {
+  const complement = findComplement(list, verb);
+  const isPersonalNoun = isNoun(complement) && complement.isAnimate && COPULAS.has(verb.english);
+  return isPersonalNoun || complement?.kind === 'adjective' ? complement : undefined;
+}
+
+function needsPerson(list: PhraseList, verb: VerbGroup): boolean {
+  const attribute = findAttribute(list, verb);
+  const verbs = [verb, ...verb.auxiliaries].map(getBaseVerb);
+  const describesPerson = isNoun(attribute) || PERSONAL_ADJECTIVES.has(attribute?.lemma ?? '');
+  return describesPerson || verb.isDialogueTag || verbs.some((english) => HUMAN_VERBS.has(english));
+}
+
+/** In speech that has named nobody else, the third person is "usted". */
+function isListener(list: PhraseList, verb: VerbGroup): boolean {
+  if (isPastTense(verb) || verb.isDialogueTag) return false;
+  const isRequest =
+    isInQuestion(list, verb) &&
+    verb.clitics[0] === 'me' &&
+    /^(?:can|want to)$/.test(verb.auxiliaries[0]?.english ?? '');
+  if (isRequest) return true;
+  if (findCandidates(getSpeakerHistory(list, verb)).some(isPerson)) return false;
+  const address = findAddress(list, verb);
+  const isAddressed = address === 'usted' || (!address && isInQuestion(list, verb));
+  return (
+    isAddressed && (needsPerson(list, verb) || verb.lemma === 'tener' || verb.clitics[0] === 'me')
   );
-  const isPersonal =
-    HUMAN_VERBS.has(getBaseVerb(verb)) ||
-    verb.lemma === 'tener' ||
-    verb.auxiliaries[0]?.english === 'want to';
-  return isPersonal && !hasAntecedent && !addressesListener(list, verb);
 }
 
 function resolveThirdPerson(list: PhraseList, verb: VerbGroup): Mention {
   if (isImpersonal(list, verb)) return createMention('it');
-  if (isFormalQuestion(list, verb)) return createMention('formal');
-  const complement = findComplement(list, verb);
-  const isCopular = COPULAS.has(getBaseVerb(verb));
-  const predicate =
-    complement?.kind === 'adjective' || (isCopular && isNoun(complement)) ? complement : undefined;
-  const needsPerson =
-    HUMAN_VERBS.has(getBaseVerb(verb)) ||
-    verb.isDialogueTag ||
-    isNoun(predicate) ||
-    PERSONAL_ADJECTIVES.has(predicate?.lemma ?? '');
-  const gender = predicate?.gender;
-  const speech = getCurrentSpeech(list, verb);
+  if (isListener(list, verb)) return createMention('formal');
+  const attribute = findAttribute(list, verb);
+  const gender = attribute?.gender;
+  const allowsThing = !needsPerson(list, verb);
   // A speaker is not the subject of a third-person verb in the speech.
-  const history = list
-    .getHistory(verb)
-    .filter((phrase) => !(speech && isVerb(phrase) && phrase.isDialogueTag));
-  const match = findCandidates(history).find((mention) => {
+  const others = isInSpeech(list, verb)
+    ? list.getHistory(verb).filter((phrase) => !isVerb(phrase) || !phrase.isDialogueTag)
+    : [];
+  const candidates = [
+    ...findCandidates(getSpeakerHistory(list, verb)),
+    ...findCandidates(others).filter(({ referent }) => referent !== 'formal'),
+  ];
+  const match = candidates.find((mention) => {
     if (gender && mention.gender && mention.gender !== gender) return false;
     const isInSentence = mention.noun !== undefined && list.includes(mention.noun);
-    if (mention.referent === 'formal') return !verb.isDialogueTag && (isInSentence || speech);
-    return isPerson(mention) || (!needsPerson && (isInSentence || isCopular));
+    return isPerson(mention) || (allowsThing && (isInSentence || COPULAS.has(verb.english)));
   });
-  const isPassive = predicate?.kind === 'adjective' && predicate.isParticiple;
-  if (verb.lemma === 'ser' && !needsPerson && !isPassive && gender !== 'f')
+  const isPassive = attribute?.kind === 'adjective' && attribute.isParticiple;
+  if (verb.lemma === 'ser' && allowsThing && !isPassive && gender !== 'f')
     return createMention('it');
   return match ?? createMention(gender === 'f' ? 'she' : 'he');
 }
 
-/** The verb before "y" or a comma, when `verb` shares its subject. */
+/** The verb before "y" or a comma, when `verb` may share its subject. */
 export function findSharedSubjectVerb(verb: VerbGroup): VerbGroup | undefined {
   const { coordinate } = verb.clause;
   if (!coordinate || coordinate.lemma === 'haber' || coordinate.referent === 'one')
@@ -143,19 +124,18 @@ export function findSharedSubjectVerb(verb: VerbGroup): VerbGroup | undefined {
     : undefined;
 }
 
+function findSharedSubject(list: PhraseList, verb: VerbGroup): Mention | undefined {
+  const [shared] = getSubjectMentions([findSharedSubjectVerb(verb)].filter(isVerb));
+  if (!shared?.noun) return undefined;
+  const fits = shared.referent === 'it' ? !needsPerson(list, verb) : !isImpersonal(list, verb);
+  return fits ? shared : undefined;
+}
+
 function resolveSubject(list: PhraseList, verb: VerbGroup): Mention {
   const person = verb.person ?? '3s';
   if (verb.form === 'imperative') return createMention(COMMAND_SUBJECTS[person] ?? 'you');
-  const [shared] = getSubjectMentions([findSharedSubjectVerb(verb)].filter(isVerb));
-  const isMismatch = shared?.referent === 'it' && HUMAN_VERBS.has(getBaseVerb(verb));
-  if (
-    shared?.noun &&
-    shared.referent !== 'everyone' &&
-    !isMismatch &&
-    !IMPERSONAL_VERBS.has(verb.lemma)
-  ) {
-    if (shared.referent === 'it' || !isImpersonal(list, verb)) return shared;
-  }
+  const shared = findSharedSubject(list, verb);
+  if (shared) return shared;
   if (person !== '1s' && person !== '3s') return createMention(PERSON_REFERENTS[person]);
   return isFirstPerson(list, verb) ? createMention('I') : resolveThirdPerson(list, verb);
 }

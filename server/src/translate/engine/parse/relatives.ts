@@ -25,6 +25,11 @@ function hasPrepositionalAntecedent(list: PhraseList, phrase: Phrase): boolean {
 function resolveNeuterRelative(list: PhraseList, article: Phrase, relative: Term): void {
   const previous = list.getPrevious(article);
   const refersToClause = hasLemma(previous, ',') && findPreviousVerb(list, article) !== undefined;
+  if (previous?.lemma === 'por' && hasLemma(list.getPrevious(previous), ',')) {
+    Object.assign(relative, { kind: 'conjunction', lemma: 'así que', english: 'so' });
+    list.remove(previous, article);
+    return;
+  }
   const isUniversal = hasLemma(previous, 'todo');
   if (isUniversal) list.remove(previous);
   if (relative.lemma === 'cual' || refersToClause) relative.english = 'which';
@@ -85,7 +90,7 @@ function isHeadless(list: PhraseList, relative: Phrase): boolean {
   const preceding = list.getPreceding(relative);
   return (
     hasKind(preceding[0], 'verb', 'conjunction') ||
-    !preceding.some((phrase) => isNoun(phrase) && phrase.isAnimate)
+    !preceding.some((phrase) => phrase.lemma === ',' || (isNoun(phrase) && phrase.isAnimate))
   );
 }
 

@@ -9,7 +9,7 @@ import { refineReadings } from './readings';
 import { selectExpressions, selectSense } from './senses';
 import { convertWord } from './words';
 
-const STOP = /[.;:!?¡¿…—―–]|--|\s-|-[\s,]/;
+const STOP = /[.;:!?¡¿…—―–\n]|--|\s-|-[\s,]/;
 
 function classifyPunctuation(text: string): Punctuation['lemma'] {
   if (STOP.test(text)) return '.';
@@ -30,7 +30,9 @@ function convertGap(text: string, previous?: Word, next?: Word): Punctuation[] {
     /^(?:\p{Lu}{1,2}|Jr|St)$/u.test(previous?.surface ?? '') && /^\. ?$/.test(english);
   const lemma = isEdge ? '.' : classifyPunctuation(isInitial ? '' : english);
   const precedesCapital = next?.gap === 'opening' && isCapitalized(next.surface);
-  return [{ ...PHRASE_DEFAULTS, kind: 'punctuation', lemma, english, precedesCapital }];
+  return [
+    { ...PHRASE_DEFAULTS, kind: 'punctuation', lemma, english, precedesCapital, mode: 'narration' },
+  ];
 }
 
 function splitContraction(phrase: Phrase, lastWord: Word): Phrase[] {

@@ -80,12 +80,15 @@ function createPronoun(fields: Fields, word: Word): Phrase {
     return { ...fields, kind: role };
   }
   const isAnimate = PERSONAL_PRONOUNS.has(lemma) || ANIMATE_PRONOUNS.has(lemma);
-  return createNounPhrase({ ...fields, isAnimate: isAnimate || fields.isPlural });
+  const isPlural = fields.isPlural || PERSONAL_PRONOUNS.get(lemma) === 'they';
+  return createNounPhrase({ ...fields, isPlural, isAnimate: isAnimate || isPlural });
 }
 
 function getEnglish(word: Word, { entry }: Inflection, sense?: EntrySense): string {
   if (!sense || isFigure(entry)) return word.surface;
-  const [english = ''] = synonymsOf(sense.english);
+  const [synonym = ''] = synonymsOf(sense.english);
+  // Wiktionary also joins alternatives with "or".
+  const english = entry.isOwn ? synonym : synonym.replace(/ or .*/, '');
   const keepsCapital = word.gap !== 'opening' && isCapitalized(word.surface);
   return keepsCapital && entry.lemma !== 'usted' ? capitalizeFirst(english) : english;
 }

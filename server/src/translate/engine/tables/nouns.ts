@@ -30,44 +30,45 @@ export const UNCOUNTABLE_NOUNS = new Set([
   access admiration advice affection agriculture air ambition art attention baseball basketball
   beauty beer blood breakfast business calm cancer care charity cheese chess childhood chivalry
   christianity civilization coal coffee cold comfort compassion confidence contempt control corn
-  corruption cotton curiosity damage death delay democracy despair devotion difficulty dignity
-  dinner discretion disgust doubt ease education electricity elegance eloquence emphasis energy
-  enthusiasm envy equipment eternity experience faith fame fate fear fever fire fish flour food
-  fortune freedom friendship fruit garlic glory golf grace grass gratitude hair half happiness
-  health heat heaven hell history honey honor hope humanity humility humor hunger ice ignorance
-  imagination impatience indifference information innocence insistence intelligence interest
-  intimacy iron joy justice land liberty life light literature love lunch luxury madness malice
-  mankind mass meat melancholy mercy milk modesty money music nature news oil pain paradise
+  corruption cotton cowardice curiosity damage dawn death delay democracy despair devotion
+  difficulty dignity dinner discretion disgust doubt ease education electricity elegance eloquence
+  emphasis energy enthusiasm envy equipment eternity experience faith fame fate fear fever fire
+  fish flour food fortune freedom friendship fruit garlic glory golf grace grass gratitude hair
+  half happiness health heat heaven hell history honey honor hope humanity humility humor hunger
+  ice ignorance imagination impatience indifference information innocence insistence intelligence
+  interest intimacy iron joy justice land liberty life light literature love lunch luxury madness
+  malice mankind mass meat melancholy mercy milk modesty money music nature news oil pain paradise
   passion patience peace people permission philosophy pity pleasure poetry politics pollution
-  poverty power pride production racism rain reality relief religion remorse research resignation
-  respect rest rice sadness safety salt sand science security shame silence silk sin sleep smoke
-  snow soccer society solitude sorrow space spirit strength success sugar supper support taste tea
-  technology tenderness tennis time tobacco tourism traffic transport trust truth vanity violence
-  virtue water wine wisdom wood wool work youth`),
+  poverty power pride production purity racism rain reality relief religion remorse research
+  resignation respect rest rice sadness safety salt sand science security shame silence silk sin
+  sleep smoke snow soccer society solitude sorrow space spirit strength success sugar summer
+  supper support taste tea technology tenderness tennis thread time tobacco tourism traffic
+  transport trust truth vanity violence virtue water wine winter wisdom wood wool work youth`),
 ]);
 
 /** The uncountable nouns that usually keep "the", since a story means a particular one. */
 export const CONCRETE_NOUNS = wordSet(`
   air beer blood bread business calm cheese coal coffee cold corn cotton damage dirt dust
   equipment evidence fever fire fish flour foliage food fruit furniture gold grass hair heat ice
-  imagination information land light meat milk money mud music news oil pain rain rest sand smoke
-  snow spirit taste time truth water wheat wine wood wool work`);
+  imagination information land light meat milk money mud music news oil pain rain rest sand silk
+  silver smoke snow spirit summer taste thread time truth water wheat wine winter wood wool work`);
 
 /** English nouns that take a possessive where Spanish has the article. */
 export const INALIENABLE_NOUNS = wordSet(`
-  arm arms back beard belly boots brain breast breath brow cap cheek cheeks chest chin cloak clothes
-  coat ear ears elbow elbows eye eyebrows eyelids eyes face feet finger fingers fist fists foot forehead
-  gaze gloves hair hand handkerchief hands hat head heart jacket knee knees leg legs lip lips memory
-  mind mouth mustache nails neck nose paws pocket pockets shirt shoes shoulder shoulders skin soul
-  stomach sword tail teeth throat tongue voice waist wings`);
+  arm arms back balance beard belly boots brain breast breath brow cap cheek cheeks chest chin
+  cloak clothes coat ear ears elbow elbows eye eyebrows eyelids eyes face feet finger fingers fist
+  fists foot forehead gaze gloves hair hand handkerchief hands hat head heart jacket knee knees
+  leg legs lip lips memory mind mouth mustache nails neck nose paws pocket pockets shirt shoes
+  shoulder shoulders skin soul stomach sword tail teeth throat tongue voice waist wings`);
 
 /** English nouns that precede the noun they qualify: "traje de seda" is "silk suit". */
 export const ATTRIBUTIVE_NOUNS = wordSet(`
   autumn baseball basketball birthday brass brick bronze business cardboard cherry chocolate clay
-  computer copper cotton credit crystal diamond emergency family farm football glass gold golf health
-  iron ivory kitchen lace leather linen love marble metal oak olive orange paper pine plastic police
-  radio rubber satin security silk silver soccer spring steel stone straw summer tax telephone television
-  tennis tin traffic train travel velvet war wax wedding wheat winter wood wool`);
+  computer copper cotton credit crystal diamond emergency family farm football glass gold golf
+  health iron ivory kitchen lace leather linen marble metal music oak olive orange paper pine
+  plastic police radio rubber satin security silk silver soccer spring steel stone straw summer
+  tax telephone television tennis tin traffic train travel velvet war wax wedding wheat winter
+  wood wool`);
 
 /** English nouns that form a compound with their complement: "tasa de interés" is "interest rate". */
 export const COMPOUND_HEADS = wordSet(`
@@ -84,11 +85,24 @@ export const PARTITIVE_NOUNS = wordSet(`
 
 /** English nouns after which a name is a place or a title, and not an owner. */
 export const TOPONYMIC_NOUNS = wordSet(`
-  airport area bank battle bay bishop capital castle cathedral center church city coast convent
-  count countess county court dean district duchess duke east feast government governor hospital
-  inhabitant island king kingdom marchioness marquis mayor monastery mountain neighborhood north
-  people police port president prison province queen region resident road school south square
-  state station street town university valley village west`);
+  airport archbishop area bank battle bay bishop capital castle cathedral center church city coast
+  convent count countess county court dean district duchess duke east feast government governor
+  hospital hotel inhabitant island king kingdom lake marchioness marquis mayor monastery mount
+  mountain neighborhood north people police port president prison province queen region resident
+  river road school south square state station street town university valley village west`);
+
+/** English nouns that take "the" before "of": "es hijo del rey". */
+export const RELATIONAL_NOUNS = wordSet(
+  'author cause daughter father head husband master mistress mother owner president son widow wife',
+);
+
+/** Spanish singular nouns that may take a plural verb. */
+export const COLLECTIVE_NOUNS = wordSet('grupo mayoría mitad multitud parte resto');
+
+/** Spanish forms of address that go with "usted". */
+export const FORMAL_VOCATIVES = wordSet(
+  'caballero doctor excelencia majestad padre señor señora señorita señorito',
+);
 
 export const VEHICLE_NOUNS = wordSet('bicycle boat bus car carriage plane ship taxi train');
 

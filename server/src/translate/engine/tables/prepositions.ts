@@ -1,6 +1,9 @@
 import { wordSet } from '../../../spanish/text/word-set';
 import type { Phrase } from '../phrase';
 
+/** The end of an English verb phrase that is ready for an object: "look at". */
+export const TRAILING_PREPOSITION = / (?:at|for|to|of|with|like)$/;
+
 /** A Spanish preposition, its English, and the English verbs, adjectives and nouns that select it. */
 const GOVERNMENT_ROWS: [spanish: string, english: string, governors: string][] = [
   [
@@ -10,7 +13,7 @@ const GOVERNMENT_ROWS: [spanish: string, english: string, governors: string][] =
   ],
   ['a', 'at', 'aim arrive fire gaze glance laugh look shoot smile stare'],
   ['a', 'of', 'afraid smell taste'],
-  ['a', 'for', 'head wait'],
+  ['a', 'for', 'wait'],
   ['a', 'into', 'fall throw translate translated'],
   [
     'a',
@@ -34,7 +37,7 @@ const GOVERNMENT_ROWS: [spanish: string, english: string, governors: string][] =
   [
     'de',
     'from',
-    'absent arise away benefit coming defend derive derived expelled removed separated taken descend differ different distant distinguish emerge far free hang hide originating recover result safe suffer',
+    'absent arise away benefit coming defend derive derived expelled removed separated taken descend differ different distant distinguish emerge far free hang hide originating recover safe suffer',
   ],
   ['de', 'in', 'dressed increase'],
   ['de', 'on', 'depend dependent feed live revenge'],
@@ -43,7 +46,7 @@ const GOVERNMENT_ROWS: [spanish: string, english: string, governors: string][] =
   [
     'de',
     'with',
-    'adorned armed burn cover covered crowned cry endowed fill filled laden load loaded mad red shake shiver stained tremble',
+    'adorned armed burn cover covered crowned cry endowed fill filled laden load loaded mad shake shiver stained tremble',
   ],
   [
     'de',
@@ -63,6 +66,8 @@ const GOVERNMENT_ROWS: [spanish: string, english: string, governors: string][] =
     'agree base based concentrate effect emphasis fix fixed focus impact insist land lean rest spend',
   ],
   ['en', 'in', 'interested rich'],
+  ['hasta', '', 'reach'],
+  ['por', 'with', 'begin start'],
   ['para', 'for', 'bad enough essential fit good necessary ready suitable useful'],
   ['por', 'about', 'ask care concerned worried worry'],
   ['por', 'in', 'interest interested'],
@@ -81,7 +86,7 @@ const GOVERNMENT = new Map(
 
 /** The English that `governor` selects for a Spanish preposition. Empty when it takes an object. */
 export function findGovernedPreposition(governor: Phrase, spanish: string): string | undefined {
-  const phrase = governor.english.replace(/ (?:at|for|to|of|up)$/, '');
+  const phrase = governor.english.replace(TRAILING_PREPOSITION, '').replace(/ up$/, '');
   // The last word of "make use" is a noun, which must not match the verb "use".
   if (governor.kind === 'verb' && /^(?:make|take|have|give) /.test(phrase)) return undefined;
   const headWord = phrase.replace(/.* /, '');
@@ -105,7 +110,7 @@ export const OBJECT_PREPOSITIONS = new Map(
 /** English nouns and adjectives that take "to" and an infinitive, where Spanish has "de" or "en". */
 export const INFINITIVE_GOVERNORS = wordSet(`
   ability able afraid agree anxious attempt bother capacity chance choose consent courage decision
-  delighted desire difficult duty eager easy effort efforts excited first forget free freedom glad
-  happy hard hesitate hurry impossible last long mission need obligation opportunity order orders
-  permission plan plans pleased power promise proud remember right slow strive struggle sure
-  temptation time unable urge way ways will wish`);
+  delighted desire difficult duty eager easy effort efforts enough excited first forget free
+  freedom glad happy hard hesitate hurry impossible last long mission need obligation opportunity
+  opt order orders permission plan plans pleased power promise proud remember right slow strive
+  struggle sure temptation time unable urge want way ways will wish`);

@@ -4,8 +4,8 @@ import { wordSet } from '../../../spanish/text/word-set';
 /* These sets hold English verbs, so that membership follows the sense chosen in context. */
 
 export const MOTION_VERBS = wordSet(`
-  advance ascend climb come crawl descend escape fall flee fly go head hurry jump leap move return
-  ride rise run rush sail step travel turn walk withdraw`);
+  advance arrive ascend climb come crawl descend escape fall flee fly go head hurry jump leap move
+  return ride rise run rush sail step travel turn walk withdraw`);
 
 /** Verbs that move their object, so that "de" is "from" and "a" is "to". */
 export const TRANSFER_VERBS = wordSet(`
@@ -73,7 +73,7 @@ export const GERUND_VERBS = wordSet(
   'admit avoid consider deny enjoy finish imagine include involve mind recommend regret remember suggest',
 );
 
-export const COPULAS = wordSet('be become feel look remain seem stay');
+export const COPULAS = wordSet('be become feel remain seem stay');
 
 /** Verbs whose "a" marks a recipient or a goal, and never the direct object. */
 export const DATIVE_VERBS = new Set([
@@ -99,6 +99,16 @@ export const PRESENTATIVE_VERBS = wordSet(
 export const NON_COMMAND_VERBS = wordSet(
   'caber deber decir estar existir faltar gustar haber hacer ir necesitar parecer pesar poder poner quedar querer resultar saber salir ser tener valer venir vivir',
 );
+
+/** Spanish verbs whose "lo" or "la" is a person, unless the sentence has just named a thing. */
+export const OFTEN_PERSONAL_OBJECT_VERBS = wordSet(
+  'buscar conocer dejar encontrar escuchar esperar llevar mirar oír ver vestir',
+);
+
+/** Spanish verbs whose "se" only adds emphasis: "se comió el pan". */
+export const CONSUMPTION_VERBS = wordSet('beber comer creer fumar gastar guardar tragar');
+
+export const TRANSITIVE_PRONOMINAL_VERBS = wordSet('imaginar llamar llevar poner quitar');
 
 /** Spanish verbs after whose object "de" is "from". */
 export const SOURCE_VERBS = wordSet(
@@ -127,12 +137,13 @@ export const IMPERSONAL_VERBS = new Set([
   ...wordSet(`
     acontecer amanecer anochecer bastar convenir costar depender doler durar funcionar granizar importar
     interesar llover lloviznar nevar ocurrir oscurecer significar suceder tronar`),
+  'dar igual',
   'hacer falta',
   'valer la pena',
 ]);
 
 /** Spanish adjectives that describe a person after "ser", where others describe a thing or a fact. */
 export const PERSONAL_ADJECTIVES = wordSet(`
-  alto amable capaz ciego cobarde delgado dichoso discreto feliz fiel generoso gordo guapo honrado
-  incapaz infeliz inocente inteligente joven listo loco orgulloso perezoso pobre rico sabio simpático
-  sordo tímido tonto valiente viejo`);
+  alto amable avaro capaz celoso ciego cobarde cruel delgado desgraciado dichoso discreto feliz
+  fiel generoso gordo guapo honrado humilde incapaz infeliz inocente inteligente joven listo loco
+  orgulloso perezoso pobre rico sabio simpático sordo tonto tímido valiente viejo`);

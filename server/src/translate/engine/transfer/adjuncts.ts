@@ -7,7 +7,7 @@ import { FOCUS_ADVERBS } from '../tables/function-words';
 function getAdjunct(list: PhraseList, verb: VerbGroup): Phrase[] {
   const [first, second] = list.getFollowing(verb);
   if (first?.kind === 'preposition' && isNoun(second)) {
-    return first.lemma === 'a' && second.isAnimate ? [] : [first, second];
+    return [first, second];
   }
   const isMovable = first?.kind === 'adverb' && first.lemma !== '' && !first.isInterrogative;
   return isMovable && !FOCUS_ADVERBS.has(first.lemma) ? [first] : [];

@@ -1,7 +1,13 @@
 import { createTerm, hasKind, hasLemma, isBareNoun, isVerb, type NounPhrase } from '../phrase';
 import type { PhraseList } from '../phrase-list';
-import { findGovernor, getOpeningMark, getSingular, isPrepositional, isTimeNoun } from '../syntax';
-import { CONCRETE_NOUNS, LANGUAGES, UNCOUNTABLE_NOUNS, WEEKDAYS } from '../tables/nouns';
+import { findGovernor, getSingular, isInExclamation, isPrepositional, isTimeNoun } from '../syntax';
+import {
+  CONCRETE_NOUNS,
+  LANGUAGES,
+  RELATIONAL_NOUNS,
+  UNCOUNTABLE_NOUNS,
+  WEEKDAYS,
+} from '../tables/nouns';
 
 const getDeterminerPattern = (noun: NounPhrase) =>
   noun.determiners.map(({ lemma }) => lemma).join(' ');
@@ -20,13 +26,14 @@ function isCountable(noun: NounPhrase): boolean {
     : !isUncountable(noun) && !/[^su]s$/.test(noun.english);
 }
 
-function convertUniversal(noun: NounPhrase): void {
+function convertUniversal(list: PhraseList, noun: NounPhrase): void {
   if (getDeterminerPattern(noun) !== 'todo el') return;
   if (isTimeNoun(noun) && noun.isPlural) {
     setDeterminer(noun, 'every');
     noun.english = getSingular(noun);
   } else if (hasLemma(noun, 'día', 'noche', 'tarde', 'mañana')) setDeterminer(noun, 'all');
-  else if (!noun.isPlural && isCountable(noun)) setDeterminer(noun, 'the whole');
+  else if (!noun.isPlural && isCountable(noun) && !hasKind(list.getNext(noun), 'relative'))
+    setDeterminer(noun, 'the whole');
 }
 
 function convertCalendarArticle(list: PhraseList, noun: NounPhrase): void {
@@ -60,15 +67,16 @@ function dropGenericArticle(list: PhraseList, noun: NounPhrase): void {
     hasKind(next, 'relative', 'adjective') ||
     (isVerb(next) && next.form === 'infinitive');
   if (getDeterminerPattern(noun) !== 'el' || isSpecified || noun.modifiers.length > 0) return;
-  if (!isCountable(noun) && isUncountable(noun) && !CONCRETE_NOUNS.has(noun.english))
-    noun.determiners = [];
+  const isAbstract = !isCountable(noun) && isUncountable(noun) && !CONCRETE_NOUNS.has(noun.english);
+  if (isAbstract || hasLemma(list.getPrevious(noun), 'jugar')) noun.determiners = [];
 }
 
 /** "es médico" is "he is a doctor", and "¡qué día!" is "what a day!". */
 function addIndefiniteArticle(list: PhraseList, noun: NounPhrase): void {
-  if (noun.type !== 'common' || noun.isPlural || !isCountable(noun)) return;
+  if (noun.type !== 'common' || noun.isPlural || !isCountable(noun) || WEEKDAYS.has(noun.lemma))
+    return;
   const pattern = getDeterminerPattern(noun);
-  const isExclamation = pattern === 'qué' && getOpeningMark(list, noun).includes('¡');
+  const isExclamation = pattern === 'qué' && isInExclamation(list, noun);
   const intensifiedIndex = noun.modifiers.findIndex((modifier) => modifier.startsWith('so '));
   if (
     isExclamation ||
@@ -92,7 +100,11 @@ function addIndefiniteArticle(list: PhraseList, noun: NounPhrase): void {
   const isQuantified = /^(?:more|less|half|enough|too|such|same|first)\b/.test(
     noun.modifiers[0] ?? '',
   );
-  if (isBareNoun(noun) && (isPredicate || hasAdjective) && !isQuantified) setDeterminer(noun, 'a');
+  const isUnique = RELATIONAL_NOUNS.has(noun.english) && hasLemma(list.getNext(noun), 'de');
+  if (isBareNoun(noun) && (isPredicate || hasAdjective) && !isQuantified)
+    noun.determiners = [
+      { ...createTerm('determiner', isUnique ? 'the' : 'a'), lemma: isUnique ? 'el' : 'un' },
+    ];
 }
 
 /** "la Pepita" is "Pepita". */
@@ -130,7 +142,7 @@ export function convertArticles(list: PhraseList): void {
     dropNameArticle(noun);
     orderNumerals(noun);
     convertOtro(noun);
-    convertUniversal(noun);
+    convertUniversal(list, noun);
     convertCalendarArticle(list, noun);
     convertLanguage(list, noun);
     addIndefiniteArticle(list, noun);

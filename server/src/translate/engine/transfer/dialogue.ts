@@ -1,9 +1,6 @@
 import { isConjugated, isVerb, type Punctuation } from '../phrase';
 import type { PhraseList } from '../phrase-list';
-
-const DASH = /\s*(?:[—―–]|--|(?<=^|\s)-|-(?=$|[\s.,;:]))\s*/;
-
-const hasDash = ({ lemma, english }: Punctuation) => lemma === '.' && DASH.test(english);
+import { DASH, hasDash } from '../syntax';
 
 function splitAtDash({ english }: Punctuation): [before: string, after: string] {
   const [before = '', ...after] = english.split(DASH);

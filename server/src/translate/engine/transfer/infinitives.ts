@@ -50,6 +50,7 @@ function chooseForm(list: PhraseList, verb: VerbGroup): VerbForm {
     return 'infinitive';
   }
   if (!previousVerb) return list.getFollowing(verb).some(isConjugated) ? 'gerund' : 'infinitive';
+  if (hasLemma(previousVerb, 'poder', 'deber')) return 'bare';
   if (hasLemma(previous, 'y', 'o', 'ni', ',')) {
     const conjunctForm = getMainVerbForm(previousVerb);
     return conjunctForm === 'gerund' ? 'gerund' : conjunctForm === 'finite' ? 'infinitive' : 'bare';
@@ -58,7 +59,7 @@ function chooseForm(list: PhraseList, verb: VerbGroup): VerbForm {
   if (GERUND_VERBS.has(baseVerb) && previous === previousVerb) return 'gerund';
   const isCausative =
     BARE_INFINITIVE_VERBS.has(previousVerb.english) && previousVerb.lemma !== 'tener';
-  return isCausative || hasLemma(previousVerb, 'poder', 'deber') ? 'bare' : 'infinitive';
+  return isCausative ? 'bare' : 'infinitive';
 }
 
 /** "hizo entrar al rey" is "made the king enter". */

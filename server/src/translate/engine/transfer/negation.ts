@@ -30,6 +30,8 @@ function removeConcord(list: PhraseList, negator: Phrase): void {
       phrase.english === 'more'
     )
       phrase.english = 'any more';
+    if (phrase.lemma === 'nada' && hasKind(list.getNext(phrase), 'noun'))
+      Object.assign(phrase, { lemma: '', english: 'at all' });
     for (const word of isNoun(phrase) ? [phrase, ...phrase.determiners] : [phrase]) {
       word.english = NEGATIVE_CONCORD.get(word.lemma) ?? word.english;
     }
@@ -107,7 +109,7 @@ function translateNi(list: PhraseList, conjunction: Phrase): void {
 /** "tampoco vino" is "he did not come either". */
 function convertTampoco(list: PhraseList, adverb: Phrase): void {
   const verb = list.getFollowing(adverb).slice(0, 2).find(isVerb);
-  if (!verb || adverb.english === 'either') return;
+  if (!verb || isVerb(list.getPrevious(adverb))) return;
   const following = list.getFollowing(verb);
   const end = following.find(({ kind }) => kind === 'punctuation' || kind === 'conjunction');
   verb.isNegated = true;
@@ -120,6 +122,7 @@ export function convertNegation(list: PhraseList): void {
   for (const adverb of list.getByLemma('tampoco')) convertTampoco(list, adverb);
   for (const verb of list.getVerbs()) {
     if (verb.isNegated) relocateNegation(list, verb);
+    if (hasLemma(verb.subject, 'nadie', 'nada')) replaceAdverb(verb, 'never', 'ever');
     if (isNegative(verb)) removeConcord(list, verb);
   }
   for (const negator of list.getByLemma('sin', 'sin que')) removeConcord(list, negator);

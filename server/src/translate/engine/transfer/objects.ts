@@ -1,14 +1,16 @@
 import { TAKES_TO } from '../../../spanish/english/gloss';
+import { resolveClitic } from '../clitics';
 import { createTerm, getBaseVerb, hasLemma, isInfinitive, isNoun, type VerbGroup } from '../phrase';
 import type { PhraseList } from '../phrase-list';
-import { getNounMentions, resolveClitic } from '../referents';
 import {
   findComplement,
   findDirectObject,
   findNounPhraseEnd,
+  findPredicate,
   isPrepositional,
   isTimeNoun,
 } from '../syntax';
+import { TRAILING_PREPOSITION } from '../tables/prepositions';
 import {
   CLITIC_REFERENTS,
   isAccusative,
@@ -16,13 +18,7 @@ import {
   PRONOUNS,
   type Referent,
 } from '../tables/pronouns';
-import {
-  CLAUSE_VERBS,
-  DATIVE_VERBS,
-  INTRANSITIVE_VERBS,
-  PERSONAL_OBJECT_VERBS,
-  REMOVAL_VERBS,
-} from '../tables/verbs';
+import { DATIVE_VERBS, INTRANSITIVE_VERBS, REMOVAL_VERBS } from '../tables/verbs';
 
 /** The "a Ana" or "a mí" that repeats a clitic. */
 function findDoubledNoun(list: PhraseList, verb: VerbGroup, clitic: string) {
@@ -47,30 +43,10 @@ function findDoubledNoun(list: PhraseList, verb: VerbGroup, clitic: string) {
 /** Undefined when a noun after the verb already names the object. */
 function takeReferent(list: PhraseList, verb: VerbGroup, clitic: string): Referent | undefined {
   const doubled = findDoubledNoun(list, verb, clitic);
-  if (doubled) {
-    const personal = PERSONAL_PRONOUNS.get(doubled.lemma);
-    if (personal) list.remove(list.getPrevious(doubled), doubled);
-    return personal;
-  }
-  const baseVerb = getBaseVerb(verb);
-  const isAgent = isInfinitive(list.getNext(verb));
-  const isPropositional = CLAUSE_VERBS.has(baseVerb) && !hasLemma(verb, 'ver', 'oír');
-  if (
-    clitic === 'lo' &&
-    !isAgent &&
-    (isPropositional || hasLemma(verb, 'hacer') || verb.clitics.length > 1)
-  )
-    return 'it';
-  const namesThing = getNounMentions(list.getPreceding(verb)).some(
-    ({ referent }) => referent === 'it',
-  );
-  const perceivesPerson = hasLemma(verb, 'mirar', 'ver', 'conocer', 'esperar') && !namesThing;
-  return resolveClitic(
-    list,
-    verb,
-    clitic,
-    isAgent || perceivesPerson || PERSONAL_OBJECT_VERBS.has(baseVerb),
-  );
+  if (!doubled) return resolveClitic(list, verb, clitic);
+  const personal = PERSONAL_PRONOUNS.get(doubled.lemma);
+  if (personal) list.remove(list.getPrevious(doubled), doubled);
+  return personal;
 }
 
 /** "say" takes no personal object, and "tell" needs one. */
@@ -93,13 +69,15 @@ function chooseDativePreposition(verb: VerbGroup): string {
   if (REMOVAL_VERBS.has(verb.lemma)) return 'from';
   const includesObject =
     verb.lemma.includes(' ') &&
-    /^(?:pay|give|do|cause|take|lend) \w+/.test(verb.english) &&
-    !/ (?:of|to|for|with)$/.test(verb.english);
+    /^(?:pay|give|do|cause|take|lend|make(?= no )) \w+/.test(verb.english) &&
+    !TRAILING_PREPOSITION.test(verb.english);
   return verb.objects.length > 0 || includesObject || TAKES_TO.has(verb.english) ? 'to' : '';
 }
 
 function placeIndirectObject(list: PhraseList, verb: VerbGroup, pronoun: string): void {
   const baseVerb = getBaseVerb(verb);
+  if (verb.english === 'ask for')
+    verb.english = findDirectObject(list, verb) ? 'ask someone for' : 'ask';
   const preposition = chooseDativePreposition(verb);
   const object = findDirectObject(list, verb);
   const complement = findComplement(list, verb);
@@ -113,24 +91,25 @@ function placeIndirectObject(list: PhraseList, verb: VerbGroup, pronoun: string)
   } else if (preposition) {
     verb.objects.push(`${preposition} ${pronoun}`);
   } else {
+    const hasSlot = TRAILING_PREPOSITION.test(verb.english) || /one\b| over$/.test(verb.english);
     const isObjectless =
       (INTRANSITIVE_VERBS.has(baseVerb) || baseVerb === 'be') &&
       !hasLemma(verb, 'doler', 'sonreír', 'devolver');
-    verb.objects.push(
-      isObjectless && !/ (?:of|to|for|with|over|at)$|one/.test(verb.english)
-        ? `for ${pronoun}`
-        : pronoun,
-    );
+    verb.objects.push(isObjectless && !hasSlot ? `for ${pronoun}` : pronoun);
   }
+}
+
+/** English leaves out the pronoun of "lo es", "no lo sé", "lo sabe todo" and "los hay". */
+function isUntranslated(list: PhraseList, verb: VerbGroup, clitic: string): boolean {
+  if (clitic !== 'lo') return verb.lemma === 'haber';
+  const isCopular = getBaseVerb(verb) === 'be' && !TRAILING_PREPOSITION.test(verb.english);
+  return isCopular || hasLemma(verb, 'saber', 'preguntar') || hasLemma(list.getNext(verb), 'todo');
 }
 
 function convertClitics(list: PhraseList, verb: VerbGroup): void {
   // English puts the direct object first: "se lo dio" is "gave it to him".
   for (const clitic of verb.clitics.toReversed()) {
-    // English leaves out the "lo" of "lo es" and "no lo sé".
-    if (clitic === 'lo' && hasLemma(verb, 'ser', 'estar', 'saber', 'preguntar')) continue;
-    if (verb.lemma === 'haber' || (clitic === 'lo' && hasLemma(list.getNext(verb), 'todo')))
-      continue;
+    if (isUntranslated(list, verb, clitic)) continue;
     const referent = takeReferent(list, verb, clitic);
     if (!referent) continue;
     if (isAccusative(clitic)) verb.objects.push(PRONOUNS[referent].object);
@@ -147,9 +126,11 @@ export function placeObjects(list: PhraseList): void {
   for (const noun of list.getNouns()) {
     const referent = PERSONAL_PRONOUNS.get(noun.lemma);
     if (!referent || noun.lemma.includes(' ')) continue;
-    const isObject =
-      isPrepositional(list, noun) ||
-      list.getVerbs().some((verb) => verb.subject === noun && verb.form !== 'finite');
+    const predicate = findPredicate(list, noun);
+    const isCompared = /\b(?:like|than|as|except)$/.test(list.getPrevious(noun)?.english ?? '');
+    const isObject = predicate
+      ? predicate.form !== 'finite'
+      : isCompared || isPrepositional(list, noun);
     noun.english = PRONOUNS[referent][isObject ? 'object' : 'subject'];
   }
 }

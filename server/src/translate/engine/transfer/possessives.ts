@@ -1,5 +1,8 @@
+import { resolveClitic } from '../clitics';
+import { findAddress, getSpeakerHistory } from '../discourse';
 import {
   createTerm,
+  getBaseVerb,
   hasLemma,
   isNoun,
   type NounPhrase,
@@ -12,11 +15,11 @@ import {
   getNounMentions,
   getSubjectMentions,
   isPerson,
-  resolveClitic,
   type Mention,
 } from '../referents';
 import { findPredicate, findPreviousVerb, isInalienable } from '../syntax';
 import { isAccusative, PRONOUNS, type Referent } from '../tables/pronouns';
+import { INTRANSITIVE_VERBS } from '../tables/verbs';
 
 const isAnimateOwner = (mention: Mention) =>
   isPerson(mention) ||
@@ -38,8 +41,11 @@ function findOwner(list: PhraseList, noun: NounPhrase): Referent {
   const owner =
     findAnimate(preceding) ??
     (noun.isAnimate ? undefined : inanimate) ??
-    findAnimate(list.getHistory(noun));
-  return owner?.referent ?? 'he';
+    findAnimate(getSpeakerHistory(list, noun));
+  if (owner) return owner.referent;
+  return findAddress(list, noun) === 'usted'
+    ? 'formal'
+    : (findAnimate(list.getHistory(noun))?.referent ?? 'he');
 }
 
 function resolveSu(list: PhraseList, noun: NounPhrase): void {
@@ -63,12 +69,13 @@ function takeInalienableOwner(list: PhraseList, verb: VerbGroup, noun: NounPhras
     const subject = findClauseSubject(list, verb);
     if (!subject || subject.noun === noun) return undefined;
     const isAnimate = subject.referent !== 'it' && (subject.noun?.isAnimate ?? true);
-    return isAnimate ||
-      (subject.noun && hasLemma(verb, 'bajar', 'levantar', 'alzar', 'mover', 'abrir', 'cerrar'))
-      ? subject.referent
-      : undefined;
+    const movesIt = hasLemma(verb, 'bajar', 'levantar', 'alzar', 'mover', 'abrir', 'cerrar');
+    return isAnimate || movesIt ? subject.referent : undefined;
   }
-  const hasOtherObject = isNoun(list.getNext(verb)) || verb.subject === noun;
+  const hasOtherObject =
+    isNoun(list.getNext(verb)) ||
+    INTRANSITIVE_VERBS.has(getBaseVerb(verb)) ||
+    verb.subject === noun;
   if (hasOtherObject) verb.clitics = verb.clitics.filter((clitic) => clitic !== dative);
   return resolveClitic(list, verb, dative);
 }
@@ -76,6 +83,11 @@ function takeInalienableOwner(list: PhraseList, verb: VerbGroup, noun: NounPhras
 function resolveInalienable(list: PhraseList, noun: NounPhrase): void {
   if (!isInalienable(noun) || hasLemma(list.getNext(noun), 'de', 'que')) return;
   if (hasLemma(list.getPrevious(noun), ',') && !findPredicate(list, noun)) return;
+  // "tiene los ojos azules" is "has blue eyes".
+  if (hasLemma(list.getPrevious(noun), 'tener', 'con') && noun.modifiers.length > 0) {
+    noun.determiners = [];
+    return;
+  }
   const [conjunction, conjunct] = list.getPreceding(noun);
   if (hasLemma(conjunction, 'y') && isNoun(conjunct) && conjunct.determiners[0]?.lemma === '') {
     noun.determiners[0] = conjunct.determiners[0];

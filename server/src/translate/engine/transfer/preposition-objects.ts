@@ -52,6 +52,15 @@ const translateDe: Rule = (list, preposition, object) => {
   if (isVerb(governor)) return followsMotion(list, preposition) ? 'from' : undefined;
   if (isBareNoun(object)) return undefined;
   if (!governor) return 'from';
+  const isSuperlative =
+    isNoun(governor) &&
+    /^(?:most |worst|(?!honest|modest|west)\w+est\b)/.test(governor.modifiers[0] ?? '');
+  if (
+    isSuperlative &&
+    (object.type === 'name' ||
+      hasLemma(object, 'mundo', 'país', 'pueblo', 'ciudad', 'región', 'casa'))
+  )
+    return 'in';
   const verb = findPreviousVerb(list, preposition);
   const followsObject = verb && list.getRange(verb, preposition).filter(isNoun).length === 1;
   return followsObject && SOURCE_VERBS.has(verb.lemma) ? 'from' : undefined;

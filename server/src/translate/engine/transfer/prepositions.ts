@@ -10,16 +10,19 @@ import {
 } from '../phrase';
 import type { PhraseList } from '../phrase-list';
 import { findComplement, findDirectObject, findGovernor, findNounPhraseEnd } from '../syntax';
-import { findGovernedPreposition, OBJECT_PREPOSITIONS } from '../tables/prepositions';
+import {
+  findGovernedPreposition,
+  OBJECT_PREPOSITIONS,
+  TRAILING_PREPOSITION,
+} from '../tables/prepositions';
 import {
   DATIVE_VERBS,
   DOUBLE_OBJECT_VERBS,
   INTRANSITIVE_VERBS,
   MOTION_VERBS,
+  REMOVAL_VERBS,
 } from '../tables/verbs';
 import { translateByObject } from './preposition-objects';
-
-const TRAILING_PREPOSITION = / (?:at|for|to|of|with|like)$/;
 
 /** Whether "a" only marks a person as the object: "vio a su madre", "dio a Ana un libro". */
 function isPersonalA(list: PhraseList, verb: VerbGroup, object: NounPhrase): boolean {
@@ -43,7 +46,18 @@ function isPassive({ auxiliaries }: VerbGroup): boolean {
 function translateByGovernor(preposition: Phrase, governor: Phrase): string | undefined {
   const { lemma, english } = preposition;
   if (TRAILING_PREPOSITION.test(governor.english) && hasLemma(preposition, 'a', 'de')) return '';
-  if (governor.english.endsWith(` ${english}`)) return '';
+  if (
+    governor.english.endsWith(` ${english}`) ||
+    (lemma === 'a' && governor.english.endsWith(' on'))
+  )
+    return '';
+  if (
+    lemma === 'a' &&
+    isVerb(governor) &&
+    REMOVAL_VERBS.has(governor.lemma) &&
+    governor.clitics.length > 0
+  )
+    return 'from';
   if (lemma === 'de' && governor.english.endsWith(' out')) return 'of';
   const governed = findGovernedPreposition(governor, lemma);
   if (governed !== undefined && (isVerb(governor) || governed !== '')) return governed;
@@ -87,7 +101,9 @@ function adjustObjectPreposition(list: PhraseList, verb: VerbGroup): void {
     !hasKind(complement, 'preposition', 'verb');
   const hasPronoun = verb.objects.some((object) => !object.startsWith('to '));
   const preposition = OBJECT_PREPOSITIONS.get(verb.english);
+  if (verb.form === 'participle') return;
   if (!hasPronoun && !isExtracted && !findDirectObject(list, verb)) {
+    if (verb.lemma === 'llegar' && verb.english === 'reach') verb.english = 'arrive';
     if (!isVerb(complement) || complement.form === 'infinitive')
       verb.english = verb.english.replace(TRAILING_PREPOSITION, '');
   } else if (preposition && complement !== verb.subject) {

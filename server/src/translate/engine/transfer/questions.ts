@@ -1,15 +1,17 @@
 import { renderInvertedOperator } from '../english/verb-group';
 import { createTerm, hasLemma, isConjugated, isVerb, type Phrase, type VerbGroup } from '../phrase';
 import type { PhraseList } from '../phrase-list';
-import { getConjugatedVerbs, getOpeningMark } from '../syntax';
+import { getConjugatedVerbs, isInQuestion } from '../syntax';
 
 /** Whether `verb` is a main verb between "¿" and "?". */
 function isDirectQuestion(list: PhraseList, verb: VerbGroup): boolean {
-  if (!getOpeningMark(list, verb).includes('¿')) return false;
+  if (!isInQuestion(list, verb)) return false;
   const { subordinator, coordinate } = verb.clause;
   if (coordinate) return coordinate.isInverted;
   if (!subordinator) return true;
-  return subordinator.isInterrogative && !list.getPreceding(subordinator).some(isConjugated);
+  const preceding = list.getPreceding(subordinator);
+  const isEmbedded = preceding.some(isConjugated) && !hasLemma(preceding[0], ',', 'y');
+  return subordinator.isInterrogative && !isEmbedded;
 }
 
 /** Moves the first auxiliary, or "do", before the subject of a question and after "nor". */
@@ -22,6 +24,9 @@ export function invertQuestions(list: PhraseList): void {
     const followsNor =
       hasLemma(previous, 'ni') && previous?.english === 'nor' && verb.clause.coordinate;
     if (!followsNor && !isDirectQuestion(list, verb)) continue;
+    // "¿cómo he de negarlo?" is "how should I deny it?".
+    const [auxiliary] = verb.auxiliaries;
+    if (auxiliary?.english === 'must' && verb.clause.subordinator) auxiliary.english = 'should';
     verb.isInverted = true;
     list.insertBefore(subject, createTerm('literal', renderInvertedOperator(verb)));
   }
@@ -42,7 +47,7 @@ function strandPreposition(list: PhraseList, preposition: Phrase, questionWord: 
   } else if (
     last &&
     question.some(isVerb) &&
-    getOpeningMark(list, preposition).includes('¿') &&
+    isInQuestion(list, preposition) &&
     list.getPreceding(preposition).length < 2
   ) {
     list.insertAfter(last, preposition);

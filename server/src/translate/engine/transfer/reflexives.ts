@@ -6,6 +6,7 @@ import { findComplement, findDirectObject, findPreviousVerb } from '../syntax';
 import { CLITIC_REFERENTS, isAccusative, PRONOUNS, type Referent } from '../tables/pronouns';
 import {
   CLAUSE_VERBS,
+  CONSUMPTION_VERBS,
   COPULAS,
   ERGATIVE_VERBS,
   INTRANSITIVE_VERBS,
@@ -21,8 +22,7 @@ function hasReflexiveClitic(
   if (!first || first.startsWith('l')) return false;
   if (verb.isPronominal) return true;
   // In "se lo dio", "se" stands for "le".
-  if (first === 'se')
-    return !isAccusative(second) || hasLemma(verb, 'comer', 'beber', 'tragar', 'guardar', 'creer');
+  if (first === 'se') return !isAccusative(second) || CONSUMPTION_VERBS.has(verb.lemma);
   if (verb.person)
     return REFLEXIVE_PRONOUNS[verb.person] === first || (first === 'me' && referent === 'I');
   const hasOtherAgent = findPreviousVerb(list, verb)?.clitics.some((clitic) => clitic !== first);
@@ -42,7 +42,10 @@ function convertImpersonal(list: PhraseList, verb: VerbGroup): boolean {
   if (CLAUSE_VERBS.has(baseVerb) && hasLemma(complement, 'que', 'si')) {
     verb.referent = 'it';
     makePassive(verb);
-  } else if (isGeneral && (INTRANSITIVE_VERBS.has(baseVerb) || isNoun(complement))) {
+  } else if (
+    hasLemma(verb, 'poder', 'deber') ||
+    (isGeneral && (INTRANSITIVE_VERBS.has(baseVerb) || isNoun(complement)))
+  ) {
     verb.referent = 'one';
   } else if (isGeneral && !ERGATIVE_VERBS.has(baseVerb)) {
     verb.referent = 'it';
@@ -53,7 +56,7 @@ function convertImpersonal(list: PhraseList, verb: VerbGroup): boolean {
 
 function convertReflexive(list: PhraseList, verb: VerbGroup, clitic: string): void {
   const baseVerb = getBaseVerb(verb);
-  if (verb.isPronominal || (COPULAS.has(baseVerb) && baseVerb !== 'look')) return;
+  if (verb.isPronominal || COPULAS.has(baseVerb)) return;
   if (clitic === 'se' && convertImpersonal(list, verb)) return;
   if (
     INTRANSITIVE_VERBS.has(baseVerb) ||
@@ -67,8 +70,10 @@ function convertReflexive(list: PhraseList, verb: VerbGroup, clitic: string): vo
   const { referent = 'one', noun } = findClauseSubject(list, verb) ?? {};
   const object = findDirectObject(list, verb);
   const isPlural = referent === 'they' || referent === 'we';
-  if (clitic === 'se' && (noun ? !noun.isAnimate : referent === 'it')) makePassive(verb);
-  else if (object && object !== noun) return;
+  const isPatient =
+    (noun ? !noun.isAnimate : referent === 'it') || hasLemma(verb, 'oír', 'vender', 'usar');
+  if (object && object !== noun) return;
+  if (clitic === 'se' && isPatient) makePassive(verb);
   else if (isPlural && RECIPROCAL_VERBS.has(baseVerb)) verb.objects.push('each other');
   else verb.objects.push(`${baseVerb === 'say' ? 'to ' : ''}${PRONOUNS[referent].reflexive}`);
 }

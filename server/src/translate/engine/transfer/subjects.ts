@@ -10,15 +10,14 @@ import {
 } from '../phrase';
 import { findSharedSubjectVerb } from '../parse/null-subjects';
 import type { PhraseList } from '../phrase-list';
-import { findGovernor, findNounPhraseEnd, getConjugatedVerbs, getOpeningMark } from '../syntax';
+import { findGovernor, findNounPhraseEnd, getConjugatedVerbs, isInQuestion } from '../syntax';
 import { PERSONAL_PRONOUNS, PRONOUNS } from '../tables/pronouns';
 
-/** The subject with its complements, and with its relative clause after a copula. */
+/** The subject with its complements and its restrictive relative clause. */
 function getSubjectPhrases(list: PhraseList, verb: VerbGroup, subject: NounPhrase): Phrase[] {
   const end = findNounPhraseEnd(list, subject);
   const following = list.getFollowing(end);
-  const movesRelative = hasLemma(verb, 'ser', 'estar', 'parecer') || subject.type === 'pronoun';
-  if (following[0]?.kind !== 'relative' || !movesRelative) return list.getRange(subject, end);
+  if (following[0]?.kind !== 'relative') return list.getRange(subject, end);
   const boundary = following.find(({ kind }) => kind === 'punctuation');
   return list.getRange(subject, list.getPrevious(boundary) ?? following.at(-1) ?? end);
 }
@@ -46,7 +45,8 @@ function frontSubject(list: PhraseList, verb: VerbGroup, subject: NounPhrase): v
   }
   const isPlainTag =
     verb.isDialogueTag && verb.clitics.length + verb.auxiliaries.length + verb.adverbs.length === 0;
-  const keepsInversion = isPlainTag && subject.type !== 'pronoun' && list.getNext(verb) === subject;
+  const keepsInversion =
+    isPlainTag && !PERSONAL_PRONOUNS.has(subject.lemma) && list.getNext(verb) === subject;
   if (
     keepsInversion ||
     isLocativeInversion(list, verb, subject) ||
@@ -60,7 +60,7 @@ function frontSubject(list: PhraseList, verb: VerbGroup, subject: NounPhrase): v
 function canOmitSubject(list: PhraseList, verb: VerbGroup): boolean {
   const shared = findSharedSubjectVerb(verb);
   const previous = findGovernor(list, verb);
-  if (!shared || getOpeningMark(list, verb).includes('¿')) return false;
+  if (!shared || isInQuestion(list, verb)) return false;
   if (shared.referent !== verb.referent) return false;
   const between = list.getRange(shared, verb).slice(1, -1);
   if (between.some(isConjugated)) return false;
@@ -84,6 +84,11 @@ export function placeSubjects(list: PhraseList): void {
   }
   for (const verb of subjectless) {
     verb.subject = createNounPhrase({ english: PRONOUNS[verb.referent ?? 'it'].subject });
-    list.insertBefore(verb, verb.subject);
+    const previous = list.getPrevious(verb);
+    // "todos sabemos" is "we all know".
+    list.insertBefore(
+      previous?.lemma === 'todo' && previous.isPlural ? previous : verb,
+      verb.subject,
+    );
   }
 }

@@ -9,8 +9,9 @@ import {
 } from '../phrase';
 import type { PhraseList } from '../phrase-list';
 import { findGovernor, findPredicate, isTimeNoun } from '../syntax';
+import { WEEKDAYS } from '../tables/nouns';
 
-const PARTS_OF_DAY = ['día', 'mañana', 'tarde', 'noche', 'madrugada'];
+const POINTS_IN_TIME = new Set([...WEEKDAYS, 'día', 'mañana', 'tarde', 'noche', 'madrugada']);
 
 function isDuration(noun: NounPhrase): boolean {
   const isQuantified =
@@ -63,9 +64,9 @@ function convertTimeAdverbial(list: PhraseList, noun: NounPhrase): void {
       hasLemma(list.getPrevious(governor), 'hora') && hasLemma(noun, 'mañana', 'tarde', 'noche');
     if (governor.lemma === 'de' && followsClockTime)
       Object.assign(governor, { lemma: '', english: 'in' });
-  } else if (isArgument || hasLemma(next, '', 'después', 'antes', 'más tarde')) {
+  } else if (isArgument || hasLemma(next, 'hacer', 'después', 'antes', 'más tarde')) {
     return;
-  } else if (hasLemma(noun, ...PARTS_OF_DAY) && hasDeterminer(noun, 'un') && !noun.isPlural) {
+  } else if (POINTS_IN_TIME.has(noun.lemma) && hasDeterminer(noun, 'un') && !noun.isPlural) {
     noun.determiners = [createTerm('determiner', 'one')];
   } else if (isDuration(noun) && (isVerb(governor) || isNoun(governor))) {
     noun.determiners.unshift(createTerm('determiner', 'for'));

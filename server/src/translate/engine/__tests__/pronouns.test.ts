@@ -1,0 +1,94 @@
+import { expect, test } from 'vitest';
+
+import { translate } from './translate';
+
+test.each([
+  ['Cantamos.', 'We sing.'],
+  ['Está cansada.', 'She is tired.'],
+  ['Es difícil escribir.', 'It is difficult to write.'],
+])('supplies a subject from the verb and its attribute: %s', async (text, expected) => {
+  expect(await translate(text)).toBe(expected);
+});
+
+test.each([
+  ['Ana dijo que tenía un libro.', 'Ana said that she had a book.'],
+  ['Dije que tenía un libro.', 'I said that I had a book.'],
+])('takes a missing subject from the same sentence: %s', async (text, expected) => {
+  expect(await translate(text)).toBe(expected);
+});
+
+test.each([['Ana comió, bebió y cantó.', 'Ana ate, drank and sang.']])(
+  'omits a subject that coordinated verbs share: %s',
+  async (text, expected) => {
+    expect(await translate(text)).toBe(expected);
+  },
+);
+
+test.each([
+  ['Ana entró.', 'Abrió su libro.', 'She opened her book.'],
+  ['Luis entró.', 'Abrió su libro.', 'He opened his book.'],
+  ['Entré.', 'Tenía un libro.', 'I had a book.'],
+])(
+  'takes a missing subject from the preceding text: %j, then %s',
+  async (before, text, expected) => {
+    expect(await translate(text, before)).toBe(expected);
+  },
+);
+
+test.each([['Ana entró.\n—Compré pan.\n', 'Tenía un libro.', 'She had a book.']])(
+  'ignores the subjects of a speech when the narration resumes: %j, then %s',
+  async (before, text, expected) => {
+    expect(await translate(text, before)).toBe(expected);
+  },
+);
+
+test.each([
+  ['—Señor, le traigo un libro.', '“Sir, I bring you a book.”'],
+  ['—¿Quiere cantar?', '“Do you want to sing?”'],
+])('reads the third person as "usted" after a formal address: %s', async (text, expected) => {
+  expect(await translate(text)).toBe(expected);
+});
+
+test.each([
+  ['Ayer llegó el hijo del rey.', "Yesterday the king's son arrived."],
+  ['Leí el libro que escribió Ana.', 'I read the book that Ana wrote.'],
+])('moves a subject before its verb: %s', async (text, expected) => {
+  expect(await translate(text)).toBe(expected);
+});
+
+test.each([['Ayer compró el libro.', 'Yesterday he bought the book.']])(
+  'leaves an object after its verb: %s',
+  async (text, expected) => {
+    expect(await translate(text)).toBe(expected);
+  },
+);
+
+test.each([
+  ['Te vi.', 'I saw you.'],
+  ['Me lo dio.', 'He gave it to me.'],
+  ['Lo quiero comprar.', 'I want to buy it.'],
+  ['Lo recogí.', 'I picked it up.'],
+])('puts object pronouns after the verb: %s', async (text, expected) => {
+  expect(await translate(text)).toBe(expected);
+});
+
+test.each([['Le di el libro a Ana.', 'I gave the book to Ana.']])(
+  'translates a doubled object once: %s',
+  async (text, expected) => {
+    expect(await translate(text)).toBe(expected);
+  },
+);
+
+test.each([
+  ['Tomé la carta y la miré.', 'I took the letter and looked at it.'],
+  ['Llamé a Ana y la miré.', 'I called Ana and looked at her.'],
+])('chooses "it" or "her" by the antecedent: %s', async (text, expected) => {
+  expect(await translate(text)).toBe(expected);
+});
+
+test.each([
+  ['Ana cerró los ojos.', 'Ana closed her eyes.'],
+  ['Ana me besó la mano.', 'Ana kissed my hand.'],
+])('gives a body part its owner: %s', async (text, expected) => {
+  expect(await translate(text)).toBe(expected);
+});
