@@ -28,16 +28,18 @@ export async function openBook(bookId: string, books: () => Pick<Books, 'outline
     return pager;
   }
 
-  /** Returns the sentences before `sentence` in its chunk, as context for translating it. */
+  /** Returns the sentences before `sentence` in its chunk. A newline ends each paragraph. */
   async function getPrecedingText(sentence: Sentence): Promise<string> {
     const blocks = await blocksOf(indexAtPlace(outline.chunks, placeOf(sentence)));
     return blocks
       .filter(({ kind }) => kind === 'paragraph' || kind === 'verse')
-      .flatMap((block) => block.sentences)
-      .filter((candidate) => placeOf(candidate) < placeOf(sentence))
+      .flatMap(({ sentences }) =>
+        sentences
+          .filter((candidate) => placeOf(candidate) < placeOf(sentence))
+          .map(({ text }, index) => text + (index === sentences.length - 1 ? '\n' : ' ')),
+      )
       .slice(-CONTEXT_SENTENCE_COUNT)
-      .map(({ text }) => text)
-      .join(' ');
+      .join('');
   }
 
   return { outline, pagerFor, getPrecedingText };
