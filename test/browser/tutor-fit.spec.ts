@@ -35,7 +35,10 @@ test.describe('the word check', { tag: '@tutor' }, () => {
       return easyBox.y < hardBox.y;
     };
     await expect.poll(isEasyBookFirst).toBe(false);
+
+    await catalogSearch(page).clear();
     await page.getByRole('switch', { name: 'Best fit first' }).click();
+    await catalogSearch(page).fill('Medida');
     await expect.poll(isEasyBookFirst).toBe(true);
   });
 

@@ -26,7 +26,10 @@ export function CatalogFilters({ filter, onChange }: CatalogFiltersProps) {
         value={filter.level}
         onChange={(level) => onChange({ ...filter, level })}
       />
-      <FitOrder value={filter.byFit} onChange={(byFit) => onChange({ ...filter, byFit })} />
+      {/* Hidden during a search, so that the first matches stay above the keyboard. */}
+      {filter.query === '' && (
+        <FitOrder value={filter.byFit} onChange={(byFit) => onChange({ ...filter, byFit })} />
+      )}
     </View>
   );
 }

@@ -40,7 +40,7 @@ function WordTile({ text, claimed, onPress }: CheckAnswer & { onPress(): void })
       <Icon
         name={claimed ? 'check-circle' : 'circle-outline'}
         size={20}
-        color={claimed ? 'accent' : 'handle'}
+        color={claimed ? 'accent' : 'outline'}
       />
     </Touchable>
   );
