@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
-import { setTimeout } from 'node:timers/promises';
 
 import { DAY_MS } from '@glosa/core/time';
+import { LANGUAGES } from '@glosa/core/translate-api';
 import { openDatabase } from '@glosa/server/db/database';
 
 import { startInbox } from '../../dev/server/inbox';
@@ -9,35 +9,23 @@ import { createTestDatabase } from './database';
 import { startApiProcess, startCommand } from './processes';
 import { openSignIn } from './sign-in';
 import { createCaller } from './test-api';
+import { waitUntil } from './wait-until';
 
-const CATALOG_TIMEOUT_MS = 180_000;
 /** Pino's "error" and "fatal" levels. */
 const ERROR_LOG_PATTERN = /"level":[56]0/;
 
-async function waitForCatalog(url) {
-  const signal = AbortSignal.timeout(CATALOG_TIMEOUT_MS);
-  for (;;) {
-    const { books, filling } = (await createCaller(url)('GET', '/catalog')).body;
-    if (!filling) return books;
-    await setTimeout(200, null, { signal });
-  }
-}
-
 /** Starts two API processes, two worker processes and an SMTP server, on a new database. */
-export async function startCluster({ cannedSentences = true, environment = {} } = {}) {
+export async function startCluster() {
   const [database, inbox] = await Promise.all([createTestDatabase(), startInbox(() => {})]);
   const db = await openDatabase({ DATABASE_URL: database.url, DATABASE_POOL: 2 });
-  const processEnvironment = {
+  const environment = {
     DATABASE_URL: database.url,
     DATABASE_POOL: '5',
     SMTP_URL: inbox.smtpUrl,
     TRUSTED_PROXIES: '1',
-    ...environment,
   };
-  const workers = [1, 2].map(() => startCommand('worker', processEnvironment));
-  const apis = await Promise.all(
-    [1, 2].map(() => startApiProcess(processEnvironment, { cannedSentences })),
-  );
+  const workers = [1, 2].map(() => startCommand('worker', environment));
+  const apis = await Promise.all([1, 2].map(() => startApiProcess(environment)));
   const urls = apis.map(({ url }) => url);
   let clientCount = 0;
 
@@ -66,8 +54,17 @@ export async function startCluster({ cannedSentences = true, environment = {} } 
     return createRoundRobinCaller(body.token);
   }
 
+  const call = await signIn('probe@glosa.example', { premium: true });
+  const fetchCatalog = async () => (await call('GET', '/catalog')).body;
+  await waitUntil(async () => !(await fetchCatalog()).filling);
+  await waitUntil(async () => {
+    const request = { ...LANGUAGES, kind: 'sentence', text: 'El gato duerme.' };
+    const responses = await Promise.all(urls.map(() => call('POST', '/translate', request)));
+    return responses.every(({ status }) => status === 200);
+  });
+
   return {
-    books: await waitForCatalog(urls[0]),
+    books: (await fetchCatalog()).books,
     createRoundRobinCaller,
     requestCode,
     signIn,

@@ -16,7 +16,12 @@ function buildApi() {
   return resolvePath('../../server/dist/api.js');
 }
 
-function startNode(args, environment) {
+/** Starts one of the production commands as a process of its own. */
+export function startCommand(name, environment) {
+  const args =
+    name === 'api'
+      ? [buildApi()]
+      : ['--import', 'tsx', resolvePath(`../../server/src/bin/${name}.ts`)];
   const command = startChild(args, {
     env: { ...process.env, ...TEST_ENVIRONMENT, LOG_LEVEL: 'info', ...environment },
     stdio: ['ignore', 'ignore', 'pipe'],
@@ -40,20 +45,8 @@ function startNode(args, environment) {
   return { ...command, log, logged, kill };
 }
 
-const startScript = (relativePath, environment) =>
-  startNode(['--import', 'tsx', resolvePath(relativePath)], environment);
-
-/** Starts one of the production commands as a process of its own. */
-export function startCommand(name, environment) {
-  return name === 'api'
-    ? startNode([buildApi()], environment)
-    : startScript(`../../server/src/bin/${name}.ts`, environment);
-}
-
-export async function startApiProcess(environment, { cannedSentences = false } = {}) {
-  const api = cannedSentences
-    ? startScript('./canned-api.ts', environment)
-    : startCommand('api', environment);
+export async function startApiProcess(environment) {
+  const api = startCommand('api', environment);
   const [, port] = await api.logged(/listening on port (\d+)/);
   return { ...api, port, url: `http://127.0.0.1:${port}` };
 }

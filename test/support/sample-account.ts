@@ -12,17 +12,14 @@ import { addTestBook } from './books';
 import { buildEpub, PNG, uploadEpub } from './epub';
 import { createMemoryDevice, takeSnapshot } from './memory-device';
 import { startTestApi } from './test-api';
+import { waitUntil } from './wait-until';
 import { testWord } from './words';
 
 export const CATALOG_BOOK_ID = 'la-casa';
 export const IMPORTED_BOOK_ID = '7c1d2e3f-4a5b-4c6d-8e7f-901234567890';
 
-const DOWNLOAD_TIMEOUT_MS = 50_000;
-
-export async function waitForDownload({ downloads }, bookId, part) {
-  const signal = AbortSignal.timeout(DOWNLOAD_TIMEOUT_MS);
-  while (downloads.state(bookId, part).get().status !== 'stored')
-    await setTimeout(10, null, { signal });
+export function waitForDownload({ downloads }, bookId, part) {
+  return waitUntil(() => downloads.state(bookId, part).get().status === 'stored');
 }
 
 export async function readSentences({ books }, bookId) {

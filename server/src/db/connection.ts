@@ -39,7 +39,7 @@ export async function connect(
     logging: false,
     pool: { max: poolSize },
     define: { underscored: true, timestamps: false },
-    dialectOptions: { connectionTimeoutMillis: 5000, ...driverOptions },
+    dialectOptions: { connectionTimeoutMillis: 30_000, ...driverOptions },
   });
   await sequelize.authenticate().catch(async (error: DriverError) => {
     await sequelize.close();
