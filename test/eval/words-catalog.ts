@@ -1,9 +1,10 @@
 import { readWorks } from '@glosa/server/catalog/works';
-import { splitWords } from '@glosa/server/spanish/text/tokens';
 
 import { seededRandom } from '../support/simulated-readers';
 
 const EXCLUDED_FORM_COUNT = 300;
+/** Independent of the analyser's tokens, so that a sample outlives changes to them. */
+const WORD = /[A-Za-zÀ-ÖØ-öø-ÿ]+(?:['’][A-Za-zÀ-ÖØ-öø-ÿ]+)*/g;
 
 export const isLowerCaseWord = (surface) => /^\p{Ll}/u.test(surface);
 
@@ -18,37 +19,49 @@ export async function readCatalogText(context) {
   return catalog;
 }
 
-/** Yields a book's words. `occurrence` counts the word's exact form from 1, and identifies it. */
-export function* iterateWords(catalog, bookId) {
-  const counts = new Map();
-  for (const paragraph of catalog.get(bookId)) {
-    for (const { surface, start } of splitWords(paragraph)) {
-      const occurrence = (counts.get(surface) ?? 0) + 1;
-      counts.set(surface, occurrence);
-      yield { bookId, surface, occurrence, paragraph, start };
+/** Finds the `occurrence`th use of `surface` in a book, counted from 1. */
+export function findOccurrence(catalog, { bookId, surface, occurrence }) {
+  let count = 0;
+  for (const paragraph of catalog.get(bookId).filter((text) => text.includes(surface))) {
+    for (const { 0: word, index: start } of paragraph.matchAll(WORD)) {
+      if (word === surface) count += 1;
+      if (count === occurrence) return { paragraph, start };
     }
   }
+  throw new Error(`${bookId} has no occurrence ${occurrence} of "${surface}"`);
 }
 
-function findCommonestForms(words) {
+export function countForms(paragraphs) {
   const counts = new Map();
-  for (const { surface } of words) {
-    const form = surface.toLowerCase();
-    counts.set(form, (counts.get(form) ?? 0) + 1);
+  for (const paragraph of paragraphs) {
+    for (const form of paragraph.match(WORD) ?? []) counts.set(form, (counts.get(form) ?? 0) + 1);
   }
-  const ranked = [...counts].sort(([, a], [, b]) => b - a);
+  return counts;
+}
+
+function findCommonestForms(rows) {
+  const totals = new Map();
+  for (const { surface, count } of rows) {
+    const form = surface.toLowerCase();
+    totals.set(form, (totals.get(form) ?? 0) + count);
+  }
+  const ranked = [...totals].sort(([, a], [, b]) => b - a);
   return new Set(ranked.slice(0, EXCLUDED_FORM_COUNT).map(([form]) => form));
 }
 
-/** Draws lower-case running words outside the commonest forms, uniformly and without replacement. */
+/** Draws lower-case running words outside the commonest forms, uniformly. */
 export function drawSample(catalog, seed, size) {
-  const words = [...catalog.keys()].sort().flatMap((bookId) => [...iterateWords(catalog, bookId)]);
-  const excluded = findCommonestForms(words);
-  const population = words.filter(
-    ({ surface }) => isLowerCaseWord(surface) && !excluded.has(surface),
-  );
+  const rows = [...catalog.keys()].sort().flatMap((bookId) => {
+    const counts = countForms(catalog.get(bookId));
+    return [...counts].map(([surface, count]) => ({ bookId, surface, count }));
+  });
+  const excluded = findCommonestForms(rows);
+  const population = rows
+    .filter(({ surface }) => isLowerCaseWord(surface) && !excluded.has(surface))
+    .flatMap((row) => Array(row.count).fill(row));
   const random = seededRandom(seed);
-  const sample = new Set();
-  while (sample.size < size) sample.add(population[Math.floor(random() * population.length)]);
-  return [...sample];
+  return Array.from({ length: size }, () => {
+    const { bookId, surface, count } = population[Math.floor(random() * population.length)];
+    return { bookId, surface, occurrence: 1 + Math.floor(random() * count) };
+  });
 }

@@ -3,25 +3,25 @@ import path from 'node:path';
 import { loadSpanish } from '@glosa/server/spanish/load';
 
 import { offlineContent } from '../support/spanish';
-import { isLowerCaseWord, readCatalogText } from './words-catalog';
+import { countForms, isLowerCaseWord, readCatalogText } from './words-catalog';
 import { scoreLemmas } from './words-lemmas';
 import { scoreHardTaps } from './words-taps';
 
-/** Whether each lower-case running word of the catalog gets a sense. */
-function scoreCoverage(spanish, catalog) {
-  return [...catalog.values()].flat().flatMap((paragraph) =>
-    spanish
-      .analyze(paragraph)
-      .flatMap(({ tokens }) => tokens)
-      .filter(({ surface }) => isLowerCaseWord(surface))
-      .map(({ sense }) => sense !== null),
-  );
+function formatScore(right, total) {
+  return { right, total, percent: Number(((100 * right) / total).toFixed(2)) };
 }
 
-function summarizeResults(results) {
-  const right = results.filter(Boolean).length;
-  const total = results.length;
-  return { right, total, percent: Number(((100 * right) / total).toFixed(2)) };
+const summarizeResults = (results) => formatScore(results.filter(Boolean).length, results.length);
+
+/** A lower-case word has a gloss in every context or in none, so each form is analysed once. */
+function scoreCoverage(spanish, formCounts) {
+  let [covered, total] = [0, 0];
+  for (const [form, count] of formCounts) {
+    if (!isLowerCaseWord(form)) continue;
+    total += count;
+    if (spanish.analyze(form)[0].tokens[0].sense !== null) covered += count;
+  }
+  return formatScore(covered, total);
 }
 
 export async function evaluateWords(evalDir) {
@@ -29,17 +29,17 @@ export async function evaluateWords(evalDir) {
   const spanish = await loadSpanish(context);
   if (!spanish.hasReference) return console.log('Words: skipped, as CONTENT_MIRROR is incomplete.');
   const catalog = await readCatalogText(context);
+  const formCounts = countForms([...catalog.values()].flat());
 
-  const results = {
-    'taps-hard-dev.tsv': await scoreHardTaps(spanish, path.join(evalDir, 'taps-hard-dev.tsv')),
-    'AnCora dev lemmas': await scoreLemmas(spanish, path.join(evalDir, 'es_ancora-ud-dev.conllu')),
-    Coverage: scoreCoverage(spanish, catalog),
-    'Coverage without Wiktionary': scoreCoverage(await loadSpanish(offlineContent()), catalog),
-  };
   console.log('Words');
-  console.table(
-    Object.fromEntries(
-      Object.entries(results).map(([name, each]) => [name, summarizeResults(each)]),
+  console.table({
+    'taps-hard-dev.tsv': summarizeResults(
+      await scoreHardTaps(spanish, path.join(evalDir, 'taps-hard-dev.tsv')),
     ),
-  );
+    'AnCora dev lemmas': summarizeResults(
+      await scoreLemmas(spanish, path.join(evalDir, 'es_ancora-ud-dev.conllu')),
+    ),
+    Coverage: scoreCoverage(spanish, formCounts),
+    'Coverage without Wiktionary': scoreCoverage(await loadSpanish(offlineContent()), formCounts),
+  });
 }

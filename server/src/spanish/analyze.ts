@@ -6,8 +6,8 @@ import { tagSentence } from './context/tag-sentence';
 import type { Word } from './context/word';
 import { findExpressions, type FoundExpression } from './expressions/matcher';
 import type { PatternIndex } from './expressions/patterns';
-import { isFigure } from './morphology/figures';
 import { splitSentences } from './text/sentences';
+import { opensWithSpeech } from './text/tokens';
 import type { AnalyzedSentence } from './types';
 
 function toToken({ surface, start, chosen: reading }: Word, index: number, words: Word[]): Token {
@@ -34,7 +34,11 @@ export function analyzeParagraph(
   const isCommonWord = (word: string) =>
     !['name', 'noun', 'adjective'].includes(findCandidates(word).chosen.pos);
   return splitSentences(paragraph, isCommonWord).map(({ start, text }) => {
-    const words = tagSentence(text, findCandidates);
+    const words = tagSentence(
+      text,
+      findCandidates,
+      opensWithSpeech(paragraph) || opensWithSpeech(text),
+    );
     const expressions = findExpressions(words, patterns).map(toExpression);
     return { start, text, tokens: words.map(toToken), expressions };
   });

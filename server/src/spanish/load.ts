@@ -1,6 +1,7 @@
 import type { ContentContext } from '../content/pinned-files';
 import { analyzeParagraph } from './analyze';
 import { createCandidateFinder } from './context/candidates';
+import { tagSentence } from './context/tag-sentence';
 import { readLearnerDictionary } from './dictionary/learner-dictionary';
 import { createLexicon } from './dictionary/lexicon';
 import { loadReference } from './dictionary/reference';

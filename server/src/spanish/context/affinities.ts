@@ -192,6 +192,8 @@ const AFFINITIES: Partial<Record<Role, Row>> = {
   adjective: {
     ...AFTER_NOUN,
     noun: 0.3,
+    name: 0.8,
+    title: 0.8,
     adjective: -1.3,
     participle: -1,
     of: 0.4,
@@ -213,9 +215,11 @@ const AFFINITIES: Partial<Record<Role, Row>> = {
     noun: -0.4,
     preposition: 0,
     infinitive: -0.3,
+    opening: -1.5,
   },
   haber: {
     participle: 4,
+    and: -4,
     adjective: -3,
     noun: -1.8,
     finite: -6,

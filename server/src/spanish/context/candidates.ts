@@ -20,6 +20,9 @@ const CACHED_WORDS = 50_000;
 const KNOWN_NAME_WEIGHT = 5.5;
 const OTHER_NAME_WEIGHT = -0.5;
 const COMMON_WORD_LEAD = 3.5;
+const VERB_LEAD = 5;
+const COMMON_BAND = 4;
+const SHORTEST_OLD_VERB = 4;
 const ROMAN_NUMERAL_WEIGHT = 8;
 
 /** Written out field by field: a spread gives objects of many shapes, which slows the tagger. */
@@ -71,7 +74,14 @@ function unlistedNameWeight(key: string, parses: Parse[]): number {
       isSpelledSo && !suffix && (entry.isOwn || entry.pos === 'verb' || entry.pos === 'adverb')
     );
   });
-  return Math.min(OTHER_NAME_WEIGHT, (plain?.weight ?? Infinity) - COMMON_WORD_LEAD);
+  if (plain) {
+    const lead = plain.tense ? VERB_LEAD : COMMON_WORD_LEAD;
+    return Math.min(OTHER_NAME_WEIGHT, plain.weight - lead);
+  }
+  // An old spelling of a common verb (Truxo) starts level with the name.
+  const oldVerb = parses.find(({ person, band }) => person && band <= COMMON_BAND);
+  const isLongEnough = key.length >= SHORTEST_OLD_VERB;
+  return Math.min(OTHER_NAME_WEIGHT, oldVerb && isLongEnough ? oldVerb.weight : Infinity);
 }
 
 function capitalizedParses(
@@ -103,12 +113,15 @@ export function createCandidateFinder(
 ): FindCandidates {
   const plainNames = new Set([...personalNames].map((name) => stripAccents(name.toLowerCase())));
   const cache = new Map<string, Candidates>();
+  const parsesByKey = new Map<string, Parse[]>();
 
   function find(surface: string): Candidates {
     const key = normalizeWord(surface);
+    const keyParses = parsesByKey.get(key) ?? parseWord(key);
+    parsesByKey.set(key, keyParses);
     const parses = isCapitalized(surface)
-      ? capitalizedParses(surface, key, parseWord(key), plainNames.has(stripAccents(key)))
-      : lowerCaseParses(parseWord(key));
+      ? capitalizedParses(surface, key, keyParses, plainNames.has(stripAccents(key)))
+      : lowerCaseParses(keyParses);
     const [chosen = toCandidate(withoutEntry(key, 'unknown', key, 0)), ...others] =
       parses.map(toCandidate);
     const isKnownName = parses.some(({ weight }) => weight === KNOWN_NAME_WEIGHT);
@@ -118,7 +131,10 @@ export function createCandidateFinder(
   return (surface) => {
     let found = cache.get(surface);
     if (found) return found;
-    if (cache.size >= CACHED_WORDS) cache.clear();
+    if (cache.size >= CACHED_WORDS) {
+      cache.clear();
+      parsesByKey.clear();
+    }
     found = find(surface);
     cache.set(surface, found);
     return found;

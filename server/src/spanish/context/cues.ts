@@ -1,6 +1,13 @@
 import type { Cue, EntrySense } from '../dictionary/entry';
-import { agree } from './affinities';
-import { adjoins, isDeterminer, isInClause, nearness, shownGender } from './neighbours';
+import { followsCommand } from './commands';
+import {
+  adjoins,
+  isDeterminer,
+  isInClause,
+  nearness,
+  precedesNoun,
+  shownGender,
+} from './neighbours';
 import { hasIndirectObject, hasObjectPronoun, isReflexive } from './verb-pronouns';
 import { wordAfter, wordBefore, type Candidate, type Word } from './word';
 
@@ -23,6 +30,9 @@ const STRENGTHS: Record<Cue['kind'], number> = {
   ':': 1.2,
   first: 1,
   last: 1,
+  comma: 1,
+  cmd: 1,
+  ask: 1,
   obj: 0.9,
   pl: 0.8,
 };
@@ -44,11 +54,6 @@ function hasObject({ words, first, last, reading }: Site): boolean {
   );
 }
 
-function precedesNoun({ words, last, reading }: Site): boolean {
-  const next = wordAfter(words, last)?.chosen;
-  return (next?.role === 'noun' || next?.role === 'name') && agree(reading, next);
-}
-
 function holds({ kind, steps }: Cue, site: Site): boolean | number {
   const { words, first, last, reading } = site;
   const names = steps[0] ?? NO_NAMES;
@@ -65,13 +70,19 @@ function holds({ kind, steps }: Cue, site: Site): boolean | number {
     case 'pl':
       return reading.plural === true;
     case 'pre':
-      return precedesNoun(site);
+      return precedesNoun(words, last, reading);
     case 'tag':
       return tagsDialogue(site);
     case 'first':
       return !wordBefore(words, first);
     case 'last':
       return !wordAfter(words, last);
+    case 'comma':
+      return words[first]?.gap === 'comma';
+    case 'cmd':
+      return followsCommand(words, first);
+    case 'ask':
+      return words[first]?.tone === 'question';
     case ':':
       return (
         names.has(reading.tense ?? '') ||

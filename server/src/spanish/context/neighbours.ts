@@ -1,5 +1,14 @@
 import { CONTRACTIONS } from '../text/contractions';
-import { isAside, wordAfter, wordBefore, wordBeside, type Direction, type Word } from './word';
+import { agree } from './affinities';
+import {
+  isAside,
+  wordAfter,
+  wordBefore,
+  wordBeside,
+  type Candidate,
+  type Direction,
+  type Word,
+} from './word';
 
 /** The forms, lemmas or classes that one step of a cue accepts. */
 type Names = ReadonlySet<string>;
@@ -25,13 +34,25 @@ export function isDeterminer(word: Word | undefined): boolean {
   return pos === 'determiner' || pos === 'numeral';
 }
 
+export function precedesNoun(words: Word[], index: number, adjective: Candidate): boolean {
+  const next = wordAfter(words, index)?.chosen;
+  return (next?.role === 'noun' || next?.role === 'name') && agree(adjective, next);
+}
+
 /** Finds a word next to `from`, passing over asides, and over determiners on the way to a noun. */
 function findAdjoining(words: Word[], from: number, names: Names, direction: Direction): number {
+  const isAfterVerb = direction === 1 && words[from]?.candidates.some(({ tense }) => tense);
   let wantsNoun = false;
   for (let at = from; Math.abs(at - from) <= MAX_ASIDES; at += direction) {
     const word = wordBeside(words, at, direction);
     if (!word) break;
     const { role } = word.chosen;
+    // In andar largo trecho, the adjective belongs to the noun and says nothing of the verb.
+    if (isAfterVerb && role === 'adjective' && precedesNoun(words, at + 1, word.chosen)) {
+      if (!wantsNoun && isNamed(word, names)) return at + 1;
+      wantsNoun = true;
+      continue;
+    }
     const isFound = wantsNoun
       ? role === 'noun' && isNamed(word, names)
       : matches(word, names, direction);

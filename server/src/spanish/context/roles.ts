@@ -121,10 +121,11 @@ const CLASS_NAMES: Partial<Record<Role, string[]>> = {
   all: ['det'],
 };
 
-export function classNamesOf(role: Role, { person, entry }: Inflection): string[] {
-  if (!person) return CLASS_NAMES[role] ?? [];
+export function classNamesOf(role: Role, { person, tense, entry }: Inflection): string[] {
+  if (!person || !tense) return CLASS_NAMES[role] ?? [];
   const hasPronominalSense = entry.senses.some(
     (sense) => sense.cues.length === 1 && hasCue(sense, 'se'),
   );
-  return entry.isPronominal || hasPronominalSense ? ['verb', person, 'vr'] : ['verb', person];
+  const names = ['verb', person, tense];
+  return entry.isPronominal || hasPronominalSense ? [...names, 'vr'] : names;
 }

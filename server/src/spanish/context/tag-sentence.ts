@@ -1,15 +1,21 @@
-import { splitWords } from '../text/tokens';
+import { opensWithSpeech, splitWords } from '../text/tokens';
 import type { FindCandidates } from './candidates';
 import { settleNames } from './names';
 import { chooseReadings } from './tagger';
 import type { Word } from './word';
 
 /** A sentence's words, each with the reading that it has there. */
-export function tagSentence(text: string, findCandidates: FindCandidates): Word[] {
-  const words = splitWords(text).map(({ surface, start, gap, followsSpeech }): Word => {
-    const { key, candidates, chosen, isKnownName } = findCandidates(surface);
-    return { surface, start, gap, followsSpeech, key, candidates, chosen, isKnownName };
-  });
+export function tagSentence(
+  text: string,
+  findCandidates: FindCandidates,
+  isSpeech = opensWithSpeech(text),
+): Word[] {
+  const words = splitWords(text, isSpeech).map(
+    ({ surface, start, gap, followsSpeech, tone }): Word => {
+      const { key, candidates, chosen, isKnownName } = findCandidates(surface);
+      return { surface, start, gap, followsSpeech, tone, key, candidates, chosen, isKnownName };
+    },
+  );
   settleNames(words);
   chooseReadings(words);
   return words;

@@ -9,40 +9,55 @@ type Path = { candidate: Candidate; score: number; previous: Path | null };
 const OPENING = ROLES.indexOf('opening');
 const COMMA = ROLES.indexOf('comma');
 
-function stepScore(before: Candidate, word: Word, candidate: Candidate): number {
+function scoreTransition(before: Candidate | undefined, word: Word, candidate: Candidate): number {
+  if (!before) return affinity(OPENING, candidate.roleIndex);
   if (word.gap === 'space') return linkScore(before, candidate);
   return pauseScore(before, word.gap === 'comma' ? COMMA : OPENING, candidate);
 }
 
-function extend(paths: Path[], word: Word, candidate: Candidate, fit: number): Path {
+function findBestPath(paths: Path[], scoreNext: (last: Candidate) => number) {
   let previous: Path | null = null;
-  let best = paths.length === 0 ? affinity(OPENING, candidate.roleIndex) : -Infinity;
+  let score = -Infinity;
   for (const path of paths) {
-    const isForced = paths.length === 1 && word.candidates.length === 1;
-    const score = isForced ? 0 : path.score + stepScore(path.candidate, word, candidate);
-    if (score > best) {
-      best = score;
-      previous = path;
-    }
+    const total = path.score + scoreNext(path.candidate);
+    if (total <= score) continue;
+    previous = path;
+    score = total;
   }
-  return { candidate, score: best + fit, previous };
+  return { previous, score };
 }
 
-/** Sets each word's `chosen` to its reading in the likeliest run through the sentence (Viterbi). */
-export function chooseReadings(words: Word[]): void {
+/** Runs Viterbi over the ambiguous words from `start`, and returns the index after the last. */
+function resolveAmbiguousRun(words: Word[], start: number): number {
   let paths: Path[] = [];
-  words.forEach((word, index) => {
-    const isAmbiguous = word.candidates.length > 1;
+  let end = start;
+  for (; ; end += 1) {
+    const word = words[end];
+    if (!word || word.candidates.length === 1) break;
     paths = word.candidates.map((candidate) => {
-      const fit = isAmbiguous ? candidate.weight + sentenceFit(words, index, candidate) : 0;
-      const ending = index === words.length - 1 ? affinity(candidate.roleAheadIndex, OPENING) : 0;
-      return extend(paths, word, candidate, fit + ending);
+      const fit = candidate.weight + sentenceFit(words, end, candidate);
+      const { previous, score } =
+        end === start
+          ? { previous: null, score: scoreTransition(words[start - 1]?.chosen, word, candidate) }
+          : findBestPath(paths, (last) => scoreTransition(last, word, candidate));
+      return { candidate, score: score + fit, previous };
     });
-  });
+  }
 
-  let path: Path | null | undefined = paths.sort((a, b) => b.score - a.score)[0];
-  for (const word of words.toReversed()) {
-    word.chosen = path?.candidate ?? word.chosen;
-    path = path?.previous;
+  const next = words[end];
+  let path = findBestPath(paths, (last) =>
+    next ? scoreTransition(last, next, next.chosen) : affinity(last.roleAheadIndex, OPENING),
+  ).previous;
+  for (let index = end - 1; path; index -= 1, path = path.previous) {
+    const word = words[index];
+    if (word) word.chosen = path.candidate;
+  }
+  return end;
+}
+
+/** Sets each word's `chosen`, from left to right, so that later words see the earlier choices. */
+export function chooseReadings(words: Word[]): void {
+  for (let index = 0; index < words.length; index += 1) {
+    if (words[index]?.candidates.length !== 1) index = resolveAmbiguousRun(words, index);
   }
 }

@@ -5,8 +5,10 @@ import {
   sharesFirstAndThird,
   type Person,
 } from '../verbs/tenses';
+import { agree } from './affinities';
 import type { Role } from './roles';
 import {
+  findOtherVerb,
   wordAfter,
   wordBefore,
   wordBeside,
@@ -32,9 +34,17 @@ const LONGEST_LEAD_IN = 4;
 const SUBJUNCTIVE_TRIGGERS = wordSet(
   'que cuando aunque ojalá quizá quizás acaso mientras donde quien como cuanto apenas dios',
 );
+const SUBJUNCTIVE_GOVERNORS = wordSet(`
+  para sin antes querer desear esperar temer pedir rogar suplicar mandar ordenar dejar permitir
+  impedir evitar aconsejar preferir necesitar procurar preciso necesario posible poder`);
+const TEMPORAL_OPENERS = wordSet('cuando aunque mientras');
+const STATIVE_VERBS = wordSet('necesitar esperar vivir pensar desear amar sentir llevar');
+const SHORT_SENTENCE_WORDS = 12;
 const CLAUSE_REACH = 12;
 const CLAUSE_OPENERS = new Set<Role>(['and', 'conjunction', 'relative']);
 const SUBJECT_STARTS = new Set<Role>(['article', 'determiner', 'name', 'title', 'subject']);
+const INDEFINITE_SUBJECTS = wordSet('nadie alguien esto eso');
+const INTERROGATIVES = wordSet('qué cuánto cuanto');
 const AFTER_A_NOUN = new Set<Role>(['of', 'adjective', 'relative']);
 const SUBJECT_ENDS = new Set<Role>(['noun', 'name', 'adjective', 'subject']);
 
@@ -45,9 +55,28 @@ function subjectScore(subject: Word | undefined, verb: Candidate): number {
   return isShared || persons.includes(verb.person) ? 2 : -2;
 }
 
+/** Whether the clause at `start` follows ojalá, para que, quiero que or the like. */
+function requiresSubjunctive(words: Word[], start: number): boolean {
+  const opener = wordBefore(words, start);
+  if (opener?.key !== 'que') return opener?.key === 'ojalá';
+  const governor = wordBefore(words, start - 1);
+  return !!governor?.candidates.some(({ lemma }) => SUBJUNCTIVE_GOVERNORS.has(lemma));
+}
+
+/** Pero venga conmigo. */
+function isPoliteCommand(words: Word[], index: number): boolean {
+  const role = wordBefore(words, index)?.chosen.role;
+  return (
+    (index === 1 || words[index]?.tone === 'speech') && (role === 'and' || role === 'conjunction')
+  );
+}
+
 /** A subjunctive needs something to call for it, unless it is a command. */
 function moodScore(words: Word[], start: number, index: number): number {
   const earlier = words.slice(Math.max(0, index - CLAUSE_REACH), index);
+  if (requiresSubjunctive(words, start)) return 4;
+  if (TEMPORAL_OPENERS.has(wordBefore(words, start)?.key ?? '')) return 2;
+  if (start === index && isPoliteCommand(words, index)) return 1;
   if (earlier.some(({ key }) => SUBJUNCTIVE_TRIGGERS.has(key))) return 0.5;
   if (start === index) return wordBefore(words, index) ? -3 : 0;
   return words.slice(start, index).some(({ key }) => key === 'no') ? 0.5 : -3;
@@ -58,7 +87,8 @@ function clauseEdge(words: Word[], index: number, direction: Direction): number 
   let at = index;
   for (; Math.abs(at - index) < CLAUSE_REACH; at += direction) {
     const beside = wordBeside(words, at, direction)?.chosen;
-    if (beside?.person) return null;
+    // Hace dos años is no clause of its own.
+    if (beside?.person && (direction === -1 || beside.standard !== 'hace')) return null;
     if (!beside || CLAUSE_OPENERS.has(beside.role)) break;
   }
   return at;
@@ -68,6 +98,7 @@ function clauseEdge(words: Word[], index: number, direction: Direction): number 
 function isSubject(phrase: Word[], verb: Candidate): boolean {
   const [first, last] = [phrase[0]?.chosen, phrase.at(-1)?.chosen];
   if (!first || !last || first.lemma === 'qué' || verb.tense === 'subj') return false;
+  if (first === last && INDEFINITE_SUBJECTS.has(first.lemma)) return verb.person === '3s';
   return (
     SUBJECT_STARTS.has(first.role) &&
     SUBJECT_ENDS.has(last.role) &&
@@ -75,15 +106,58 @@ function isSubject(phrase: Word[], verb: Candidate): boolean {
   );
 }
 
+function isOnlyVerb(words: Word[], index: number): boolean {
+  return (
+    words.length <= SHORT_SENTENCE_WORDS &&
+    words[index]?.tone === 'narration' &&
+    words.every(({ chosen }, at) => at === index || !chosen.person)
+  );
+}
+
+/** Salimos is present or preterite, as the verb nearest to it is present or past. */
+function scoreTense(words: Word[], index: number, verb: Candidate): number {
+  // Fuese el cura opens with a preterite and its pronoun.
+  if (verb.tense === 'subjse' && index === 0) return -4;
+  if (verb.person !== '1p' || verb.tense !== 'pret') return 0;
+  const other = findOtherVerb(words, index);
+  if (other?.tense === 'pret' || other?.tense === 'impf') return 1;
+  if (STATIVE_VERBS.has(verb.lemma)) return 0;
+  return words[index]?.tone === 'narration' && (!other || other.person === '1p') ? 0.6 : 0;
+}
+
+/** Muchas pasas; folletos, entregas, tomos: a determiner or a list asks for the noun. */
+function isNounExpected(words: Word[], index: number): boolean {
+  const noun = words[index]?.candidates.find(({ role, entry }) => role === 'noun' && entry.isOwn);
+  if (!noun) return false;
+  const before = wordBefore(words, index)?.candidates;
+  if (!before) {
+    const isListed = words[index]?.gap === 'comma' && words[index - 1]?.chosen.role === 'noun';
+    return isListed && noun.plural === true && !wordAfter(words, index);
+  }
+  return (
+    before.some((each) => each.pos === 'determiner' && agree(each, noun)) &&
+    before.every(({ role, lemma }) => role !== 'clitic' && !INTERROGATIVES.has(lemma))
+  );
+}
+
 /** A clause has one finite verb. In el pato nada solo, only nada can be it. */
-function clauseScore(words: Word[], index: number, verb: Candidate): number {
+function clauseScore(words: Word[], leadIn: number, index: number, verb: Candidate): number {
   const start = clauseEdge(words, index, -1);
   const before = wordBefore(words, index)?.chosen;
   // Lo que quería era dormir.
   if (before?.person && verb.lemma === 'ser' && !isSubjunctive(verb.tense)) return 1.5;
-  if (start === null || clauseEdge(words, index, 1) === null) return -1.5;
+  if (start === null) return -1.5;
+  if (clauseEdge(words, index, 1) === null) {
+    // El hombre que vino es mi padre: the main verb may follow a relative clause.
+    const isRelative = wordBefore(words, leadIn)?.candidates.some(
+      ({ role }) => role === 'relative',
+    );
+    if (!isRelative) return -1.5;
+    return wordAfter(words, index)?.chosen.roleAhead === 'copula' ? 3 : 0;
+  }
   const next = wordAfter(words, index)?.chosen.role;
-  if (isSubject(words.slice(start, index), verb) && next !== 'degree') {
+  const isCompared = wordAfter(words, index)?.chosen.lemma.match(/^(?:más|menos)$/);
+  if (isSubject(words.slice(start, leadIn), verb) && !isCompared) {
     if (start > 0) return 1;
     const hasLaterVerb = words
       .slice(index + 1, index + CLAUSE_REACH)
@@ -91,7 +165,9 @@ function clauseScore(words: Word[], index: number, verb: Candidate): number {
     return hasLaterVerb ? 2.5 : 6;
   }
   const opensSentence = start === 0 && !(before && SUBJECT_ENDS.has(before.role));
-  return opensSentence && next && !AFTER_A_NOUN.has(next) ? 2.5 : 0.5;
+  if (!opensSentence || !next || AFTER_A_NOUN.has(next)) return 0.5;
+  const isRespelled = verb.standard !== words[index]?.key;
+  return !isCompared && !isRespelled && isOnlyVerb(words, index) ? 4 : 2.5;
 }
 
 /** How well a finite verb suits its subject, its pronouns and its clause. */
@@ -110,7 +186,9 @@ export function verbFit(words: Word[], index: number, verb: Candidate, person: P
     (isGoverned ? 0 : subjectScore(wordBefore(words, start), verb)) +
     Math.max(0, subjectScore(wordAfter(words, index), verb)) +
     (verb.tense === 'subj' ? moodScore(words, start, index) : 0) +
-    clauseScore(words, index, verb) +
+    clauseScore(words, start, index, verb) +
+    scoreTense(words, index, verb) +
+    (isNounExpected(words, index) ? -2 : 0) +
     (hasWrongPronoun ? -4 : 0)
   );
 }

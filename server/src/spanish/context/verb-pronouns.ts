@@ -1,13 +1,26 @@
 import { hasCue } from '../dictionary/entry';
 import { wordSet } from '../text/word-set';
 import { REFLEXIVE_PRONOUNS, sharesFirstAndThird } from '../verbs/tenses';
-import { isAside, wordBefore, type Candidate, type Word } from './word';
+import {
+  findEarlierVerb,
+  findOtherVerb,
+  isAside,
+  wordBefore,
+  type Candidate,
+  type Word,
+} from './word';
 
 /** Verbs that may hold the pronoun of the verb after them: se va a dormir, se está riendo. */
 const AUXILIARIES = wordSet(
   'haber poder querer deber soler ir estar seguir volver empezar comenzar acabar tener venir andar',
 );
 const LINKS = wordSet('a de que');
+/** These lend no subject to an infinitive: es hora de irme. */
+const IMPERSONAL_VERBS = wordSet('ser convenir valer');
+/** Me sentaba is "I sat" far more often than "it suited me". */
+const MOSTLY_REFLEXIVE = wordSet(`
+  sentar sentir hallar encontrar acordar levantar acostar dormir marchar ir figurar proponer
+  disponer dirigir acercar fijar enterar quejar reír morir`);
 const FIRST_PERSON_REACH = 12;
 
 type PronounGroup = { pronouns: readonly string[]; host: Candidate };
@@ -47,14 +60,11 @@ function speaksInFirstPerson(words: Word[], index: number): boolean {
 
 /** An infinitive acts for the verb before it, or for that verb's object: me hizo sentarme. */
 function isOwnPronoun(words: Word[], index: number, pronoun: string): boolean {
-  for (let at = index - 1; at >= Math.max(0, index - FIRST_PERSON_REACH); at -= 1) {
-    const { person, tense } = words[at]?.chosen ?? {};
-    if (!person) continue;
-    if (REFLEXIVE_PRONOUNS[person] === pronoun || wordBefore(words, at)?.key === pronoun)
-      return true;
-    return pronoun === 'me' && person === '3s' && sharesFirstAndThird(tense ?? null);
-  }
-  return true;
+  const verb = findOtherVerb(words, index);
+  if (!verb?.person || REFLEXIVE_PRONOUNS[verb.person] === pronoun) return true;
+  if (wordBefore(words, findEarlierVerb(words, index))?.key === pronoun) return true;
+  if (IMPERSONAL_VERBS.has(verb.lemma)) return true;
+  return pronoun === 'me' && verb.person === '3s' && sharesFirstAndThird(verb.tense);
 }
 
 const takes = (verb: Candidate, cue: 'se' | 'le') =>
@@ -75,6 +85,7 @@ export function isReflexive(words: Word[], index: number, verb: Candidate): bool
     first === 'me' && host.person === '3s' && sharesFirstAndThird(host.tense);
   if (!mayBeFirstPerson) return false;
   if (verb.entry.isPronominal || words[index + 1]?.chosen.role === 'of') return true;
+  if (MOSTLY_REFLEXIVE.has(verb.lemma)) return true;
   return !takes(verb, 'le') && speaksInFirstPerson(words, index);
 }
 

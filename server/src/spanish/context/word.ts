@@ -43,6 +43,24 @@ export function wordBefore(words: Word[], index: number): Word | undefined {
   return words[index]?.gap === 'space' ? words[index - 1] : undefined;
 }
 
+const VERB_REACH = 14;
+
+/** The index of the nearest finite verb before `index`, or -1. */
+export function findEarlierVerb(words: Word[], index: number): number {
+  for (let at = index - 1; at >= Math.max(0, index - VERB_REACH); at -= 1) {
+    if (words[at]?.chosen.person) return at;
+  }
+  return -1;
+}
+
+/** The nearest finite verb before `index`, or else after it. */
+export function findOtherVerb(words: Word[], index: number): Candidate | undefined {
+  const word =
+    words[findEarlierVerb(words, index)] ??
+    words.slice(index + 1, index + VERB_REACH).find(({ chosen }) => chosen.person);
+  return word?.chosen;
+}
+
 export type Direction = 1 | -1;
 
 export function wordBeside(words: Word[], index: number, direction: Direction): Word | undefined {

@@ -1,6 +1,14 @@
 import type { PartOfSpeech } from '@glosa/core/translation';
 
-import { createEntry, FLAG_CUES, WORD_CUES, type Cue, type Entry, type EntrySense } from './entry';
+import {
+  createEntry,
+  FLAG_CUES,
+  hasCue,
+  WORD_CUES,
+  type Cue,
+  type Entry,
+  type EntrySense,
+} from './entry';
 
 const WORD_CLASSES = new Map<string, Partial<Entry> & { pos: PartOfSpeech }>([
   ['m', { pos: 'noun', gender: 'm' }],
@@ -19,6 +27,7 @@ const WORD_CLASSES = new Map<string, Partial<Entry> & { pos: PartOfSpeech }>([
   ['num', { pos: 'numeral' }],
   ['name', { pos: 'name' }],
 ]);
+const CUES_BY_COST = [...FLAG_CUES, ...WORD_CUES];
 const SENSE = /^(\d+) (?:\[(.+?)\] )?(=)?([^[\]()]+?)(?: \((.+)\))?$/;
 
 /** Words that a cue names together, such as @clothes. */
@@ -45,6 +54,10 @@ function parseCue(written: string, groups: Groups): Cue {
   };
 }
 
+function compareCueCost(a: Cue, b: Cue): number {
+  return CUES_BY_COST.indexOf(a.kind) - CUES_BY_COST.indexOf(b.kind);
+}
+
 function parseSense(text: string, groups: Groups): EntrySense {
   const [, id, cues, fixedSign, english, note = ''] = SENSE.exec(text) ?? [];
   if (!id || !english) throw new Error(`The dictionary has a malformed sense: ${text}`);
@@ -53,15 +66,18 @@ function parseSense(text: string, groups: Groups): EntrySense {
     english,
     isFixed: !!fixedSign,
     note,
-    cues: cues?.split(' ').map((cue) => parseCue(cue, groups)) ?? [],
+    cues: (cues?.split(' ') ?? []).map((cue) => parseCue(cue, groups)).sort(compareCueCost),
   };
 }
 
-/** Senses that differ only in their cues are one sense to the reader, so they share an id. */
+/** Senses that differ only in cues other than `se` are one sense to the reader, and share an id. */
 function shareIds(senses: EntrySense[]): EntrySense[] {
   for (const sense of senses) {
     const first = senses.find(
-      ({ english, note }) => english === sense.english && note === sense.note,
+      (other) =>
+        other.english === sense.english &&
+        other.note === sense.note &&
+        hasCue(other, 'se') === hasCue(sense, 'se'),
     );
     sense.id = first?.id ?? sense.id;
   }

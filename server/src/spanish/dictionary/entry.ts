@@ -11,9 +11,13 @@ export const FLAG_CUES = [
   'obj',
   'first',
   'last',
+  'comma',
+  'cmd',
+  'ask',
 ] as const;
 
-export const WORD_CUES = ['+', '-', '>', '<', '~', ':'] as const;
+/** Cheapest to test first. */
+export const WORD_CUES = [':', '+', '-', '>', '<', '~'] as const;
 
 /** A condition on the sentence. server/data/dictionary/README.md says when each one holds. */
 export type Cue = {

@@ -16,6 +16,9 @@ const FILLER =
 const RELATION = /^(?:of|pertaining|related|relating)\b.*?\b(?:pertaining|relating|related) to /i;
 const QUALIFIER =
   / (?:that|which|who|whose|where|when|used|made|found|native|with|without|for|from|in|on|at|by|to|as|of|or|and|especially|usually|typically)\b/g;
+/** A stray qualifier, or a species' Latin name. */
+const NOT_A_SYNONYM =
+  /^(?:especially|usually|or|and) |^[A-Z][a-z]+(?:us|a|um|is) [a-z]+(?:us|a|um|is)$/;
 const PLACEHOLDER = / (?:someone|somebody|something)(?: or (?:someone|something))?$/;
 
 const OFFENSIVE = /vulgar|slang|offensive|slur|euphemistic/;
@@ -53,7 +56,7 @@ export function condense(text: string, pos: PartOfSpeech): string {
     .replace(RELATION, 'relating to ')
     .split(/[;,:.()]/)
     .map((phrase) => cleanPhrase(phrase.replace(/\/\S+/g, '').replace(/\s+/g, ' ').trim(), pos))
-    .filter((phrase) => /^\p{L}/u.test(phrase) && !/^(?:especially|usually|or|and) /.test(phrase));
+    .filter((phrase) => /^\p{L}/u.test(phrase) && !NOT_A_SYNONYM.test(phrase));
   const short = phrases.filter((phrase) => countWords(phrase) < MAX_BUBBLE_WORDS);
   if (short.length > 0) return fitBubble(short);
   const [first = ''] = phrases;

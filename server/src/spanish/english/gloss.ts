@@ -21,7 +21,7 @@ const OBJECTS = new Map(
     os: 'you',
     le: 'him',
     les: 'them',
-    lo: 'it',
+    lo: 'him/it',
     la: 'her/it',
     los: 'them',
     las: 'them',
@@ -30,31 +30,64 @@ const OBJECTS = new Map(
 const SELVES: Record<Person, [self: string, possessive: string]> = {
   '1s': ['myself', 'my'],
   '2s': ['yourself', 'your'],
-  '3s': ['oneself', "one's"],
+  '3s': ['himself/herself', 'his/her'],
   '1p': ['ourselves', 'our'],
   '2p': ['yourselves', 'your'],
   '3p': ['themselves', 'their'],
   vos: ['yourself', 'your'],
 };
+const PRONOUN_PERSONS = new Map<string, Person>([
+  ['me', '1s'],
+  ['te', '2s'],
+  ['nos', '1p'],
+  ['os', '2p'],
+]);
 export const TAKES_TO = wordSet(`
   say write speak talk seem appear happen occur explain reply respond listen belong return confess declare
   describe propose suggest announce repeat whisper shout reveal dedicate add come lie matter`);
 /** In romperle la cabeza, le is the head's owner, which English would not put after the verb. */
-const AFFECTS_OWNER = wordSet('break cut tear remove open close shut put place lift like get be');
+const AFFECTS_OWNER = wordSet(`
+  break cut tear remove open close shut put place lift like get be have fall rise tremble stick
+  cover fix fill keep remain feel burn spring well pull throw go`);
+const AUXILIARIES = wordSet('haber poder soler');
+const TAKES_THING = wordSet(`
+  tell mean say do be buy sell read write eat drink believe think open close shut deny avoid achieve prove
+  explain confess repeat suppose imagine intend allow prevent solve finish sign spend pay use try
+  break cut light fill learn guess doubt swear promise admit declare express tear remedy fulfill`);
+const TAKES_PERSON = wordSet(`
+  kiss embrace hug love adore help kill call convince persuade console comfort greet marry visit
+  accompany deceive offend insult invite punish please serve obey wake awaken guide scold annoy
+  bother frighten scare interrupt question advise beg calm reassure pity seduce arrest teach ask`);
 export const PARTICLE = / (?:up|down|out|off|away|back|aside)$/;
 
+const PREPOSITION = / (?:at|for|of|with|to|on|in|upon|after|about|from|over|across|into|like)$/;
+
+/** Lo and la may be a person or a thing, unless the English verb takes only one of the two. */
+function translateObject(pronoun: string, base: string): string | undefined {
+  const english = OBJECTS.get(pronoun);
+  const [person, thing = person] = english?.split('/') ?? [];
+  if (TAKES_THING.has(base.split(' ')[0] ?? '')) return thing;
+  return TAKES_PERSON.has(base) ? person : english;
+}
+
+function addObject(phrase: string, object: string): string {
+  return PARTICLE.test(phrase) ? phrase.replace(PARTICLE, ` ${object}$&`) : `${phrase} ${object}`;
+}
+
 function withObjects(phrase: string, base: string, pronouns: readonly string[]): string {
-  const [first, second] = pronouns.map((pronoun) => OBJECTS.get(pronoun));
+  const [first, second] = pronouns.map((pronoun) => translateObject(pronoun, base));
   if (!first) return phrase;
   if (second) {
-    const direct = withObjects(phrase, base, [second === 'them' ? 'los' : 'lo']);
+    const direct = addObject(phrase, second === 'them' ? second : 'it');
     return `${direct} ${/^(?:take|remove|steal|hide)/.test(base) ? 'from' : 'to'} ${first}`;
   }
   if (base === 'look') return `${phrase} at ${first}`;
   const isDirect = /^l[oa]/.test(pronouns[0] ?? '');
   if (!isDirect && AFFECTS_OWNER.has(base.split(' ')[0] ?? '')) return phrase;
+  // A phrase such as "make way" already has its object.
+  if (base.includes(' ') && !PARTICLE.test(base) && !PREPOSITION.test(base)) return phrase;
   if (!isDirect && TAKES_TO.has(base)) return `${phrase} to ${first}`;
-  return PARTICLE.test(phrase) ? phrase.replace(PARTICLE, ` ${first}$&`) : `${phrase} ${first}`;
+  return addObject(phrase, first);
 }
 
 /** The attached pronouns that English shows: all but a reflexive one. */
@@ -62,6 +95,8 @@ function objectPronouns(
   { pronouns, person, entry }: Inflection,
   sense: EntrySense,
 ): readonly string[] {
+  // In haberlo visto, the pronoun belongs to the next verb.
+  if (AUXILIARIES.has(entry.lemma)) return [];
   const [first = '', second = ''] = pronouns;
   if (first.startsWith('l')) return pronouns;
   const isReflexive =
@@ -80,7 +115,10 @@ function joinSynonyms(first: string, second: string): string {
 function verbGloss(form: Inflection, sense: EntrySense): string {
   const { tense, person, suffix, entry } = form;
   const bases = synonymsOf(sense.english);
-  const [self, possessive] = SELVES[person ?? '3s'];
+  const subject = person ?? PRONOUN_PERSONS.get(form.pronouns[0] ?? '');
+  const [self, possessive] = subject
+    ? SELVES[tense === 'imp' && subject === '3s' ? '2s' : subject]
+    : ['oneself', "one's"];
   const phrases = bases.map((base) => {
     const phrase = inflectVerb(base, tense ?? 'inf', person)
       .replace('oneself', self)
@@ -97,7 +135,12 @@ function verbGloss(form: Inflection, sense: EntrySense): string {
   const [whole = first, secondWhole = whole] = phrases.map((phrase, index) =>
     withObjects(phrase, bases[index] ?? '', pronouns),
   );
-  const pair = second === first || pronouns.length > 1 ? whole : joinSynonyms(first, secondWhole);
+  const isParallel =
+    (whole === first) === (secondWhole === second) && !/\/it\b/.test(`${whole} ${secondWhole}`);
+  const pair =
+    second === first || pronouns.length > 1 || !isParallel
+      ? whole
+      : joinSynonyms(whole, secondWhole);
   return [pair, whole].find((text) => countWords(text) <= MAX_BUBBLE_WORDS) ?? fitBubble(phrases);
 }
 

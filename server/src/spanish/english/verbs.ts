@@ -2,10 +2,16 @@ import gerunds from 'english-verbs-gerunds/dist/gerunds.json' with { type: 'json
 import { getConjugation, mergeVerbsData, type Person as EnglishPerson } from 'english-verbs-helper';
 import irregulars from 'english-verbs-irregular/dist/verbs.json' with { type: 'json' };
 
-import type { Person, Tense } from '../verbs/tenses';
+import { isFiniteTense, type Person, type Tense } from '../verbs/tenses';
+
+/** American spelling keeps the single l of an unstressed syllable: traveling, but rebelling. */
+const UNSTRESSED_L = /(?<!^(?:reb|exc|.*p))(?<=[aeiou].+)[ae]l$/;
+const GERUNDS = Object.fromEntries(
+  Object.entries(gerunds).filter(([verb]) => !UNSTRESSED_L.test(verb)),
+);
 
 /** The library doubles a consonant before -ing but not before -ed. */
-const DOUBLED_PASTS = Object.entries(gerunds)
+const DOUBLED_PASTS = Object.entries(GERUNDS)
   .filter(([verb, gerund]) => gerund.length === `${verb}-ing`.length)
   .map(([verb, gerund]) => [verb, [Array<string>(2).fill(gerund.replace(/ing$/, 'ed'))]]);
 
@@ -14,12 +20,13 @@ const VERBS = mergeVerbsData(
     ...Object.fromEntries(DOUBLED_PASTS),
     ...irregulars,
     bear: [['bore', 'borne']],
+    beget: [['begot', 'begotten']],
     bid: [['bade', 'bidden']],
     shine: [['shone', 'shone']],
     spit: [['spat', 'spat']],
     strike: [['struck', 'struck']],
   },
-  gerunds,
+  GERUNDS,
 );
 
 const ENGLISH_PERSONS: Record<Person, EnglishPerson> = {
@@ -92,7 +99,13 @@ export function inflectVerb(phrase: string, tense: Tense, person: Person | null)
   const modal = MODALS.get(verb);
   if (modal)
     return [modal[tense] ?? inflectVerb(modal.otherwise, tense, person), ...others].join(' ');
-  if (rest && /^(?:there|not|\w{3,}[^pl]ly|\w+[au]lly)$/.test(verb)) {
+  if (rest && verb === 'not') {
+    const auxiliary = isFiniteTense(tense) ? inflectWord('do', tense, person) : '';
+    return auxiliary
+      ? `${auxiliary.replace(/ do$/, '')} not ${rest}`
+      : `not ${inflectVerb(rest, tense, person)}`;
+  }
+  if (rest && /^(?:there|\w{3,}[^pl]ly|\w+[au]lly)$/.test(verb)) {
     return `${verb} ${inflectVerb(rest, tense, person)}`;
   }
   return [inflectWord(verb, tense, person), ...others].join(' ');

@@ -14,7 +14,11 @@ const MAX_ASIDES = 2;
 
 /** Tener mucho miedo, darse perfecta cuenta, echó ella de menos. */
 function mayInterrupt(word: Word): boolean {
-  return isAside(word) || word.chosen.role === 'quantifier' || word.chosen.role === 'adjective';
+  return (
+    isAside(word) ||
+    word.chosen.role === 'adjective' ||
+    word.candidates.some(({ role }) => role === 'quantifier')
+  );
 }
 
 /** In de nuevo cuño, the last word belongs with what follows, so the words are meant literally. */

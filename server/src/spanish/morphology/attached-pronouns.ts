@@ -54,10 +54,12 @@ function clippedForms({ verb, pronouns: [first] }: Split, findVerbs: FindEntries
 }
 
 /** A command to tú cannot be reflexive with se, so hállase is a statement. */
-function canCarry({ tense, person }: Inflection, [first, second]: string[]): boolean {
+function canCarry({ tense, person, standard }: Inflection, [first, second]: string[]): boolean {
   if (tense !== 'imp') return true;
   if (first === 'se') return person === '3s' || person === '3p' || /^l[oa]/.test(second ?? '');
   if (first === 'te') return person !== '2p';
+  // Only idos keeps its d, so sentados is a participle.
+  if (first === 'os' && standard.endsWith('d')) return standard === 'id';
   return first !== 'os' || (person !== '2s' && person !== 'vos');
 }
 

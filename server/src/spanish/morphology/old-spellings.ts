@@ -6,7 +6,9 @@ const OLD_VERB_FORMS: Respelling[] = [
   [/(?<=[ai]ste)s$/g, 'is'], // dijistes
   [/(?<=[aeií])l(?=l[aeo]s?$)/g, 'r'], // decillo
   [/(?<=[aei])ld(?=[aeo]s?$)/g, 'dl'], // decilde
-  [/(?<=tr)[uú](?=j)/g, 'a'], // trujo
+  [/(?<=tr)[uú][jx]/g, 'aj'], // trujo
+  [/(?<=^h)o(?=b(?:o$|ie))/g, 'u'], // hobo
+  [/(?<=^pl)ugu(?=ie)/g, 'ac'], // pluguiera
   [/(?<=[tv]e|po)rn(?=[áéí])/g, 'ndr'], // ternía
 ];
 

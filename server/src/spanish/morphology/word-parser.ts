@@ -35,10 +35,12 @@ export function createWordParser(dictionary: LearnerDictionary, lexicon: Lexicon
   function elidedForms(word: string): Inflection[] {
     const rest = ELISION.exec(word)?.[1];
     const forms = rest ? respelledForms([rest]) : [];
-    return forms.filter(
-      ({ entry, standard, suffix }) =>
-        standard === rest && !suffix && lexicon.band(entry.lemma) === 0,
-    );
+    return forms
+      .filter(
+        ({ entry, standard, suffix }) =>
+          standard === rest && !suffix && lexicon.band(entry.lemma) === 0,
+      )
+      .map((form) => rarer(form, RESPELLED_SHARE));
   }
 
   function guessedForms(word: string): Inflection[] {

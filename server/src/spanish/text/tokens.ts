@@ -1,5 +1,10 @@
+import { ABBREVIATIONS } from './sentences';
+
 /** What separates a word from the one before it. A capital is expected after an opening. */
 export type Gap = 'space' | 'comma' | 'opening';
+
+/** A command is likely in speech, and impossible in a question. */
+type Tone = 'narration' | 'speech' | 'question';
 
 export type WrittenWord = {
   surface: string;
@@ -7,6 +12,7 @@ export type WrittenWord = {
   gap: Gap;
   /** Follows a line of dialogue, where the verb that tags it would stand. */
   followsSpeech: boolean;
+  tone: Tone;
 };
 
 /** Soft hyphens, joiners and apostrophes stay inside a word, and separators inside a figure. */
@@ -15,7 +21,7 @@ const WORD =
 const OPENING = /[.:!?¡¿…—―–\-\n]/;
 const COMMA = /[,;()[\]]/;
 const OPENING_QUOTE = /[«“"‘']$/;
-const END_OF_SPEECH = /[—―–\-!?»”"]\s*,?\s*$/;
+const END_OF_SPEECH = /[—―–\-!?»”"]\s?,?$/;
 
 function gapOf(between: string, surface: string): Gap {
   if (OPENING.test(between)) return 'opening';
@@ -27,17 +33,33 @@ export function isCapitalized(word: string): boolean {
   return /^\p{Lu}/u.test(word);
 }
 
-export function splitWords(sentence: string): WrittenWord[] {
+export function opensWithSpeech(text: string): boolean {
+  return /^[—―–\-«»“"]/.test(text);
+}
+
+/** The point of Vd. or Sr. is no pause. */
+function closesAbbreviation(word: WrittenWord | undefined, between: string): boolean {
+  return between === '. ' && ABBREVIATIONS.has(word?.surface.toLowerCase() ?? '');
+}
+
+function readTone(punctuation: string, previous: Tone): Tone {
+  if (punctuation.includes('¿')) return 'question';
+  return /[¡?]/.test(punctuation) ? 'speech' : previous;
+}
+
+export function splitWords(sentence: string, isSpeech: boolean): WrittenWord[] {
   const words: WrittenWord[] = [];
+  let tone: Tone = isSpeech ? 'speech' : 'narration';
   let end = 0;
   for (const { 0: surface, index: start } of sentence.matchAll(WORD)) {
-    const word: WrittenWord = { surface, start, gap: 'space', followsSpeech: false };
     const between = sentence.slice(end, start);
+    if (between !== ' ') tone = readTone(between, tone);
+    const word: WrittenWord = { surface, start, gap: 'space', followsSpeech: false, tone };
     if (words.length === 0) {
       word.gap = 'opening';
-    } else if (between !== ' ') {
+    } else if (between !== ' ' && !closesAbbreviation(words.at(-1), between)) {
       word.gap = gapOf(between, surface);
-      word.followsSpeech = END_OF_SPEECH.test(between);
+      word.followsSpeech = !isCapitalized(surface) && END_OF_SPEECH.test(between.trimEnd());
     }
     words.push(word);
     end = start + surface.length;
