@@ -19,9 +19,10 @@ export function drawnWords(page) {
         range.setStart(line.firstChild, index);
         range.setEnd(line.firstChild, index + word.length);
         const { x, y, width, height } = range.getBoundingClientRect();
-        const restingX = line.closest('[data-testid="page"]').getBoundingClientRect().x;
-        const slide = line.parentElement.getBoundingClientRect().x - restingX;
-        return { word, x: x - slide, y, width, height };
+        const resting = line.closest('[data-testid="page"]').getBoundingClientRect();
+        const animated = line.parentElement.getBoundingClientRect();
+        const [offsetX, offsetY] = [animated.x - resting.x, animated.y - resting.y];
+        return { word, x: x - offsetX, y: y - offsetY, width, height };
       }),
     ),
   );
