@@ -23,7 +23,7 @@ import { CrashScreen } from './screens/crash-screen';
 void preventAutoHideAsync();
 
 // Android remounts the root in the same JavaScript runtime when it recreates the activity (after a
-// font scale change, for example). Two service instances would overwrite each other's storage.
+// display size change, for example). Two service instances would overwrite each other's storage.
 let servicesPromise: Promise<Services> | undefined;
 
 async function launchApp(device: Device): Promise<Services> {

@@ -71,6 +71,7 @@ export async function restoreSession(device: Device): Promise<Session> {
     await stored.write(next).finally(() => {
       state.set(next);
       tidyUp();
+      if (next.mode === 'signed-out') device.sharing.removeSharedFiles();
     });
   }
 

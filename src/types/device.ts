@@ -36,6 +36,8 @@ export type FileStorage = {
 
 export type Sharing = {
   shareFile(file: { name: string; mimeType: string; text: string }): Promise<void>;
+  /** Deletes the copies that `shareFile` left on the device. */
+  removeSharedFiles(): void;
 };
 
 /** All that the app needs from where it runs. An entry point hands it to the root component. */
