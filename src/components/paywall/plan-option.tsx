@@ -50,7 +50,13 @@ export function PlanOption({ plan, percentSaved, chosen, onChoose }: PlanOptionP
 }
 
 const styles = StyleSheet.create({
-  option: { flexDirection: 'row', alignItems: 'center', gap: Space.md, padding: Space.lg },
+  option: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: Space.md,
+    paddingHorizontal: Space.lg,
+    paddingVertical: Space.md,
+  },
   text: { gap: Space.xs },
   line: { justifyContent: 'space-between' },
 });

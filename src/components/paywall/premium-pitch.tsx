@@ -4,9 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
-import { Fill, Row } from '@/components/ui/row';
+import { Row } from '@/components/ui/row';
 import { Space } from '@/constants/theme';
 import type { PaywallReason } from '@/types/navigation';
+
+import { CoverFan } from './cover-fan';
 
 const LIMITS = { words: FREE_SAVED_WORDS, sentences: FREE_SENTENCES_PER_DAY };
 
@@ -22,25 +24,29 @@ export function PremiumPitch({ reason }: PremiumPitchProps) {
   const { t } = useTranslation('paywall');
   return (
     <View style={styles.pitch}>
-      <AppText role="heading" variant="display" maxFontSizeMultiplier={1.3}>
+      <CoverFan />
+      <AppText role="heading" variant="display" centered maxFontSizeMultiplier={1.3}>
         {t(`reason.${reason}.title`)}
       </AppText>
-      <AppText color="textSecondary" style={styles.message}>
+      <AppText color="textSecondary" centered>
         {t(`reason.${reason}.message`, LIMITS)}
       </AppText>
-      {BENEFITS.map(({ name, icon }) => (
-        <Row key={name} gap="md">
-          <Icon name={icon} color="accent" />
-          <Fill>
-            <AppText variant={name === reason ? 'strong' : 'body'}>{t(`benefits.${name}`)}</AppText>
-          </Fill>
-        </Row>
-      ))}
+      <View style={styles.benefits}>
+        {BENEFITS.map(({ name, icon }) => (
+          <Row key={name} gap="md">
+            <Icon name={icon} color="accent" />
+            <AppText variant={name === reason ? 'strong' : 'body'} style={styles.benefit}>
+              {t(`benefits.${name}`)}
+            </AppText>
+          </Row>
+        ))}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  pitch: { flexGrow: 1, justifyContent: 'center', gap: Space.md, paddingBottom: Space.sm },
-  message: { marginBottom: Space.sm },
+  pitch: { gap: Space.xs },
+  benefits: { alignSelf: 'center', maxWidth: '100%', gap: Space.sm, marginTop: Space.md },
+  benefit: { flexShrink: 1 },
 });

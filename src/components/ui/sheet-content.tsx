@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Space } from '@/constants/theme';
+import { Radius, Space } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 import { useStoreSelector } from '@/hooks/use-store';
 import { moveAccessibilityFocus } from '@/utils/accessibility-focus';
@@ -79,6 +79,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: Space.xl,
     paddingVertical: 10,
     marginBottom: -Space.md,
+    borderRadius: Radius.sheet,
+    outlineOffset: -Space.xs,
   },
   handle: { width: 36, height: 4, borderRadius: 2 },
 });
