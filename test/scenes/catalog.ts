@@ -1,6 +1,6 @@
 import { openAsGuest } from '../browser/support/accounts';
 import { catalogSearch, openBookDetail } from '../browser/support/catalog';
-import { button, setAirplaneMode } from '../browser/support/fixtures';
+import { button, openTab, setAirplaneMode } from '../browser/support/fixtures';
 import { answerWordCheck } from '../browser/support/word-check';
 import { addLongTitleNovel, STORY_TITLE } from './sample-data';
 import { findText, runWithKeyboard, runWithRequestsPending } from './support';
@@ -26,8 +26,9 @@ export const catalogScenarios = {
     await button(page, 'Back').click();
     await openBookDetail(page, novel.title);
     await capture('book-detail-long-title', button(page, 'Add to library'));
-    await button(page, 'Back').click();
     await setAirplaneMode(page, true);
+    await page.reload();
+    await openTab(page, 'Novels');
     await capture('offline-long-title', findText(page, /^Offline$/));
   },
 

@@ -18,12 +18,15 @@ async function isLayoutStable() {
   return getLayout() === initialLayout;
 }
 
+export const waitForStableLayout = (page) =>
+  expect.poll(() => page.evaluate(isLayoutStable), { intervals: [0] }).toBe(true);
+
 /** Waits until `readyLocator` is visible and every transition has ended. */
 export async function waitForScene(readyLocator) {
   const page = readyLocator.page();
   await expect(readyLocator).toBeVisible({ timeout: 60_000 });
   for (const dialog of await page.getByRole('dialog').all()) await expect(dialog).toBeInViewport();
-  await expect.poll(() => page.evaluate(isLayoutStable), { intervals: [0] }).toBe(true);
+  await waitForStableLayout(page);
 }
 
 /** Shrinks the viewport by the height of a phone's keyboard while `callback` runs. */

@@ -6,17 +6,13 @@ import { leaveForWords, openWordCard } from '../browser/support/lookup';
 import { bubble, setAppearance, tapWord } from '../browser/support/reader';
 import { openWords } from '../browser/support/words';
 import { SAVED_WORDS, STORY_TITLE } from '../scenes/sample-data';
-import { waitForScene } from '../scenes/support';
-import { writeContactSheet } from './contact-sheet';
+import { captureScene, writeContactSheet } from './images';
 
 const outputPath = path.join(import.meta.dirname, '../../docs/images/overview.png');
 
 test('README overview', async ({ page, backend, browser, viewport }) => {
   const scenes = [];
-  async function capture(readyLocator) {
-    await waitForScene(readyLocator);
-    scenes.push({ image: await page.screenshot() });
-  }
+  const capture = async (readyLocator) => scenes.push({ image: await captureScene(readyLocator) });
 
   await openWords(page, backend, SAVED_WORDS);
   await openTab(page, 'Catalog');

@@ -3,9 +3,8 @@ import path from 'node:path';
 
 import { test as browserTest } from '../browser/support/fixtures';
 import { SCENARIOS } from '../scenes';
-import { waitForScene } from '../scenes/support';
-import { writeContactSheet } from './contact-sheet';
 import { emulateFontScale } from './font-scale';
+import { captureScene, writeContactSheet } from './images';
 
 const OUTPUT_ROOT = path.join(import.meta.dirname, '../../screenshots');
 
@@ -19,10 +18,8 @@ for (const [scenarioName, runScenario] of SCENARIOS) {
 
     const scenes = [];
     async function capture(sceneName, readyLocator) {
-      await waitForScene(readyLocator);
       const imagePath = path.join(outputDirectory, `${sceneName}.png`);
-      const image = await readyLocator.page().screenshot({ path: imagePath });
-      scenes.push({ image, caption: sceneName });
+      scenes.push({ image: await captureScene(readyLocator, imagePath), caption: sceneName });
     }
 
     try {
