@@ -19,16 +19,16 @@ export async function readCatalogText(context) {
   return catalog;
 }
 
-/** Finds the `occurrence`th use of `surface` in a book, counted from 1. */
-export function findOccurrence(catalog, { bookId, surface, occurrence }) {
+/** Finds the `occurrence`th use of `surface`, counted from 1. */
+export function findOccurrence(paragraphs, surface, occurrence) {
   let count = 0;
-  for (const paragraph of catalog.get(bookId).filter((text) => text.includes(surface))) {
+  for (const paragraph of paragraphs.filter((text) => text.includes(surface))) {
     for (const { 0: word, index: start } of paragraph.matchAll(WORD)) {
       if (word === surface) count += 1;
       if (count === occurrence) return { paragraph, start };
     }
   }
-  throw new Error(`${bookId} has no occurrence ${occurrence} of "${surface}"`);
+  throw new Error(`The text has no occurrence ${occurrence} of "${surface}"`);
 }
 
 export function countForms(paragraphs) {

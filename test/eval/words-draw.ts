@@ -9,7 +9,7 @@ const CONTEXT_CHARS = 80;
 const catalog = await readCatalogText(offlineContent(sharedPath('content')));
 for (const word of drawSample(catalog, Number(process.argv[2]), SAMPLE_SIZE)) {
   const { bookId, surface, occurrence } = word;
-  const { paragraph, start } = findOccurrence(catalog, word);
+  const { paragraph, start } = findOccurrence(catalog.get(bookId), surface, occurrence);
   const before = paragraph.slice(Math.max(0, start - CONTEXT_CHARS), start);
   const context = `${before}*${paragraph.slice(start, start + CONTEXT_CHARS)}`;
   console.log([bookId, surface, occurrence, context.replaceAll('\n', ' ')].join('\t'));

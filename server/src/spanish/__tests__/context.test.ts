@@ -71,6 +71,28 @@ describe('the sentence picks', () => {
   ])('a meaning despite the capital in %s', expectTap);
 });
 
+describe('the bubble', () => {
+  it.each([
+    ['—Hoy es fiesta. *Vende esta leche.', 'sell'],
+    ['—Vende la leche y *guarda el dinero.', 'keep'],
+    ['—¿*Vende leche?', 'sells'],
+    ['Mi tía *vende leche.', 'sells'],
+    ['Me dio la mano y *cruzamos el puente.', 'crossed'],
+    ['Cierra la puerta, *que hace frío.', 'because'],
+    ['El vaso *se rompió.', 'part of the verb'],
+    ['*Díjole que no.', 'said to him'],
+    ['Quiso *verlo.', 'to see him/it'],
+    ['Quiso *besarla.', 'to kiss her'],
+    ['Siento *haberlo dicho.', 'to have'],
+    ['Tienes que *cuidarte.', 'to take care'],
+    ['Ella *ignoraba la verdad.', 'did not know'],
+    ['Ella *viajó sola.', 'traveled'],
+    ['Eran *caballeros andantes.', 'knights errant'],
+    ['Perdió el *animo.', 'spirit, mind'],
+    ['No tenga V. *miedo.', 'be afraid'],
+  ])('in %s is "%s"', (marked, expected) => expect(tap(spanish, marked).bubble).toBe(expected));
+});
+
 describe('expressions', () => {
   const markedIn = (text) =>
     spanish

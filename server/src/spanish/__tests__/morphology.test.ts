@@ -84,5 +84,6 @@ describe('modernize', () => {
     'Dímelo, que quiero dárselo al Sr. Ximénez.',
     'Sólo éste sabe que Luis XIV pagó 3,50 € por el xqzw.',
     'Esta mujer sabia va hacia mi casa.',
+    'The Guardian lo publicó.',
   ])('leaves %s alone', (text) => expect(spanish.modernize(text)).toBe(text));
 });

@@ -57,6 +57,8 @@ function findAdjoining(words: Word[], from: number, names: Names, direction: Dir
       ? role === 'noun' && isNamed(word, names)
       : matches(word, names, direction);
     if (isFound) return at + direction;
+    // The que of más que opens no clause.
+    if (direction === 1 && role === 'degree' && words[at + 2]?.key === 'que') break;
     if (direction === 1 && isDeterminer(word)) wantsNoun = true;
     else if (!isAside(word) && role !== 'clitic') break;
   }

@@ -122,6 +122,8 @@ const CLASS_NAMES: Partial<Record<Role, string[]>> = {
 };
 
 export function classNamesOf(role: Role, { person, tense, entry }: Inflection): string[] {
+  // In salió él mismo, mismo describes no state.
+  if (entry.lemma === 'mismo') return [];
   if (!person || !tense) return CLASS_NAMES[role] ?? [];
   const hasPronominalSense = entry.senses.some(
     (sense) => sense.cues.length === 1 && hasCue(sense, 'se'),

@@ -4,6 +4,7 @@ import { agree, modifiesNoun } from './affinities';
 import { followsCommand, scoreImperative } from './commands';
 import { cueStrength } from './cues';
 import { precedesNoun } from './neighbours';
+import { isNounExpected, isPrenominalAdjective } from './noun-phrases';
 import type { Role } from './roles';
 import { verbFit } from './verb-fit';
 import { isReflexive } from './verb-pronouns';
@@ -41,6 +42,7 @@ function parallelScore(words: Word[], index: number, candidate: Candidate): numb
 
 /** An adjective with no noun to lean on is likelier a noun itself: la política, a mi amigo. */
 function strandedScore(words: Word[], index: number, adjective: Candidate): number {
+  if (isPrenominalAdjective(words, index, adjective)) return 2;
   const before = wordBefore(words, index)?.chosen.pos;
   const next = wordAfter(words, index)?.candidates ?? [];
   if (next.some((noun) => (noun.role === 'noun' || noun.role === 'name') && agree(adjective, noun)))
@@ -62,6 +64,8 @@ function bareNounScore(words: Word[], index: number, noun: Candidate): number {
   const before = wordBefore(words, index)?.chosen;
   const isAlsoAdverb = words[index]?.candidates.some(({ pos }) => pos === 'adverb');
   if (isAlsoAdverb && !(before && (modifiesNoun(before) || before.lemma === 'haber'))) return -2.5;
+  // Sirve como ayuda.
+  if (before?.lemma === 'como' && wordBefore(words, index - 1)) return 1.5;
   // No tardes; el que parte; es difícil cantar.
   if (before?.role === 'not' || (before?.lemma === 'que' && !noun.plural)) return -2;
   const isAlsoInfinitive = words[index]?.candidates.some(({ tense }) => tense === 'inf');
@@ -86,7 +90,7 @@ function bareNounScore(words: Word[], index: number, noun: Candidate): number {
 
 /** A participle with an entry as an adjective is that adjective, outside a perfect or a passive. */
 function scoreParticiple(words: Word[], index: number): number {
-  if (wordAfter(words, index)?.key === 'por') return 0;
+  if (wordAfter(words, index)?.key === 'por') return words[index]?.gap === 'comma' ? 3 : 0;
   if (!hasAdjectiveReading(words[index])) {
     // Dar vista: most verbs take the noun.
     const before = wordBefore(words, index)?.chosen;
@@ -144,6 +148,7 @@ export function sentenceFit(words: Word[], index: number, candidate: Candidate):
     (person ? verbFit(words, index, candidate, person) : 0) +
     roleScore(words, index, candidate) +
     parallelScore(words, index, candidate) +
+    (candidate.tense && candidate.lemma !== 'ser' && isNounExpected(words, index) ? -2.5 : 0) +
     (candidate.hasCues || candidate.entry.isPronominal ? cueScore(words, index, candidate) : 0)
   );
 }

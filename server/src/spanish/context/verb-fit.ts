@@ -5,7 +5,6 @@ import {
   sharesFirstAndThird,
   type Person,
 } from '../verbs/tenses';
-import { agree } from './affinities';
 import type { Role } from './roles';
 import {
   findOtherVerb,
@@ -44,7 +43,6 @@ const CLAUSE_REACH = 12;
 const CLAUSE_OPENERS = new Set<Role>(['and', 'conjunction', 'relative']);
 const SUBJECT_STARTS = new Set<Role>(['article', 'determiner', 'name', 'title', 'subject']);
 const INDEFINITE_SUBJECTS = wordSet('nadie alguien esto eso');
-const INTERROGATIVES = wordSet('qué cuánto cuanto');
 const AFTER_A_NOUN = new Set<Role>(['of', 'adjective', 'relative']);
 const SUBJECT_ENDS = new Set<Role>(['noun', 'name', 'adjective', 'subject']);
 
@@ -125,21 +123,6 @@ function scoreTense(words: Word[], index: number, verb: Candidate): number {
   return words[index]?.tone === 'narration' && (!other || other.person === '1p') ? 0.6 : 0;
 }
 
-/** Muchas pasas; folletos, entregas, tomos: a determiner or a list asks for the noun. */
-function isNounExpected(words: Word[], index: number): boolean {
-  const noun = words[index]?.candidates.find(({ role, entry }) => role === 'noun' && entry.isOwn);
-  if (!noun) return false;
-  const before = wordBefore(words, index)?.candidates;
-  if (!before) {
-    const isListed = words[index]?.gap === 'comma' && words[index - 1]?.chosen.role === 'noun';
-    return isListed && noun.plural === true && !wordAfter(words, index);
-  }
-  return (
-    before.some((each) => each.pos === 'determiner' && agree(each, noun)) &&
-    before.every(({ role, lemma }) => role !== 'clitic' && !INTERROGATIVES.has(lemma))
-  );
-}
-
 /** A clause has one finite verb. In el pato nada solo, only nada can be it. */
 function clauseScore(words: Word[], leadIn: number, index: number, verb: Candidate): number {
   const start = clauseEdge(words, index, -1);
@@ -188,7 +171,6 @@ export function verbFit(words: Word[], index: number, verb: Candidate, person: P
     (verb.tense === 'subj' ? moodScore(words, start, index) : 0) +
     clauseScore(words, start, index, verb) +
     scoreTense(words, index, verb) +
-    (isNounExpected(words, index) ? -2 : 0) +
     (hasWrongPronoun ? -4 : 0)
   );
 }

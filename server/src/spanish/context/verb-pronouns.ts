@@ -20,7 +20,12 @@ const IMPERSONAL_VERBS = wordSet('ser convenir valer');
 /** Me sentaba is "I sat" far more often than "it suited me". */
 const MOSTLY_REFLEXIVE = wordSet(`
   sentar sentir hallar encontrar acordar levantar acostar dormir marchar ir figurar proponer
-  disponer dirigir acercar fijar enterar quejar reír morir`);
+  disponer dirigir acercar fijar enterar quejar reír morir poner`);
+/** In se lo puso, se is reflexive. With other verbs it stands for le. */
+const REFLEXIVE_WITH_OBJECT = wordSet(`
+  poner quitar llevar comer beber tragar guardar imaginar creer pensar figurar merecer ganar gastar
+  encontrar callar saber temer esperar arreglar jugar echar meter tomar fumar aprender perder quedar
+  componer calzar encajar ceñir lavar limpiar frotar morder`);
 const FIRST_PERSON_REACH = 12;
 
 type PronounGroup = { pronouns: readonly string[]; host: Candidate };
@@ -67,8 +72,9 @@ function isOwnPronoun(words: Word[], index: number, pronoun: string): boolean {
   return pronoun === 'me' && verb.person === '3s' && sharesFirstAndThird(verb.tense);
 }
 
-const takes = (verb: Candidate, cue: 'se' | 'le') =>
-  verb.entry.senses.some((sense) => hasCue(sense, cue));
+function takesIndirectObject({ entry }: Candidate): boolean {
+  return entry.senses.some((sense) => hasCue(sense, 'le'));
+}
 
 export function isReflexive(words: Word[], index: number, verb: Candidate): boolean {
   const {
@@ -76,9 +82,12 @@ export function isReflexive(words: Word[], index: number, verb: Candidate): bool
     host,
   } = pronounGroup(words, index, verb);
   if (first === undefined || first.startsWith('l')) return false;
-  // In se lo dijo, se stands for le.
   if (first === 'se')
-    return !/^l[oa]/.test(second) || (!/^[12]/.test(host.person ?? '') && !takes(verb, 'le'));
+    return (
+      !/^l[oa]/.test(second) ||
+      (!/^[12]/.test(host.person ?? '') &&
+        (verb.entry.isPronominal || REFLEXIVE_WITH_OBJECT.has(verb.lemma)))
+    );
   if (!host.person) return isOwnPronoun(words, index, first);
   if (REFLEXIVE_PRONOUNS[host.person] === first) return true;
   const mayBeFirstPerson =
@@ -86,7 +95,7 @@ export function isReflexive(words: Word[], index: number, verb: Candidate): bool
   if (!mayBeFirstPerson) return false;
   if (verb.entry.isPronominal || words[index + 1]?.chosen.role === 'of') return true;
   if (MOSTLY_REFLEXIVE.has(verb.lemma)) return true;
-  return !takes(verb, 'le') && speaksInFirstPerson(words, index);
+  return !takesIndirectObject(verb) && speaksInFirstPerson(words, index);
 }
 
 export function hasIndirectObject(words: Word[], index: number, verb: Candidate): boolean {

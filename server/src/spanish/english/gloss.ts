@@ -44,7 +44,7 @@ const PRONOUN_PERSONS = new Map<string, Person>([
 ]);
 export const TAKES_TO = wordSet(`
   say write speak talk seem appear happen occur explain reply respond listen belong return confess declare
-  describe propose suggest announce repeat whisper shout reveal dedicate add come lie matter`);
+  apply administer apologize describe propose suggest announce repeat whisper shout reveal dedicate add come lie matter`);
 /** In romperle la cabeza, le is the head's owner, which English would not put after the verb. */
 const AFFECTS_OWNER = wordSet(`
   break cut tear remove open close shut put place lift like get be have fall rise tremble stick
@@ -85,7 +85,9 @@ function withObjects(phrase: string, base: string, pronouns: readonly string[]):
   const isDirect = /^l[oa]/.test(pronouns[0] ?? '');
   if (!isDirect && AFFECTS_OWNER.has(base.split(' ')[0] ?? '')) return phrase;
   // A phrase such as "make way" already has its object.
-  if (base.includes(' ') && !PARTICLE.test(base) && !PREPOSITION.test(base)) return phrase;
+  const takesObject =
+    PREPOSITION.test(base) || (PARTICLE.test(base) && !pronouns[0]?.startsWith('le'));
+  if (base.includes(' ') && !takesObject) return phrase;
   if (!isDirect && TAKES_TO.has(base)) return `${phrase} to ${first}`;
   return addObject(phrase, first);
 }
@@ -126,7 +128,7 @@ function verbGloss(form: Inflection, sense: EntrySense): string {
     // English has two verbs "lie", and the library knows only the one that lies down.
     if (entry.lemma === 'mentir') return phrase.replace(/^(?:lay|lain)\b/, 'lied');
     return tense === 'part'
-      ? phrase.replace(/^(?:been|gotten) (?=\w+(?:ed|en|n|t)\b)/, '')
+      ? phrase.replace(/^(?:been|gotten) (?=\w\w+(?:ed|en|n|t)\b)(?!out\b|down\b)/, '')
       : phrase;
   });
   const [first = '', second = first] = phrases;
@@ -154,8 +156,8 @@ export function glossOf(form: Inflection, sense: EntrySense): string {
     isNoun && plural ? toPlural(each) : each,
   );
   const [first = ''] = phrases;
-  if (!suffix || /^(?:little|small|big|very|a) /.test(first)) return fitBubble(phrases);
-  if (isNoun) return fitBubble(phrases.map((phrase) => `${NOUN_QUALIFIERS[suffix]} ${phrase}`));
+  if (!suffix || /^(?:little|small|big|very|so|a) /.test(first)) return fitBubble(phrases);
+  if (isNoun) return fitBubble([`${NOUN_QUALIFIERS[suffix]} ${first}`]);
   return fitBubble(
     suffix === 'sup' || suffix === 'aug' ? phrases.with(0, `very ${first}`) : phrases,
   );

@@ -1,5 +1,6 @@
+import { isContentWord } from '../dictionary/entry';
 import type { EntryIndex, Lexicon } from '../dictionary/lexicon';
-import { stripAccents } from '../text/accents';
+import { hasAccent, stripAccents } from '../text/accents';
 import { formsWithPronouns } from './attached-pronouns';
 import { mannerAdverbs } from './coinages';
 import { isOwnWord, rarer, type FindForms, type Inflection } from './inflection';
@@ -20,6 +21,32 @@ function isDistinct({ tense, person }: Inflection): boolean {
 function createInflectedForms({ find, findVerbs }: EntryIndex, irregular: string[][]): FindForms {
   const nominalForms = createNominalForms(find, irregular);
   return (plain) => nominalForms(plain).concat(verbForms(plain, findVerbs).filter(isDistinct));
+}
+
+/** Old prints write el animo and el publico, which are verbs as they stand. */
+function findUnaccentedNominals(
+  word: string,
+  own: Inflection[],
+  exact: Inflection[],
+): Inflection[] {
+  if (own.length === exact.length || hasAccent(word) || exact.some(({ tense }) => !tense))
+    return [];
+  return own
+    .filter((form) => !form.tense && form.standard !== word && isContentWord(form.entry))
+    .map((form) => rarer(form, MISACCENTED_SHARE));
+}
+
+/** Wiktionary has some plurals and feminines as headwords, beside their real lemmas. */
+function isInflectedHeadword({ entry, standard }: Inflection, forms: Inflection[]): boolean {
+  return (
+    entry.lemma === standard &&
+    forms.some(
+      (other) =>
+        other.entry.pos === entry.pos &&
+        other.entry.lemma !== standard &&
+        (other.plural || entry.pos === 'adjective'),
+    )
+  );
 }
 
 /** Reads words that are spelled as they are today, but for their accents. */
@@ -55,9 +82,16 @@ export function createStandardForms(lexicon: Lexicon, irregularForms: string[][]
     const misaccented = forms.filter((form) => form.standard !== word && form.person !== 'vos');
     const suffixed = suffixedForms(word, inflectedForms);
     // Wiktionary lists only the odd senses of a plain diminutive: pajarito as a bow tie.
-    const isDiminutive = /it[oa]s?$/.test(word) && suffixed.some(isOwnWord);
+    const isDiminutive = /(?:it|cill)[oa]s?$/.test(word) && suffixed.some(isOwnWord);
+    // Jamas is jamás, not the plural of a rare noun.
+    const isSuspect =
+      isDiminutive || misaccented.some((form) => isOwnWord(form) && form.entry.pos === 'adverb');
     return [
-      ...exact.map((form) => (isDiminutive && !form.tense ? rarer(form, ODD_SENSE_SHARE) : form)),
+      ...exact.map((form) =>
+        !form.tense && (isSuspect || isInflectedHeadword(form, exact))
+          ? rarer(form, ODD_SENSE_SHARE)
+          : form,
+      ),
       ...misaccented.map((form) => rarer(form, MISACCENTED_SHARE)),
       ...suffixed,
       ...(exact.length === 0 ? mannerAdverbs(word, baseForms) : []),
@@ -70,7 +104,7 @@ export function createStandardForms(lexicon: Lexicon, irregularForms: string[][]
     const exact = own.filter(({ standard }) => standard === word);
     const isKnown = exact.some((form) => isOwnWord(form) && form.person !== 'vos');
     return isKnown
-      ? exact.concat(homographs(word, plain, exact))
+      ? exact.concat(homographs(word, plain, exact), findUnaccentedNominals(word, own, exact))
       : lessObviousForms(word, plain, own);
   }
 
