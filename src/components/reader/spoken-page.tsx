@@ -1,9 +1,10 @@
 import type { Sentence } from '@glosa/core/book';
-import { useDeferredValue, useEffect, useRef, type Ref } from 'react';
+import { useEffect, useRef, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, Pressable, StyleSheet, View } from 'react-native';
 
 import { Space } from '@/constants/theme';
+import { useDebouncedValue } from '@/hooks/reader/use-debounced-value';
 import type { ReaderActions } from '@/hooks/reader/use-reader-actions';
 import { useStoreSelector } from '@/hooks/use-store';
 import { sentenceBoxes } from '@/services/layout/geometry';
@@ -12,6 +13,9 @@ import type { Reading } from '@/services/reading/reading';
 import { moveAccessibilityFocus, recordActivatedControl } from '@/utils/accessibility-focus';
 
 import { IN_SPANISH } from './sentence-menu';
+
+/** This layer is invisible, so it is updated after the new page has been painted. */
+const UPDATE_DELAY_MS = 100;
 
 /** From the sentence's first word to the foot of its last line, so that frames sort as they read. */
 function frameOf(page: Page, sentence: Sentence) {
@@ -61,8 +65,8 @@ type SpokenPageProps = { reading: Reading; actions: ReaderActions };
 /** The page as a screen reader or a keyboard meets it: sentences, between two page-turn buttons. */
 export function SpokenPage({ reading: { session, narrator }, actions }: SpokenPageProps) {
   const { t } = useTranslation('reader', { keyPrefix: 'spoken' });
-  // This layer is invisible, so it renders after the new page's text has been committed.
-  const page = useDeferredValue(useStoreSelector(session.state, ({ view }) => view?.page));
+  const visiblePage = useStoreSelector(session.state, ({ view }) => view?.page);
+  const page = useDebouncedValue(visiblePage, UPDATE_DELAY_MS);
   const translateLabel = t('translate');
   const opening = useRef<View>(null);
 

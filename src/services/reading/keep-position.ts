@@ -8,6 +8,9 @@ import { showFailure } from '../failure';
 import type { ReadingSession } from './session';
 import { positionOf } from './view';
 
+/** Keeps the write out of the frame that paints the new page. */
+const SAVE_DELAY_MS = 50;
+
 type Reader = Pick<Account, 'mode' | 'positions' | 'library' | 'catalog' | 'sync'>;
 
 export function storedPlace({ positions }: Reader, bookId: string): number | null {
@@ -33,10 +36,21 @@ export function keepPosition(
   const { bookId } = session;
   let known = atChosenPlace ? null : storedPlace(account.get(), bookId);
   let joining = false;
+  let saveTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function save(): void {
+  function savePosition(): void {
+    clearTimeout(saveTimer);
+    saveTimer = undefined;
     const { view } = session.state.get();
     if (view && !joining) account.get().positions.save(positionOf(view)).catch(showFailure);
+  }
+
+  function scheduleSave(): void {
+    saveTimer ??= setTimeout(savePosition, SAVE_DELAY_MS);
+  }
+
+  function flushPendingSave(): void {
+    if (saveTimer !== undefined) savePosition();
   }
 
   function follow(): void {
@@ -55,7 +69,7 @@ export function keepPosition(
     if (account.get() !== reader) return;
     const earlier = storedPlace(reader, bookId);
     if (earlier !== null) session.offerReturnTo(earlier);
-    save();
+    savePosition();
     await addToLibrary(reader, bookId);
   }
 
@@ -63,7 +77,8 @@ export function keepPosition(
   const stopFollowing = account.get().positions.all.subscribe(follow);
   const stops = [
     stopFollowing,
-    session.lastMove.subscribe(save),
+    session.lastMove.subscribe(scheduleSave),
+    flushPendingSave,
     account.subscribe(() => {
       stopFollowing();
       if (account.get().mode === 'signed-in') join(account.get()).catch(showFailure);

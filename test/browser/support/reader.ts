@@ -28,7 +28,7 @@ export function drawnWords(page) {
   );
 }
 
-async function pointAt(page, word, nth) {
+async function findWordCenter(page, word, nth) {
   await waitForSheetsClosed(page);
   // The last word's bubble may be lying over this one.
   await page.keyboard.press('Escape');
@@ -36,19 +36,19 @@ async function pointAt(page, word, nth) {
   const find = async () => (await drawnWords(page)).filter((drawn) => drawn.word === word)[nth];
   await expect.poll(async () => (await find())?.width, `"${word}" on the page`).toBeGreaterThan(0);
   const { x, y, width, height } = await find();
-  await page.mouse.move(x + width / 2, y + height / 2);
+  return { x: x + width / 2, y: y + height / 2 };
 }
 
 /** `nth` counts from 0 among the page's words that are written exactly so. */
 export async function tapWord(page, word, nth = 0) {
-  await pointAt(page, word, nth);
-  await page.mouse.down();
-  await page.mouse.up();
+  const { x, y } = await findWordCenter(page, word, nth);
+  await page.mouse.click(x, y);
 }
 
 /** Keeps pressing until the sentence is marked, whatever then opens over it. */
 export async function holdWord(page, word, nth = 0) {
-  await pointAt(page, word, nth);
+  const { x, y } = await findWordCenter(page, word, nth);
+  await page.mouse.move(x, y);
   await page.mouse.down();
   await page.getByTestId('sentence-mark').first().waitFor({ state: 'attached' });
   await page.mouse.up();
@@ -60,7 +60,8 @@ export async function swipePage(page, direction = 1) {
   const { x, y, width, height } = await page.getByTestId('page').boundingBox();
   const [middle, reach] = [x + width / 2, (direction * width) / 4];
   await page.mouse.move(middle + reach, y + height - 4);
-  await page.mouse.down();
+  // Sent together, because on a busy machine a round trip between them lasts as long as a hold.
+  await Promise.all([page.mouse.down(), page.mouse.move(middle, y + height - 4)]);
   await page.mouse.move(middle - reach, y + height - 4, { steps: 4 });
   await page.mouse.up();
 }
