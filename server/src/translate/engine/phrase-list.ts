@@ -35,17 +35,17 @@ export class PhraseList {
 
   /** The phrases after `phrase`, up to the next stop. */
   getFollowing(phrase: Phrase): Phrase[] {
-    return takeUntilStop(this.phrases.slice(this.phrases.indexOf(phrase) + 1));
+    return this.collectUntilStop(phrase, 1);
   }
 
   /** The phrases before `phrase`, nearest first, back to the previous stop. */
   getPreceding(phrase: Phrase): Phrase[] {
-    return takeUntilStop(this.phrases.slice(0, this.phrases.indexOf(phrase)).reverse());
+    return this.collectUntilStop(phrase, -1);
   }
 
   /** All phrases before `phrase`, nearest first, the context included. */
   getHistory(phrase: Phrase): Phrase[] {
-    return [...this.context, ...this.phrases.slice(0, this.phrases.indexOf(phrase))].reverse();
+    return this.context.concat(this.phrases.slice(0, this.phrases.indexOf(phrase))).reverse();
   }
 
   getRange(first: Phrase, last: Phrase): Phrase[] {
@@ -73,14 +73,18 @@ export class PhraseList {
     this.phrases = this.phrases.map((phrase) => (phrase === replaced ? replacement : phrase));
   }
 
+  private collectUntilStop(phrase: Phrase, step: 1 | -1): Phrase[] {
+    const collected: Phrase[] = [];
+    for (let index = this.phrases.indexOf(phrase) + step; ; index += step) {
+      const next = this.phrases[index];
+      if (!next || next.lemma === '.') return collected;
+      collected.push(next);
+    }
+  }
+
   private insertAt(anchor: Phrase, offset: number, inserted: Phrase[]): void {
     if (!this.includes(anchor) || inserted.includes(anchor)) return;
     this.remove(...inserted);
     this.phrases.splice(this.phrases.indexOf(anchor) + offset, 0, ...inserted);
   }
-}
-
-function takeUntilStop(phrases: Phrase[]): Phrase[] {
-  const stopIndex = phrases.findIndex((phrase) => phrase.lemma === '.');
-  return stopIndex === -1 ? phrases : phrases.slice(0, stopIndex);
 }

@@ -89,29 +89,24 @@ export type VerbGroup = PhraseBase & {
 
 export type Phrase = Term | Punctuation | NounPhrase | VerbGroup;
 
-export const PHRASE_DEFAULTS = {
-  lemma: '',
-  english: '',
-  gender: null,
-  isPlural: false,
-  isInterrogative: false,
-} satisfies PhraseBase;
-
-export function createTerm(kind: Term['kind'], english: string): Term {
-  return { ...PHRASE_DEFAULTS, kind, english };
+export function createPhrase<Kind extends Phrase['kind']>(kind: Kind): PhraseBase & { kind: Kind } {
+  return { kind, lemma: '', english: '', gender: null, isPlural: false, isInterrogative: false };
 }
 
-export function createNounPhrase(fields: Partial<Omit<NounPhrase, 'kind'>>): NounPhrase {
-  return {
-    ...PHRASE_DEFAULTS,
+export function createTerm(kind: Term['kind'], english: string, lemma = ''): Term {
+  return Object.assign(createPhrase(kind), { english, lemma });
+}
+
+/** Later `fields` override earlier ones. */
+export function createNounPhrase(...fields: Partial<Omit<NounPhrase, 'kind'>>[]): NounPhrase {
+  const defaults = {
     type: 'pronoun',
     isAnimate: false,
     determiners: [],
     modifiers: [],
     postmodifiers: [],
-    ...fields,
-    kind: 'noun',
   };
+  return Object.assign(createPhrase('noun'), defaults, ...fields);
 }
 
 export function hasLemma(phrase: Phrase | undefined, ...lemmas: string[]): boolean {

@@ -61,17 +61,24 @@ export function isPrepositional(list: PhraseList, noun: Phrase): boolean {
   return previous?.kind === 'preposition';
 }
 
+/** After a possessive, "de" depends on the verb: "me habló mi padre de sus planes". */
+function takesComplement(noun: Phrase, complement: NounPhrase): boolean {
+  if (!isNoun(noun)) return true;
+  const hasSuppliedPossessive = hasDeterminer(noun, '') && INALIENABLE_NOUNS.has(noun.english);
+  return (
+    !hasSuppliedPossessive && (isBareNoun(complement) || !hasDeterminer(noun, 'mi', 'tu', 'su'))
+  );
+}
+
 /** The last phrase of `noun` with its "de" complements and coordinated nouns. */
 export function findNounPhraseEnd(list: PhraseList, noun: Phrase): Phrase {
-  const link = list.getNext(noun);
-  const next = list.getNext(noun, 2);
+  const [link, next] = list.getFollowing(noun);
   if (isNoun(link) && link.type === 'name' && !link.isAnimate) return findNounPhraseEnd(list, link);
   if (!isNoun(next) || PERSONAL_PRONOUNS.has(noun.lemma)) return noun;
   const startsClause = list.getVerbs().some(({ clause }) => clause.before[0] === next);
-  const isAttached =
-    (hasLemma(link, 'de') &&
-      !(isNoun(noun) && hasDeterminer(noun, 'mi', 'tu', 'su') && !isBareNoun(next))) ||
-    (hasLemma(link, 'y', 'o') && !startsClause);
+  const isAttached = hasLemma(link, 'de')
+    ? takesComplement(noun, next)
+    : hasLemma(link, 'y', 'o') && !startsClause;
   return isAttached ? findNounPhraseEnd(list, next) : noun;
 }
 
@@ -79,7 +86,10 @@ export function findNounPhraseEnd(list: PhraseList, noun: Phrase): Phrase {
 export function findAntecedents(list: PhraseList, relative: Phrase): NounPhrase[] {
   const preceding = list.getPreceding(relative);
   const boundaryIndex = preceding.findIndex((phrase) => hasKind(phrase, 'verb', 'relative'));
-  return preceding.slice(0, boundaryIndex === -1 ? undefined : boundaryIndex).filter(isNoun);
+  const nouns = preceding.slice(0, boundaryIndex === -1 ? undefined : boundaryIndex).filter(isNoun);
+  // Relative clauses in a series share their antecedent: "un rumor que crecía, que se acercaba".
+  const earlierRelative = preceding.find(({ kind }) => kind === 'relative');
+  return nouns.length === 0 && earlierRelative ? findAntecedents(list, earlierRelative) : nouns;
 }
 
 /** The text of the stop that opens the part of the sentence containing `phrase`. */

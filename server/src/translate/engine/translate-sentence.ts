@@ -1,3 +1,5 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+
 import type { Spanish } from '../../spanish/types';
 import { renderSentence } from './english/sentence';
 import type { TransferLexicon } from './lexicon';
@@ -91,15 +93,28 @@ const TRANSFER_PASSES: Pass[] = [
   convertDialogue,
 ];
 
-function parseText({ spanish, lexicon }: EngineResources, text: string, context?: Phrase[]) {
+/** Word requests are answered between passes. */
+async function runPasses(list: PhraseList, passes: Pass[]): Promise<void> {
+  for (const pass of passes) {
+    await yieldToEventLoop();
+    pass(list);
+  }
+}
+
+async function parseText({ spanish, lexicon }: EngineResources, text: string, context?: Phrase[]) {
   const list = new PhraseList(convertTokens(lexicon, text, spanish.tag(text)), context);
-  for (const pass of PARSE_PASSES) pass(list);
+  await runPasses(list, PARSE_PASSES);
   return list;
 }
 
 /** Translates modern Spanish. `before` is the preceding text, which only resolves pronouns. */
-export function translateSentence(resources: EngineResources, text: string, before = ''): string {
-  const list = parseText(resources, text, parseText(resources, before).getAll());
-  for (const pass of TRANSFER_PASSES) pass(list);
+export async function translateSentence(
+  resources: EngineResources,
+  text: string,
+  before: string,
+): Promise<string> {
+  const context = await parseText(resources, before);
+  const list = await parseText(resources, text, context.getAll());
+  await runPasses(list, TRANSFER_PASSES);
   return renderSentence(list.getAll());
 }

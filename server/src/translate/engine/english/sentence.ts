@@ -7,8 +7,12 @@ import { renderVerbGroup } from './verb-group';
 
 export function renderNounPhrase(noun: NounPhrase): string {
   const determiners = noun.determiners.map(({ english }) => english);
+  // "mozo joven" would be "young young man".
+  const modifiers = [...new Set(noun.modifiers)].filter(
+    (modifier) => !noun.english.startsWith(`${modifier} `),
+  );
   return collapseSpaces(
-    [...determiners, ...noun.modifiers, noun.english, ...noun.postmodifiers].join(' '),
+    [...determiners, ...modifiers, noun.english, ...noun.postmodifiers].join(' '),
   );
 }
 

@@ -41,6 +41,7 @@ function inflectForm(verb: VerbGroup, english: string, form: VerbForm): string {
 const OBJECT_SLOTS: [pattern: RegExp, template: string][] = [
   [/ (?:some)?one(?!')\b/, ' %'],
   [PARTICLE, ' %$&'],
+  [/(?<=^\w+) \w+ly$/, ' %$&'],
   [/(?<=^(?:put|hand|turn|try|tried)\w*) (?:on|over)$/, ' %$&'],
   [/(?<=^\w+) (?:to|in|into|for|at|on|by) .+$/, ' %$&'],
   [/(?<=^(?:ma[kd]|dr[io]v|le[at]|set|keep|kept)\w*) (?!(?:of|for|with)$)\w+$/, ' %$&'],

@@ -28,6 +28,7 @@ export function agreesWithVerb(noun: NounPhrase, { person, tense }: VerbGroup): 
 
 export function isIntransitive(verb: VerbGroup): boolean {
   if (hasLemma(verb, 'subir', 'bajar', 'devolver', 'recorrer')) return false;
+  if (verb.lemma === 'partir') return verb.english === 'leave';
   return INTRANSITIVE_VERBS.has(getBaseVerb(verb)) || PRESENTATIVE_VERBS.has(verb.lemma);
 }
 

@@ -1,18 +1,27 @@
-import { createNounPhrase, hasKind, hasLemma, isVerb, type Phrase, type Term } from '../phrase';
+import {
+  createNounPhrase,
+  hasKind,
+  hasLemma,
+  isVerb,
+  type NounPhrase,
+  type Phrase,
+  type Term,
+} from '../phrase';
 import type { PhraseList } from '../phrase-list';
 import { STRESSED_POSSESSIVES } from '../tables/pronouns';
 import { absorbPremodifiers } from './noun-phrases';
 
 /** English adjectives that need no "one" or "thing" after them. */
 const SELF_SUFFICIENT =
-  /^(?:first|second|third|last|same|following|opposite|contrary|best|worst|enough|\p{Lu}.*)$/u;
+  /^(?:first|second|third|last|same|following|opposite|contrary|best|worst|enough|.* thing|\p{Lu}.*)$/u;
 
-function replaceWithNoun(list: PhraseList, head: Phrase, english: string): void {
+function replaceWithNoun(list: PhraseList, head: Phrase, english: string): NounPhrase {
   const { lemma, gender, isPlural, isInterrogative } = head;
   const type = head.kind === 'numeral' ? 'number' : 'pronoun';
   const noun = createNounPhrase({ type, lemma, english, gender, isPlural, isInterrogative });
   list.replace(head, noun);
   if (list.getPrevious(noun)?.kind === 'determiner') absorbPremodifiers(list, noun);
+  return noun;
 }
 
 /** "lo bueno" is "the good thing", and "lo bueno que es" is "how good it is". */
@@ -46,7 +55,8 @@ function nominalizeAdjective(list: PhraseList, determiner: Phrase, adjective: Te
   } else if (superlative || SELF_SUFFICIENT.test(adjective.english)) {
     replaceWithNoun(list, adjective, superlative ?? adjective.english);
   } else {
-    replaceWithNoun(list, adjective, `${adjective.english} ${placeholder}`);
+    const isSubject = hasKind(list.getPrevious(determiner), 'punctuation');
+    replaceWithNoun(list, adjective, `${adjective.english} ${placeholder}`).isAnimate = isSubject;
   }
 }
 

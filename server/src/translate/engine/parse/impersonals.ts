@@ -48,10 +48,10 @@ function convertElapsedTime(list: PhraseList, verb: VerbGroup, duration: Phrase)
     verb.referent = 'it';
     list.replace(next, createTerm('conjunction', 'since'));
   } else {
-    list.insertAfter(duration, {
-      ...createTerm('adverb', verb.tense === 'impf' ? 'before' : 'ago'),
-      lemma: 'hacer',
-    });
+    list.insertAfter(
+      duration,
+      createTerm('adverb', verb.tense === 'impf' ? 'before' : 'ago', 'hacer'),
+    );
     list.replace(verb, createTerm('adverb', verb.isNegated ? 'not' : verb.adverbs.join(' ')));
   }
 }

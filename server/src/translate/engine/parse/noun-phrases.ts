@@ -29,7 +29,7 @@ export function absorbPremodifiers(list: PhraseList, noun: NounPhrase): void {
     if (previous.kind === 'determiner' || previous.kind === 'numeral') {
       noun.determiners.unshift(previous);
     } else if (previous.lemma === 'qué') {
-      noun.determiners.unshift({ ...createTerm('determiner', 'what'), lemma: 'qué' });
+      noun.determiners.unshift(createTerm('determiner', 'what', 'qué'));
     } else if (
       previous.kind === 'adjective' &&
       (noun.type !== 'common' || noun.lemma.endsWith('s') || agreesWith(previous, noun))
@@ -83,7 +83,7 @@ function absorbPostmodifiers(list: PhraseList, noun: NounPhrase): void {
     ) {
       noun.modifiers.unshift(next.english);
     } else if (hasLemma(next, 'alguno') && noun.determiners.length === 0) {
-      noun.determiners.push({ ...createTerm('determiner', 'no'), lemma: 'ninguno' });
+      noun.determiners.push(createTerm('determiner', 'no', 'ninguno'));
     } else if (next.kind !== 'adjective' || !agreesWith(noun, next)) {
       return;
     } else if (!applyStressedPossessive(noun, next.lemma)) {

@@ -44,7 +44,12 @@ function isFirstPerson(list: PhraseList, verb: VerbGroup): boolean {
   const nearest = getSubjectMentions(getSpeakerHistory(list, verb)).find(
     (mention) => isPerson(mention) || mention.referent === 'I',
   );
-  if (verb.lemma === 'ser' && !hasLemma(clause.subordinator, 'cuando', 'si')) return false;
+  if (
+    verb.lemma === 'ser' &&
+    verb.auxiliaries.length === 0 &&
+    !hasLemma(clause.subordinator, 'cuando', 'si')
+  )
+    return false;
   if (nearest) return nearest.referent === 'I';
   if (isInQuestion(list, verb)) return false;
   const isSpoken = isInSpeech(list, verb) || findAddress(list, verb) === 'tú' || tense !== 'impf';
@@ -69,7 +74,9 @@ function findAttribute(list: PhraseList, verb: VerbGroup): Phrase | undefined {
 function needsPerson(list: PhraseList, verb: VerbGroup): boolean {
   const attribute = findAttribute(list, verb);
   const verbs = [verb, ...verb.auxiliaries].map(getBaseVerb);
-  const describesPerson = isNoun(attribute) || PERSONAL_ADJECTIVES.has(attribute?.lemma ?? '');
+  const isNationality = /^\p{Lu}/u.test(attribute?.english ?? '');
+  const describesPerson =
+    isNoun(attribute) || isNationality || PERSONAL_ADJECTIVES.has(attribute?.lemma ?? '');
   return describesPerson || verb.isDialogueTag || verbs.some((english) => HUMAN_VERBS.has(english));
 }
 

@@ -4,6 +4,7 @@ import {
   isBareNoun,
   isDefinite,
   isNoun,
+  isVerb,
   type NounPhrase,
   type VerbGroup,
 } from '../phrase';
@@ -16,7 +17,12 @@ import {
   isTimeNoun,
 } from '../syntax';
 import { isAccusative, PERSONAL_PRONOUNS } from '../tables/pronouns';
-import { CONSUMPTION_VERBS, COPULAS, TRANSITIVE_PRONOMINAL_VERBS } from '../tables/verbs';
+import {
+  CONSUMPTION_VERBS,
+  COPULAS,
+  HUMAN_VERBS,
+  TRANSITIVE_PRONOMINAL_VERBS,
+} from '../tables/verbs';
 import { agreesWithVerb, findSubjectCandidates, isIntransitive } from './agreement';
 
 function isCopularSubject(list: PhraseList, verb: VerbGroup, noun: NounPhrase): boolean {
@@ -51,12 +57,16 @@ function isSubject(list: PhraseList, verb: VerbGroup, noun: NounPhrase): boolean
   if (verb.form === 'imperative' || hasLemma(noun, 'mucho', 'poco', 'tanto')) return false;
   if (hasLemma(verb, 'ser', 'parecer')) return isCopularSubject(list, verb, noun);
   if (verb.clitics.some(isAccusative)) return noun.lemma !== 'todo';
-  if (isTimeNoun(noun)) return true;
+  if (isTimeNoun(noun) || (verb.lemma === 'pasar' && hasLemma(list.getNext(verb), 'por')))
+    return true;
+  if (noun.type === 'number' && isDefinite(noun) && HUMAN_VERBS.has(verb.english)) return true;
   if (isIntransitive(verb))
     return noun.isAnimate || !hasLemma(verb, 'vivir', 'dormir', 'llorar', 'andar', 'trabajar');
   // As an object, a particular person would need the personal "a".
   if (noun.isAnimate && (noun.type !== 'common' || isDefinite(noun)))
     return verb.english !== 'be called';
+  if (hasLemma(noun, 'nada', 'todo') && hasLemma(verb, 'cambiar', 'acabar', 'terminar'))
+    return true;
   if (!isBareNoun(noun) && hasExtractedObject(list, verb)) return true;
   if (verb.clitics[0] === 'se') return !takesObjectWithSe(verb, noun);
   const next = list.getNext(findNounPhraseEnd(list, noun));
@@ -64,7 +74,8 @@ function isSubject(list: PhraseList, verb: VerbGroup, noun: NounPhrase): boolean
 }
 
 export function findPostverbalSubject(list: PhraseList, verb: VerbGroup): NounPhrase | undefined {
-  const { after } = verb.clause;
+  // A gerund may come between a tag and its speaker: "dijo sonriendo Ana".
+  const after = verb.clause.after.slice(verb.isDialogueTag && isVerb(list.getNext(verb)) ? 1 : 0);
   const endIndex = after.findIndex(
     (phrase) => hasKind(phrase, 'verb', 'relative', 'conjunction') || phrase.lemma === ',',
   );

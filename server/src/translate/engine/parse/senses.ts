@@ -13,16 +13,16 @@ export function selectSense(
 ): EntrySense | undefined {
   const { chosen } = word;
   const index = words.indexOf(word);
-  const findSense = (entry = chosen.entry) =>
-    fittingSense({ words, first: index, last: index, reading: { ...chosen, entry } });
+  const site = { words, first: index, last: index, reading: chosen };
   const defaultSense = chosen.entry.senses.find(({ id }) => id === chosen.defaultSense);
-  const fitted = findSense();
+  const fitted = fittingSense(site);
   // The passes build auxiliaries and "ago" themselves, from the verb's inflectable sense.
   const isUninflectable = chosen.pos === 'verb' && fitted?.isFixed && !hasCue(fitted, 'first');
   const sense = isUninflectable ? undefined : fitted;
 
   const transferEntry = lexicon.findEntry(chosen);
-  const transferSense = transferEntry && findSense(transferEntry);
+  const transferSense =
+    transferEntry && fittingSense({ ...site, reading: { ...chosen, entry: transferEntry } });
   const yieldsToCue = isContentWord(chosen) && transferSense?.cues.length === 0;
   return yieldsToCue && sense?.cues.length ? sense : (transferSense ?? sense ?? defaultSense);
 }

@@ -4,7 +4,7 @@ import { ABBREVIATIONS } from '../../../spanish/text/sentences';
 import { isCapitalized } from '../../../spanish/text/tokens';
 import type { TaggedSentence } from '../../../spanish/types';
 import type { TransferLexicon } from '../lexicon';
-import { createTerm, PHRASE_DEFAULTS, type Phrase, type Punctuation } from '../phrase';
+import { createPhrase, createTerm, type Phrase, type Punctuation } from '../phrase';
 import { refineReadings } from './readings';
 import { selectExpressions, selectSense } from './senses';
 import { convertWord } from './words';
@@ -31,14 +31,19 @@ function convertGap(text: string, previous?: Word, next?: Word): Punctuation[] {
   const lemma = isEdge ? '.' : classifyPunctuation(isInitial ? '' : english);
   const precedesCapital = next?.gap === 'opening' && isCapitalized(next.surface);
   return [
-    { ...PHRASE_DEFAULTS, kind: 'punctuation', lemma, english, precedesCapital, mode: 'narration' },
+    Object.assign(createPhrase('punctuation'), {
+      lemma,
+      english,
+      precedesCapital,
+      mode: 'narration' as const,
+    }),
   ];
 }
 
 function splitContraction(phrase: Phrase, lastWord: Word): Phrase[] {
   const [preposition] = CONTRACTIONS.get(lastWord.chosen.lemma) ?? [];
   if (!preposition || phrase.kind === 'punctuation') return [phrase];
-  const article = { ...createTerm('determiner', 'the'), lemma: 'el' };
+  const article = createTerm('determiner', 'the', 'el');
   if (phrase.lemma.includes(' ')) return [phrase, article];
   return [{ ...phrase, lemma: preposition, english: phrase.english.replace(/ the$/, '') }, article];
 }

@@ -103,7 +103,7 @@ function absorbMainVerb(list: PhraseList, verb: VerbGroup): boolean {
   }
   mergeVerbs(verb, main, periphrasis);
   if (periphrasis.isRepeated) {
-    list.insertAfter(main, { ...createTerm('adverb', 'again'), lemma: 'de nuevo' });
+    list.insertAfter(main, createTerm('adverb', 'again', 'de nuevo'));
   }
   list.remove(link, main);
   return true;

@@ -7,7 +7,14 @@ import { isFigure } from '../../../spanish/morphology/figures';
 import type { Inflection } from '../../../spanish/morphology/inflection';
 import { isCapitalized } from '../../../spanish/text/tokens';
 import { capitalizeFirst } from '../english/spelling';
-import { createNounPhrase, type Phrase, type Term, type VerbForm, type VerbGroup } from '../phrase';
+import {
+  createNounPhrase,
+  createPhrase,
+  type Phrase,
+  type Term,
+  type VerbForm,
+  type VerbGroup,
+} from '../phrase';
 import { INTERROGATIVES, LEMMA_VARIANTS } from '../tables/function-words';
 import { ANIMATE_NOUNS, FEMININE_NAMES } from '../tables/nouns';
 import { ANIMATE_PRONOUNS, PERSONAL_PRONOUNS } from '../tables/pronouns';
@@ -27,9 +34,7 @@ const ACRONYM = /^\p{Lu}{2,5}$/u;
 
 function createVerb(fields: Fields, reading: Inflection, sense?: EntrySense): VerbGroup {
   const tense = reading.tense ?? 'inf';
-  return {
-    kind: 'verb',
-    ...fields,
+  return Object.assign(createPhrase('verb'), fields, {
     english: fields.english.replace(/^\p{Lu}/u, (letter) => letter.toLowerCase()),
     form: VERB_FORMS[tense] ?? 'finite',
     tense,
@@ -43,14 +48,13 @@ function createVerb(fields: Fields, reading: Inflection, sense?: EntrySense): Ve
     adverbs: [],
     objects: [],
     clause: { before: [], after: [] },
-  };
+  });
 }
 
 function createCommonNoun(fields: Fields, { entry, suffix }: Inflection, sense?: EntrySense) {
   const headWord = fields.english.toLowerCase().replace(/.* /, '');
   const isQualified = /^(?:little|small|big) /.test(fields.english);
-  return createNounPhrase({
-    ...fields,
+  return createNounPhrase(fields, {
     type: sense?.isFixed && !fields.isPlural ? 'pronoun' : 'common',
     english: fields.isPlural && !sense?.isFixed ? toPlural(fields.english) : fields.english,
     isAnimate:
@@ -65,8 +69,7 @@ function createCommonNoun(fields: Fields, { entry, suffix }: Inflection, sense?:
 function createName(fields: Fields, isTranslated: boolean): Phrase {
   const isFeminine = fields.lemma.endsWith('a') || FEMININE_NAMES.has(fields.lemma);
   const isPlaceOrAcronym = (isTranslated && fields.lemma !== 'Dios') || ACRONYM.test(fields.lemma);
-  return createNounPhrase({
-    ...fields,
+  return createNounPhrase(fields, {
     type: 'name',
     gender: isFeminine ? 'f' : 'm',
     isAnimate: !isPlaceOrAcronym,
@@ -77,11 +80,12 @@ function createPronoun(fields: Fields, word: Word): Phrase {
   const { lemma } = fields;
   const { role } = word.chosen;
   if (!lemma.includes(' ') && (role === 'clitic' || role === 'relative')) {
-    return { ...fields, kind: role };
+    return Object.assign(createPhrase(role), fields);
   }
-  const isAnimate = PERSONAL_PRONOUNS.has(lemma) || ANIMATE_PRONOUNS.has(lemma);
+  const isAnimate =
+    PERSONAL_PRONOUNS.has(lemma) || ANIMATE_PRONOUNS.has(lemma) || /^.[ií] mism/.test(lemma);
   const isPlural = fields.isPlural || PERSONAL_PRONOUNS.get(lemma) === 'they';
-  return createNounPhrase({ ...fields, isPlural, isAnimate: isAnimate || isPlural });
+  return createNounPhrase(fields, { isPlural, isAnimate: isAnimate || isPlural });
 }
 
 function getEnglish(word: Word, { entry }: Inflection, sense?: EntrySense): string {
@@ -105,28 +109,28 @@ export function convertWord(word: Word, reading: Inflection, sense?: EntrySense)
   };
   switch (pos) {
     case 'verb':
-      return sense?.isFixed ? { ...fields, kind: 'literal' } : createVerb(fields, reading, sense);
+      return sense?.isFixed
+        ? Object.assign(createPhrase('literal'), fields)
+        : createVerb(fields, reading, sense);
     case 'noun':
       return createCommonNoun(fields, reading, sense);
     case 'name':
       return createName(fields, sense !== undefined);
     case 'unknown':
-      return createNounPhrase({ ...fields, type: 'common', isPlural: lemma.endsWith('s') });
+      return createNounPhrase(fields, { type: 'common', isPlural: lemma.endsWith('s') });
     case 'pronoun':
       return createPronoun(fields, word);
     case 'interjection':
-      return { ...fields, kind: 'literal' };
+      return Object.assign(createPhrase('literal'), fields);
     case 'adjective':
     case 'adverb':
-      return {
-        ...fields,
-        kind: pos,
+      return Object.assign(createPhrase(pos), fields, {
         english: reading.suffix === 'sup' ? `very ${fields.english}` : fields.english,
         isParticiple: pos === 'adjective' && PARTICIPLE_ENDING.test(lemma),
-      };
+      });
     case 'preposition':
-      return { ...fields, kind: fields.english === 'even' ? 'adverb' : pos };
+      return Object.assign(createPhrase(fields.english === 'even' ? 'adverb' : pos), fields);
     default:
-      return { ...fields, kind: lemma === 'cuyo' ? 'relative' : pos };
+      return Object.assign(createPhrase(lemma === 'cuyo' ? 'relative' : pos), fields);
   }
 }

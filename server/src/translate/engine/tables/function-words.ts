@@ -11,6 +11,7 @@ export const INTERROGATIVES = new Set([
   'para qué',
   'cuánto tiempo',
   'hasta dónde',
+  'qué es lo que',
   'qué diablos',
   'qué demonios',
 ]);

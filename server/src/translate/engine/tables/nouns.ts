@@ -184,6 +184,7 @@ export const RANK_TITLES = wordSet(`
 
 /** Women's names that do not end in -a. */
 export const FEMININE_NAMES = wordSet(`
-  Amparo Angustias Asunción Beatriz Caridad Carmen Concepción Consuelo Dolores Encarnación Ester Esther
-  Gertrudis Inés Irene Isabel Leonor Luz Mary Matilde Mercedes Milagros Nieves Paz Pilar Raquel
-  Remedios Rocío Rosario Socorro Soledad`);
+  Adelaide Amparo Angustias Asunción Beatriz Caridad Carmen Clotilde Concepción Consuelo Dolores
+  Elizabeth Encarnación Ester Esther Gertrudis Guadalupe Inés Irene Isabel Jane Leonor Lulú Lupe
+  Luz Maribel Marisol Mary Matilde Mercedes Milagros Montserrat Nieves Paz Pilar Raquel Remedios
+  Rocío Rosario Ruth Socorro Sol Soledad Trinidad`);

@@ -9,7 +9,7 @@ const GOVERNMENT_ROWS: [spanish: string, english: string, governors: string][] =
   [
     'a',
     '',
-    'access accompany address affect attack follow help include replace surround answer approach ask attend enter face join obey oppose precede play reach renounce resemble resist survive teach tell thank',
+    'access accompany address affect attack follow help include replace surround answer approach ask attend enter expect face join obey oppose precede play reach renounce resemble resist survive teach tell thank',
   ],
   ['a', 'at', 'aim arrive fire gaze glance laugh look shoot smile stare'],
   ['a', 'of', 'afraid smell taste'],

@@ -58,9 +58,10 @@ export const HUMAN_VERBS = new Set([
 
 /** Verbs whose "lo" or "la" is more often a person than a thing. */
 export const PERSONAL_OBJECT_VERBS = wordSet(`
-  accompany accuse admire adore arrest bless call comfort console convince deceive embrace follow forgive
-  frighten greet hate help hug insult interrupt invite kill kiss love marry meet miss obey offend
-  persuade punish scold thank visit wake wound`);
+  accompany accuse admire adore amuse annoy arrest bless bore call calm comfort console convince
+  deceive embrace encourage follow forgive frighten greet hate help hug insult interrupt invite
+  kill kiss love marry meet miss obey offend persuade please punish reassure scold surprise thank
+  tire torment visit wake wound`);
 
 /** Verbs whose subjunctive clause becomes an object and an infinitive: "wants him to go". */
 export const OBJECT_CONTROL_VERBS = wordSet(`
@@ -101,9 +102,8 @@ export const NON_COMMAND_VERBS = wordSet(
 );
 
 /** Spanish verbs whose "lo" or "la" is a person, unless the sentence has just named a thing. */
-export const OFTEN_PERSONAL_OBJECT_VERBS = wordSet(
-  'buscar conocer dejar encontrar escuchar esperar llevar mirar oír ver vestir',
-);
+export const OFTEN_PERSONAL_OBJECT_VERBS = wordSet(`
+  buscar conocer dejar encontrar escuchar esperar llevar mirar ver vestir`);
 
 /** Spanish verbs whose "se" only adds emphasis: "se comió el pan". */
 export const CONSUMPTION_VERBS = wordSet('beber comer creer fumar gastar guardar tragar');

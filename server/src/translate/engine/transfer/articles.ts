@@ -66,45 +66,46 @@ function dropGenericArticle(list: PhraseList, noun: NounPhrase): void {
     hasLemma(next, 'de', 'con', 'en') ||
     hasKind(next, 'relative', 'adjective') ||
     (isVerb(next) && next.form === 'infinitive');
-  if (getDeterminerPattern(noun) !== 'el' || isSpecified || noun.modifiers.length > 0) return;
+  if (getDeterminerPattern(noun) !== 'el' || noun.lemma === 'pueblo' || noun.modifiers.length > 0)
+    return;
   const isAbstract = !isCountable(noun) && isUncountable(noun) && !CONCRETE_NOUNS.has(noun.english);
-  if (isAbstract || hasLemma(list.getPrevious(noun), 'jugar')) noun.determiners = [];
+  if ((isAbstract && !isSpecified) || hasLemma(list.getPrevious(noun), 'jugar'))
+    noun.determiners = [];
 }
 
-/** "es médico" is "he is a doctor", and "¡qué día!" is "what a day!". */
-function addIndefiniteArticle(list: PhraseList, noun: NounPhrase): void {
-  if (noun.type !== 'common' || noun.isPlural || !isCountable(noun) || WEEKDAYS.has(noun.lemma))
-    return;
+/** "tan buen hombre" is "such a good man", and "¡qué día!" is "what a day!". */
+function convertIntensifier(list: PhraseList, noun: NounPhrase): void {
   const pattern = getDeterminerPattern(noun);
   const isExclamation = pattern === 'qué' && isInExclamation(list, noun);
-  const intensifiedIndex = noun.modifiers.findIndex((modifier) => modifier.startsWith('so '));
-  if (
-    isExclamation ||
-    pattern === 'tal' ||
-    (intensifiedIndex !== -1 && /^(?:un)?$/.test(pattern))
-  ) {
-    noun.modifiers = noun.modifiers.map((modifier) => modifier.replace(/^(?:so|more) /, ''));
-    setDeterminer(noun, isExclamation ? 'what a' : 'such a');
+  const isIntensified = noun.modifiers.some((modifier) => modifier.startsWith('so '));
+  const takesSuch = pattern === 'tal' || (isIntensified && /^(?:un)?$/.test(pattern));
+  if (noun.type !== 'common' || !(isExclamation || takesSuch)) {
+    noun.modifiers = noun.modifiers.map((modifier) => modifier.replace(/\bso /g, 'very '));
     return;
   }
-  noun.modifiers = noun.modifiers.map((modifier) => modifier.replace(/\bso /g, 'very '));
+  const article = !noun.isPlural && isCountable(noun) ? ' a' : '';
+  noun.modifiers = noun.modifiers.map((modifier) => modifier.replace(/\b(?:so|more) /g, ''));
+  setDeterminer(noun, (isExclamation ? 'what' : 'such') + article);
+}
+
+/** "es médico" is "he is a doctor", and "con voz clara" is "with a clear voice". */
+function addArticle(list: PhraseList, noun: NounPhrase): void {
+  if (!isBareNoun(noun) || noun.isPlural || !isCountable(noun) || WEEKDAYS.has(noun.lemma)) return;
+  if (/^(?:more|less|half|enough|too|such|same|first)\b/.test(noun.modifiers[0] ?? '')) return;
+  const previous = list.getPrevious(noun);
   const governor = findGovernor(list, noun);
-  const hasAdjective =
+  const isDescribed =
     noun.modifiers.length > 0 &&
     hasKind(governor, 'preposition', 'verb') &&
-    !hasLemma(governor, 'de');
+    governor?.english !== 'of';
   const isPredicate =
-    hasLemma(list.getPrevious(noun), 'ser', 'parecer', 'sin', 'como', 'tener', 'haber') ||
-    governor?.english === 'as' ||
-    governor?.english === 'become';
-  const isQuantified = /^(?:more|less|half|enough|too|such|same|first)\b/.test(
-    noun.modifiers[0] ?? '',
-  );
+    hasLemma(previous, 'ser', 'parecer', 'sin', 'como', 'tener', 'haber') ||
+    /^(?:as|become)$/.test(previous?.english ?? '');
+  if (!isPredicate && !isDescribed) return;
   const isUnique = RELATIONAL_NOUNS.has(noun.english) && hasLemma(list.getNext(noun), 'de');
-  if (isBareNoun(noun) && (isPredicate || hasAdjective) && !isQuantified)
-    noun.determiners = [
-      { ...createTerm('determiner', isUnique ? 'the' : 'a'), lemma: isUnique ? 'el' : 'un' },
-    ];
+  noun.determiners = [
+    isUnique ? createTerm('determiner', 'the', 'el') : createTerm('determiner', 'a'),
+  ];
 }
 
 /** "la Pepita" is "Pepita". */
@@ -145,7 +146,8 @@ export function convertArticles(list: PhraseList): void {
     convertUniversal(list, noun);
     convertCalendarArticle(list, noun);
     convertLanguage(list, noun);
-    addIndefiniteArticle(list, noun);
+    convertIntensifier(list, noun);
+    addArticle(list, noun);
     dropGenericArticle(list, noun);
   }
 }

@@ -1,4 +1,4 @@
-import { hasKind, hasLemma } from '../phrase';
+import { hasKind, hasLemma, isBareNoun } from '../phrase';
 import type { PhraseList } from '../phrase-list';
 
 /** Translates the conjunctions whose English depends on their position in the sentence. */
@@ -12,6 +12,12 @@ export function translateConjunctions(list: PhraseList): void {
       conjunction.english = !next || next.lemma === ',' ? 'well' : 'well,';
     } else if (conjunction.lemma === 'o' && hasLemma(previous, '.', 'que')) {
       if (following.some(({ lemma }) => lemma === 'o')) conjunction.english = 'either';
+    } else if (
+      conjunction.lemma === 'como' &&
+      isBareNoun(next) &&
+      !previous?.english.startsWith('as ')
+    ) {
+      conjunction.english = next?.isPlural ? 'like' : 'as';
     } else if (conjunction.lemma === 'que') {
       // English has no "that" in "dijo que no" or "preguntó que dónde".
       const quotesAnswer =

@@ -33,7 +33,7 @@ function convertAfterPreposition(list: PhraseList, preposition: Phrase): VerbFor
   }
   if (preposition.lemma === 'por') Object.assign(preposition, { lemma: '', english: 'for' });
   if (preposition.lemma === 'con') preposition.english = 'by';
-  return /(?:order|about|as|intending) to$/.test(preposition.english) ? 'bare' : 'gerund';
+  return /(?:order|about|enough|as|intending) to$/.test(preposition.english) ? 'bare' : 'gerund';
 }
 
 /** The form of the last verb in a group: the bare infinitive in "can go". */

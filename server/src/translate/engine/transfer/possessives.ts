@@ -4,6 +4,7 @@ import {
   createTerm,
   getBaseVerb,
   hasLemma,
+  isBareNoun,
   isNoun,
   type NounPhrase,
   type Phrase,
@@ -26,26 +27,28 @@ const isAnimateOwner = (mention: Mention) =>
   mention.referent === 'everyone' ||
   (mention.referent === 'they' && (mention.noun?.isAnimate ?? true));
 
+function findAnimateOwner(phrases: Phrase[], owned: NounPhrase): Referent | undefined {
+  const mentions = [...getSubjectMentions(phrases), ...getNounMentions(phrases)];
+  return mentions.find((mention) => mention.noun !== owned && isAnimateOwner(mention))?.referent;
+}
+
 /** "su" usually refers to the subject of its clause, and otherwise to the last person named. */
 function findOwner(list: PhraseList, noun: NounPhrase): Referent {
-  const isOtherNoun = (mention: Mention) => mention.noun !== noun;
-  const preceding = list.getPreceding(noun);
-  const [subject] = getSubjectMentions(preceding).filter(isOtherNoun);
+  const history = getSpeakerHistory(list, noun);
+  const [subject] = getSubjectMentions(list.getPreceding(noun)).filter(
+    (mention) => mention.noun !== noun,
+  );
   if (subject && isAnimateOwner(subject)) return subject.referent;
-  const findAnimate = (phrases: Phrase[]) =>
-    [...getSubjectMentions(phrases), ...getNounMentions(phrases)]
-      .filter(isOtherNoun)
-      .find(isAnimateOwner);
-  const inanimate =
-    subject?.noun?.type === 'common' || subject?.noun?.type === 'name' ? subject : undefined;
+  const mayOwnIt = !noun.isAnimate && subject?.noun && subject.noun.type !== 'pronoun';
   const owner =
-    findAnimate(preceding) ??
-    (noun.isAnimate ? undefined : inanimate) ??
-    findAnimate(getSpeakerHistory(list, noun));
-  if (owner) return owner.referent;
+    findAnimateOwner(
+      history.filter((phrase) => list.includes(phrase)),
+      noun,
+    ) ?? (mayOwnIt ? subject.referent : findAnimateOwner(history, noun));
+  if (owner) return owner;
   return findAddress(list, noun) === 'usted'
     ? 'formal'
-    : (findAnimate(list.getHistory(noun))?.referent ?? 'he');
+    : (findAnimateOwner(list.getHistory(noun), noun) ?? 'he');
 }
 
 function resolveSu(list: PhraseList, noun: NounPhrase): void {
@@ -81,7 +84,9 @@ function takeInalienableOwner(list: PhraseList, verb: VerbGroup, noun: NounPhras
 }
 
 function resolveInalienable(list: PhraseList, noun: NounPhrase): void {
-  if (!isInalienable(noun) || hasLemma(list.getNext(noun), 'de', 'que')) return;
+  if (!isInalienable(noun)) return;
+  const [next, afterNext] = list.getFollowing(noun);
+  if (hasLemma(next, 'que') || (hasLemma(next, 'de') && !isBareNoun(afterNext))) return;
   if (hasLemma(list.getPrevious(noun), ',') && !findPredicate(list, noun)) return;
   // "tiene los ojos azules" is "has blue eyes".
   if (hasLemma(list.getPrevious(noun), 'tener', 'con') && noun.modifiers.length > 0) {
@@ -94,8 +99,13 @@ function resolveInalienable(list: PhraseList, noun: NounPhrase): void {
     return;
   }
   const verb = findPredicate(list, noun) ?? findPreviousVerb(list, noun);
+  const hadClitic = verb?.clitics.includes('le');
   const owner = verb && takeInalienableOwner(list, verb, noun);
-  if (owner) noun.determiners[0] = createTerm('determiner', PRONOUNS[owner].possessive);
+  if (!owner) return;
+  // "le vio la cara a Luis" names the owner itself.
+  const namesOwner = hadClitic && next?.lemma === 'a' && isNoun(afterNext) && afterNext.isAnimate;
+  if (namesOwner) Object.assign(next, { lemma: 'de', english: 'of' });
+  else noun.determiners[0] = createTerm('determiner', PRONOUNS[owner].possessive);
 }
 
 /** Chooses his, her, its, their or your for "su", and for the article of "cerró los ojos". */

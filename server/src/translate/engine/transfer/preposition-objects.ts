@@ -12,6 +12,7 @@ import type { PhraseList } from '../phrase-list';
 import { findComplement, findGovernor, findPreviousVerb, getSingular, isTimeNoun } from '../syntax';
 import {
   ATTRIBUTIVE_NOUNS,
+  INALIENABLE_NOUNS,
   LOCATION_NOUNS,
   POINT_NOUNS,
   SURFACE_NOUNS,
@@ -50,7 +51,13 @@ const translateDe: Rule = (list, preposition, object) => {
   if (isRange) return 'from';
   if (governor?.lemma === 'ser' && isVerb(governor)) return translateCopularDe(governor, object);
   if (isVerb(governor)) return followsMotion(list, preposition) ? 'from' : undefined;
-  if (isBareNoun(object)) return undefined;
+  // "un viejo de barba blanca" is "an old man with a white beard".
+  const isFeature =
+    isNoun(governor) &&
+    governor.isAnimate &&
+    INALIENABLE_NOUNS.has(object.english) &&
+    object.modifiers.length > 0;
+  if (isBareNoun(object)) return isFeature ? 'with' : undefined;
   if (!governor) return 'from';
   const isSuperlative =
     isNoun(governor) &&
@@ -67,6 +74,17 @@ const translateDe: Rule = (list, preposition, object) => {
 };
 
 const translateA: Rule = (list, preposition, object) => {
+  if (hasLemma(object, 'sombra', 'luz') && !followsMotion(list, preposition)) return 'in';
+  // "a los dos días" is "after two days".
+  if (
+    isTimeNoun(object) &&
+    object.isPlural &&
+    object.determiners.length > 1 &&
+    hasLemma(object.determiners[0], 'el')
+  ) {
+    object.determiners.shift();
+    return object.lemma === 'año' ? 'at' : 'after';
+  }
   const isLocation = LOCATION_NOUNS.has(getSingular(object)) && !followsMotion(list, preposition);
   return object.lemma === 'hora' || isLocation ? 'at' : undefined;
 };

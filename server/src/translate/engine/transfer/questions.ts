@@ -36,7 +36,7 @@ function strandPreposition(list: PhraseList, preposition: Phrase, questionWord: 
   const following = list.getFollowing(questionWord);
   const commaIndex = following.findIndex(({ lemma }) => lemma === ',');
   const question = commaIndex === -1 ? following : following.slice(0, commaIndex);
-  const last = question.at(-1);
+  const last = question.findLast(({ kind }) => kind !== 'adverb');
   if (
     preposition.lemma === 'de' &&
     questionWord.lemma === 'quién' &&

@@ -1,5 +1,5 @@
 import { REFLEXIVE_PRONOUNS } from '../../../spanish/verbs/tenses';
-import { getBaseVerb, hasLemma, isNoun, type VerbGroup } from '../phrase';
+import { getBaseVerb, hasLemma, isNoun, type Phrase, type VerbGroup } from '../phrase';
 import type { PhraseList } from '../phrase-list';
 import { findClauseSubject } from '../referents';
 import { findComplement, findDirectObject, findPreviousVerb } from '../syntax';
@@ -78,12 +78,18 @@ function convertReflexive(list: PhraseList, verb: VerbGroup, clitic: string): vo
   else verb.objects.push(`${baseVerb === 'say' ? 'to ' : ''}${PRONOUNS[referent].reflexive}`);
 }
 
+/** Dictionary English has "oneself" and "one's" for the subject's pronouns. */
+function bindPlaceholders(list: PhraseList, phrase: Phrase): void {
+  if (!/\bone(?:self|'s)/.test(phrase.english)) return;
+  const { reflexive, possessive } = PRONOUNS[findClauseSubject(list, phrase)?.referent ?? 'one'];
+  phrase.english = phrase.english.replace('oneself', reflexive).replace(/\bone's/, possessive);
+}
+
 /** Translates "se" and the other reflexives as a passive, "himself", "each other" or nothing. */
 export function convertReflexives(list: PhraseList): void {
+  for (const phrase of list.getAll()) bindPlaceholders(list, phrase);
   for (const verb of list.getVerbs()) {
     const subject = findClauseSubject(list, verb);
-    const { reflexive, possessive } = PRONOUNS[subject?.referent ?? 'one'];
-    verb.english = verb.english.replace('oneself', reflexive).replace(/\bone's/, possessive);
     if (!hasReflexiveClitic(list, verb, subject?.referent)) continue;
     convertReflexive(list, verb, verb.clitics.shift() ?? '');
   }

@@ -76,6 +76,8 @@ function convertTimeAdverbial(list: PhraseList, noun: NounPhrase): void {
 /** Translates ages, durations ("lloró un rato") and points in time ("una noche"). */
 export function convertTimePhrases(list: PhraseList): void {
   for (const noun of list.getNouns().filter(isTimeNoun)) {
+    const few = noun.determiners.find(({ english }) => english === 'few');
+    if (few) few.english = 'a few';
     if (!convertAge(list, noun)) convertTimeAdverbial(list, noun);
   }
 }
