@@ -81,6 +81,7 @@ test('offline, the sheet glosses and saves the words that the phone has', async 
 
   const sheet = await openSentenceSheet(page, 'duerme');
   await expect(sheet).toContainText('Translation unavailable offline');
+  await expect(sheet).toContainText("“duerme” can be saved once you're back online.");
   await expect(button(sheet, 'Save sentence context')).toBeDisabled();
   await sheet.getByRole('radio', { name: 'cat gato' }).click();
   await button(sheet, 'Save sentence context').click();

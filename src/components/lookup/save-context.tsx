@@ -39,11 +39,9 @@ type SaveContextProps = { bookId: string; picked: LineWord };
 export function SaveContext({ bookId, picked: { word, surface, gloss } }: SaveContextProps) {
   const { t } = useTranslation('lookup');
   if (gloss?.kind !== 'found') {
-    return (
-      <SaveButton
-        hint={t(gloss ? 'sentence.cannotSave' : 'sentence.willSave', { lemma: surface })}
-      />
-    );
+    const refusalKey =
+      gloss?.kind === 'offline' ? 'sentence.cannotSaveOffline' : 'sentence.cannotSave';
+    return <SaveButton hint={t(gloss ? refusalKey : 'sentence.willSave', { lemma: surface })} />;
   }
   return <SaveChosen bookId={bookId} word={word} reading={gloss.reading} sense={gloss.sense} />;
 }

@@ -7,6 +7,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
 import { Space } from '@/constants/theme';
+import { getDistinctSenses } from '@/utils/distinct-senses';
 
 import { LinkRow } from './link-row';
 
@@ -20,10 +21,10 @@ type SenseListProps = { senses: Sense[]; chosen: Sense; onChoose(sense: Sense): 
 /** The chosen sense is the one that gets saved. It starts as the one that fits the sentence. */
 export function SenseList({ senses, chosen, onChoose }: SenseListProps) {
   const { t } = useTranslation('lookup');
-  const [expanded, setExpanded] = useState(
-    senses.findIndex(({ id }) => id === chosen.id) >= SENSES_AT_FIRST,
-  );
-  const listed = expanded ? senses : senses.slice(0, SENSES_AT_FIRST);
+  const [expanded, setExpanded] = useState(false);
+  const [initialId] = useState(chosen.id);
+  const distinctSenses = getDistinctSenses(senses, initialId);
+  const listed = expanded ? distinctSenses : distinctSenses.slice(0, SENSES_AT_FIRST);
   return (
     <>
       <View role="radiogroup" aria-label={t('card.senses')} style={styles.list}>
@@ -40,7 +41,7 @@ export function SenseList({ senses, chosen, onChoose }: SenseListProps) {
                 {index + 1}. {sense.meaning}
                 {isFromWiktionary(sense) && <AppText color="textSecondary"> *</AppText>}
               </AppText>
-              {senses.length > 1 && (
+              {distinctSenses.length > 1 && (
                 <Icon
                   name={isChosen ? 'radiobox-marked' : 'radiobox-blank'}
                   color={isChosen ? 'accent' : 'textSecondary'}
@@ -56,7 +57,7 @@ export function SenseList({ senses, chosen, onChoose }: SenseListProps) {
           {t('card.credit')}
         </AppText>
       )}
-      {listed.length < senses.length && (
+      {listed.length < distinctSenses.length && (
         <LinkRow
           label={t('card.moreSenses')}
           icon="chevron-down"

@@ -31,6 +31,7 @@ export function WordCard({ bookId, word, gloss, link }: WordCardProps) {
         <FormNote surface={surface} gloss={sense.gloss} explanation={reading.explanation} />
       )}
       <SenseList
+        key={`${reading.lemma} ${reading.pos} ${reading.form}`}
         senses={reading.senses}
         chosen={sense}
         onChoose={(next) => choose({ reading, sense: next })}
