@@ -5,7 +5,10 @@ import { loadSpanish } from '@glosa/server/spanish/load';
 import { offlineContent } from '../support/spanish';
 import { countForms, isLowerCaseWord, readCatalogText } from './words-catalog';
 import { scoreLemmas } from './words-lemmas';
-import { scoreHardTaps } from './words-taps';
+import { scoreCatalogTaps, scoreHardTaps } from './words-taps';
+
+const HELD_OUT_SAMPLE = new URL('words-held-out.tsv', import.meta.url);
+const HELD_OUT_HARD_CASES = new URL('words-held-out-hard.tsv', import.meta.url);
 
 function formatScore(right, total) {
   return { right, total, percent: Number(((100 * right) / total).toFixed(2)) };
@@ -30,16 +33,21 @@ export async function evaluateWords(evalDir) {
   if (!spanish.hasReference) return console.log('Words: skipped, as CONTENT_MIRROR is incomplete.');
   const catalog = await readCatalogText(context);
   const formCounts = countForms([...catalog.values()].flat());
+  const sample = await scoreCatalogTaps(spanish, catalog, HELD_OUT_SAMPLE);
+  const scoreHardFile = async (file) => summarizeResults(await scoreHardTaps(spanish, file));
+  const lemmas = await scoreLemmas(spanish, path.join(evalDir, 'es_ancora-ud-dev.conllu'));
 
   console.log('Words');
   console.table({
-    'taps-hard-dev.tsv': summarizeResults(
-      await scoreHardTaps(spanish, path.join(evalDir, 'taps-hard-dev.tsv')),
+    'Held-out catalog words': summarizeResults(sample.map(({ isRight }) => isRight)),
+    'The same, first meaning only': summarizeResults(
+      sample.map((each) => each.isFirstMeaningRight),
     ),
-    'AnCora dev lemmas': summarizeResults(
-      await scoreLemmas(spanish, path.join(evalDir, 'es_ancora-ud-dev.conllu')),
-    ),
+    'Held-out hard cases': await scoreHardFile(HELD_OUT_HARD_CASES),
+    'taps-hard-dev.tsv': await scoreHardFile(path.join(evalDir, 'taps-hard-dev.tsv')),
+    'AnCora dev lemmas': summarizeResults(lemmas),
     Coverage: scoreCoverage(spanish, formCounts),
     'Coverage without Wiktionary': scoreCoverage(await loadSpanish(offlineContent()), formCounts),
   });
+  for (const { isRight, description } of sample) if (!isRight) console.log(`Miss: ${description}`);
 }

@@ -52,6 +52,12 @@ describe("the learner's dictionary", async () => {
     expect(english.filter((text) => countWords(text) > MAX_BUBBLE_WORDS)).toEqual([]);
   });
 
+  it('never gives two meanings of an entry the same id', () => {
+    const hasClash = ({ senses }) =>
+      senses.some((a) => senses.some((b) => a.id === b.id && a.english !== b.english));
+    expect(entries.filter(hasClash).map(({ lemma }) => lemma)).toEqual([]);
+  });
+
   it.each([
     ['x', '1 house', 'unknown class'],
     ['f', 'house', 'malformed sense'],

@@ -26,6 +26,7 @@ const REFLEXIVE_WITH_OBJECT = wordSet(`
   poner quitar llevar comer beber tragar guardar imaginar creer pensar figurar merecer ganar gastar
   encontrar callar saber temer esperar arreglar jugar echar meter tomar fumar aprender perder quedar
   componer calzar encajar ceñir lavar limpiar frotar morder`);
+const PRONOUN_REACH = 3;
 const FIRST_PERSON_REACH = 12;
 
 type PronounGroup = { pronouns: readonly string[]; host: Candidate };
@@ -76,6 +77,14 @@ function takesIndirectObject({ entry }: Candidate): boolean {
   return entry.senses.some((sense) => hasCue(sense, 'le'));
 }
 
+/** Juan me levantaba: a name, él or ella stands just before me. */
+function hasThirdPersonSubject(words: Word[], index: number): boolean {
+  const start = Math.max(0, index - PRONOUN_REACH);
+  const offset = words.slice(start, index).findLastIndex(({ key }) => key === 'me');
+  const subject = offset === -1 ? undefined : wordBefore(words, start + offset)?.chosen;
+  return subject?.role === 'name' || subject?.lemma === 'él' || subject?.lemma === 'ella';
+}
+
 export function isReflexive(words: Word[], index: number, verb: Candidate): boolean {
   const {
     pronouns: [first, second = ''],
@@ -92,7 +101,7 @@ export function isReflexive(words: Word[], index: number, verb: Candidate): bool
   if (REFLEXIVE_PRONOUNS[host.person] === first) return true;
   const mayBeFirstPerson =
     first === 'me' && host.person === '3s' && sharesFirstAndThird(host.tense);
-  if (!mayBeFirstPerson) return false;
+  if (!mayBeFirstPerson || hasThirdPersonSubject(words, index)) return false;
   if (verb.entry.isPronominal || words[index + 1]?.chosen.role === 'of') return true;
   if (MOSTLY_REFLEXIVE.has(verb.lemma)) return true;
   return !takesIndirectObject(verb) && speaksInFirstPerson(words, index);
