@@ -50,7 +50,7 @@ export type NounPhrase = PhraseBase & {
 export type VerbForm = 'finite' | 'imperative' | 'infinitive' | 'bare' | 'gerund' | 'participle';
 
 /** An English verb that sets the form of the verb after it. */
-export type Auxiliary = { english: string; governs: VerbForm };
+type Auxiliary = { english: string; governs: VerbForm };
 
 export type Clause = {
   /** The conjunction, relative or question word that subordinates the clause. */

@@ -22,6 +22,12 @@ export function hasDash({ lemma, english }: Phrase): boolean {
   return lemma === '.' && DASH.test(english);
 }
 
+/** The leading `phrases`, up to and excluding the first that `isEnd` accepts. */
+export function takeUntil(phrases: Phrase[], isEnd: (phrase: Phrase) => boolean): Phrase[] {
+  const endIndex = phrases.findIndex(isEnd);
+  return endIndex === -1 ? phrases : phrases.slice(0, endIndex);
+}
+
 /** The phrase after `phrase`, skipping adverbs. */
 export function findComplement(list: PhraseList, phrase: Phrase): Phrase | undefined {
   return list.getFollowing(phrase).find((next) => next.kind !== 'adverb' || next.isInterrogative);
@@ -85,8 +91,9 @@ export function findNounPhraseEnd(list: PhraseList, noun: Phrase): Phrase {
 /** The nouns that a relative pronoun may refer to, nearest first: both in "la casa del rey que". */
 export function findAntecedents(list: PhraseList, relative: Phrase): NounPhrase[] {
   const preceding = list.getPreceding(relative);
-  const boundaryIndex = preceding.findIndex((phrase) => hasKind(phrase, 'verb', 'relative'));
-  const nouns = preceding.slice(0, boundaryIndex === -1 ? undefined : boundaryIndex).filter(isNoun);
+  const nouns = takeUntil(preceding, (phrase) => hasKind(phrase, 'verb', 'relative')).filter(
+    isNoun,
+  );
   // Relative clauses in a series share their antecedent: "un rumor que crecía, que se acercaba".
   const earlierRelative = preceding.find(({ kind }) => kind === 'relative');
   return nouns.length === 0 && earlierRelative ? findAntecedents(list, earlierRelative) : nouns;

@@ -49,18 +49,32 @@ test('returns a string for any Unicode text and context', async () => {
   await fc.assert(property, PROPERTY_OPTIONS);
 });
 
+async function readStorySentences() {
+  const fileNames = await readdir(STORY_DIRECTORY);
+  const stories = await Promise.all(
+    fileNames.map((name) => readFile(new URL(name, STORY_DIRECTORY), 'utf8')),
+  );
+  const paragraphs = stories.flatMap((story) => story.replace(/^---[^]*?\n---/, '').split('\n'));
+  return paragraphs.flatMap((paragraph) => spanish.analyze(paragraph));
+}
+
 test('keeps every name in the starter stories', async () => {
-  const missingNames = [];
-  for (const fileName of await readdir(STORY_DIRECTORY)) {
-    const story = await readFile(new URL(fileName, STORY_DIRECTORY), 'utf8');
-    const paragraphs = story.replace(/^---[^]*?\n---/, '').split('\n');
-    for (const { text, tokens } of paragraphs.flatMap((paragraph) => spanish.analyze(paragraph))) {
-      const names = tokens.filter(({ pos, sense }) => pos === 'name' && sense === null);
-      const english = names.length > 0 ? await translate(text) : '';
-      missingNames.push(...names.filter(({ surface }) => !english.includes(surface)));
+  expect.hasAssertions();
+  for (const { text, tokens } of await readStorySentences()) {
+    for (const name of tokens.filter(({ pos, sense }) => pos === 'name' && sense === null)) {
+      expect(await translate(text)).toContain(name.surface);
     }
   }
-  expect(missingNames).toEqual([]);
+});
+
+test('keeps every negation in the starter stories', async () => {
+  expect.hasAssertions();
+  for (const { text, tokens } of await readStorySentences()) {
+    if (!tokens.some(({ lemma }) => lemma === 'no')) continue;
+    expect(await translate(text)).toMatch(
+      /\b(no|not|cannot|nothing|none|never|only|hardly)\b|n't/i,
+    );
+  }
 });
 
 test.each(['', '* * *', '$5 [1/2] <3> @4 {8} %'])('returns %j unchanged', async (text) => {

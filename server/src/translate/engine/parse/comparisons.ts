@@ -1,5 +1,6 @@
 import { hasKind, hasLemma, isConjugated, isNoun, type Phrase } from '../phrase';
 import type { PhraseList } from '../phrase-list';
+import { takeUntil } from '../syntax';
 
 function isComparative(phrase: Phrase): boolean {
   const hasDegree = (phrase.kind === 'adjective' || phrase.kind === 'adverb') && phrase.superlative;
@@ -8,9 +9,7 @@ function isComparative(phrase: Phrase): boolean {
 
 /** The phrases before `phrase`, nearest first, back to a comma or a subordinating word. */
 function getPrecedingInClause(list: PhraseList, phrase: Phrase): Phrase[] {
-  const preceding = list.getPreceding(phrase);
-  const endIndex = preceding.findIndex((previous) => hasLemma(previous, ',', 'que', 'como'));
-  return endIndex === -1 ? preceding : preceding.slice(0, endIndex);
+  return takeUntil(list.getPreceding(phrase), (previous) => hasLemma(previous, ',', 'que', 'como'));
 }
 
 function convertQue(list: PhraseList, word: Phrase): void {

@@ -57,6 +57,7 @@ function hasComplement(list: PhraseList, adjective: Term): boolean {
   return isParticiple || findGovernedPreposition(adjective, next.lemma) !== undefined;
 }
 
+/** "amigo mío" is "my friend", and "un amigo mío" is "a friend of mine". False for other adjectives. */
 function applyStressedPossessive(noun: NounPhrase, lemma: string): boolean {
   const owner = STRESSED_POSSESSIVES.get(lemma);
   if (!owner) return false;

@@ -15,6 +15,7 @@ import {
   isInalienable,
   isPrepositional,
   isTimeNoun,
+  takeUntil,
 } from '../syntax';
 import { isAccusative, PERSONAL_PRONOUNS } from '../tables/pronouns';
 import {
@@ -25,6 +26,7 @@ import {
 } from '../tables/verbs';
 import { agreesWithVerb, findSubjectCandidates, isIntransitive } from './agreement';
 
+/** "es grande la casa", "¿quién es ese hombre?". */
 function isCopularSubject(list: PhraseList, verb: VerbGroup, noun: NounPhrase): boolean {
   const followsPredicate = hasKind(list.getPrevious(noun), 'adjective', 'noun');
   const isIdentified = isDefinite(noun) || noun.type === 'name' || noun.type === 'pronoun';
@@ -44,6 +46,7 @@ function hasExtractedObject(list: PhraseList, verb: VerbGroup): boolean {
   return subordinator.english === 'what' || !mayBeSubject;
 }
 
+/** "se puso el sombrero" has an object, where "se abrió la puerta" has a subject. */
 function takesObjectWithSe(verb: VerbGroup, noun: NounPhrase): boolean {
   if (verb.clitics.length > 1 || noun.lemma === 'sol') return false;
   const isTransitive = verb.isPronominal && TRANSITIVE_PRONOMINAL_VERBS.has(verb.lemma);
@@ -76,11 +79,11 @@ function isSubject(list: PhraseList, verb: VerbGroup, noun: NounPhrase): boolean
 export function findPostverbalSubject(list: PhraseList, verb: VerbGroup): NounPhrase | undefined {
   // A gerund may come between a tag and its speaker: "dijo sonriendo Ana".
   const after = verb.clause.after.slice(verb.isDialogueTag && isVerb(list.getNext(verb)) ? 1 : 0);
-  const endIndex = after.findIndex(
+  const reachable = takeUntil(
+    after,
     (phrase) => hasKind(phrase, 'verb', 'relative', 'conjunction') || phrase.lemma === ',',
   );
   const [noun] = findSubjectCandidates(list, verb, after);
-  if (!noun || noun.isInterrogative || (endIndex !== -1 && after.indexOf(noun) > endIndex))
-    return undefined;
+  if (!noun || noun.isInterrogative || !reachable.includes(noun)) return undefined;
   return isSubject(list, verb, noun) ? noun : undefined;
 }

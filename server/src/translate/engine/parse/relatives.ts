@@ -22,6 +22,7 @@ function hasPrepositionalAntecedent(list: PhraseList, phrase: Phrase): boolean {
   return preposition?.kind === 'preposition' && followsNoun && !isPartitive;
 }
 
+/** "lo que" is "what", "todo lo que" is "all that", and ", lo que" is "which". */
 function resolveNeuterRelative(list: PhraseList, article: Phrase, relative: Term): void {
   const previous = list.getPrevious(article);
   const refersToClause = hasLemma(previous, ',') && findPreviousVerb(list, article) !== undefined;
@@ -37,6 +38,7 @@ function resolveNeuterRelative(list: PhraseList, article: Phrase, relative: Term
   list.replace(article, createNounPhrase({ lemma: 'lo', english: isUniversal ? 'all' : '' }));
 }
 
+/** "el que" is "the one who", unless it has an antecedent. */
 function resolveArticleRelative(list: PhraseList, article: Phrase, relative: Term): void {
   if (relative.lemma === 'cual' || hasPrepositionalAntecedent(list, article)) {
     list.remove(article);
@@ -75,10 +77,10 @@ function classifyQue(list: PhraseList, word: Term): Term['kind'] {
   if (!previous || isVerb(findGovernor(list, word)) || hasLemma(previous, 'de'))
     return 'conjunction';
   if (isVerbComplement(list, word) || isConsecutive(list, word)) return 'conjunction';
-  if (isCoordinator(previous))
-    return list.getPreceding(word).find(({ lemma }) => lemma === 'que')?.kind === 'relative'
-      ? 'relative'
-      : 'conjunction';
+  if (isCoordinator(previous)) {
+    const earlier = list.getPreceding(word).find(({ lemma }) => lemma === 'que');
+    return earlier?.kind === 'relative' ? 'relative' : 'conjunction';
+  }
   if (isNoun(previous) || (hasLemma(previous, ',') && isNoun(beforePrevious))) return 'relative';
   if (previous.kind === 'adjective') return isVerb(beforePrevious) ? 'conjunction' : 'relative';
   if (previous.kind === 'preposition')

@@ -26,6 +26,7 @@ function isCountable(noun: NounPhrase): boolean {
     : !isUncountable(noun) && !/[^su]s$/.test(noun.english);
 }
 
+/** "todos los días" is "every day", and "toda la casa" is "the whole house". */
 function convertUniversal(list: PhraseList, noun: NounPhrase): void {
   if (getDeterminerPattern(noun) !== 'todo el') return;
   if (isTimeNoun(noun) && noun.isPlural) {
@@ -36,6 +37,7 @@ function convertUniversal(list: PhraseList, noun: NounPhrase): void {
     setDeterminer(noun, 'the whole');
 }
 
+/** "el mes pasado" is "last month", and "el lunes" is "on Monday". */
 function convertCalendarArticle(list: PhraseList, noun: NounPhrase): void {
   if (!isTimeNoun(noun) || getDeterminerPattern(noun) !== 'el') return;
   const modifier = noun.modifiers.join(' ');
@@ -47,6 +49,7 @@ function convertCalendarArticle(list: PhraseList, noun: NounPhrase): void {
   }
 }
 
+/** In "habla francés", the noun is "French" and not "Frenchman". */
 function convertLanguage(list: PhraseList, noun: NounPhrase): void {
   const language = LANGUAGES.get(noun.lemma);
   const governor = findGovernor(list, noun);

@@ -20,6 +20,7 @@ import {
   PRESENTATIVE_VERBS,
 } from '../tables/verbs';
 
+/** "para ver" is "to see", and "sin ver" is "without seeing". */
 function convertAfterPreposition(list: PhraseList, preposition: Phrase): VerbForm {
   const governor = findGovernor(list, preposition);
   const conjunct = isCoordinator(governor) ? findPreviousVerb(list, preposition) : undefined;
@@ -53,7 +54,8 @@ function chooseForm(list: PhraseList, verb: VerbGroup): VerbForm {
   if (hasLemma(previousVerb, 'poder', 'deber')) return 'bare';
   if (hasLemma(previous, 'y', 'o', 'ni', ',')) {
     const conjunctForm = getMainVerbForm(previousVerb);
-    return conjunctForm === 'gerund' ? 'gerund' : conjunctForm === 'finite' ? 'infinitive' : 'bare';
+    if (conjunctForm === 'finite') return 'infinitive';
+    return conjunctForm === 'gerund' ? 'gerund' : 'bare';
   }
   const baseVerb = getBaseVerb(previousVerb);
   if (GERUND_VERBS.has(baseVerb) && previous === previousVerb) return 'gerund';
@@ -71,6 +73,7 @@ function frontAgent(list: PhraseList, verb: VerbGroup): void {
   const agent = hasLemma(next, 'a') && isNoun(afterNext) && afterNext.isAnimate ? afterNext : next;
   if (!next || !isNoun(agent)) return;
   if (!INTRANSITIVE_VERBS.has(getBaseVerb(verb)) && !PRESENTATIVE_VERBS.has(verb.lemma)) {
+    // After a transitive verb the noun is its object: "mandó parar el coche".
     if (!hasLemma(governor, 'hacer', 'mandar')) return;
     governor.english = 'have';
     verb.form = 'participle';

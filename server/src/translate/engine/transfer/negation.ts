@@ -11,29 +11,28 @@ import {
   type VerbGroup,
 } from '../phrase';
 import type { PhraseList } from '../phrase-list';
+import { takeUntil } from '../syntax';
 import { NEGATIVE_CONCORD } from '../tables/function-words';
 
-/** The phrases that a negation reaches: those up to the next conjugated verb. */
+/** The phrases that a negation reaches: those up to the next clause. */
 function getScope(list: PhraseList, negator: Phrase): Phrase[] {
-  const following = list.getFollowing(negator);
-  const endIndex = following.findIndex(
+  return takeUntil(
+    list.getFollowing(negator),
     (phrase) => isConjugated(phrase) || hasLemma(phrase, 'pero', 'sino', 'y', 'porque'),
   );
-  return following.slice(0, endIndex === -1 ? undefined : endIndex);
 }
 
+function translateUnderNegation(word: Phrase, next: Phrase | undefined): string {
+  if (word.english === 'more' && next?.kind === 'punctuation') return 'any more';
+  if (word.lemma === 'nada' && isNoun(next)) return 'at all';
+  return NEGATIVE_CONCORD.get(word.lemma) ?? word.english;
+}
+
+/** "no vi nada" is "I did not see anything". */
 function removeConcord(list: PhraseList, negator: Phrase): void {
   for (const phrase of getScope(list, negator)) {
-    if (
-      phrase.lemma === 'más' &&
-      hasKind(list.getNext(phrase), 'punctuation') &&
-      phrase.english === 'more'
-    )
-      phrase.english = 'any more';
-    if (phrase.lemma === 'nada' && hasKind(list.getNext(phrase), 'noun'))
-      Object.assign(phrase, { lemma: '', english: 'at all' });
     for (const word of isNoun(phrase) ? [phrase, ...phrase.determiners] : [phrase]) {
-      word.english = NEGATIVE_CONCORD.get(word.lemma) ?? word.english;
+      word.english = translateUnderNegation(word, list.getNext(phrase));
     }
   }
 }
@@ -96,12 +95,8 @@ function translateNi(list: PhraseList, conjunction: Phrase): void {
     list.getFollowing(conjunction).some(({ lemma }) => lemma === 'ni');
   const joinsPhrases =
     isNoun(previous) || previous?.kind === 'adjective' || previous?.lemma === ',';
-  if (
-    !isFirst ||
-    (joinsPhrases && !opensPair) ||
-    (isVerb(previous) && isVerb(list.getNext(conjunction)))
-  )
-    return;
+  const joinsVerbs = isVerb(previous) && isVerb(list.getNext(conjunction));
+  if (!isFirst || joinsVerbs || (joinsPhrases && !opensPair)) return;
   if (conjunction.english === 'or') conjunction.english = opensPair ? 'either' : 'even';
   else conjunction.english = opensPair ? 'neither' : 'not even';
 }
@@ -110,11 +105,12 @@ function translateNi(list: PhraseList, conjunction: Phrase): void {
 function convertTampoco(list: PhraseList, adverb: Phrase): void {
   const verb = list.getFollowing(adverb).slice(0, 2).find(isVerb);
   if (!verb || isVerb(list.getPrevious(adverb))) return;
-  const following = list.getFollowing(verb);
-  const end = following.find(({ kind }) => kind === 'punctuation' || kind === 'conjunction');
+  const complements = takeUntil(list.getFollowing(verb), (phrase) =>
+    hasKind(phrase, 'punctuation', 'conjunction'),
+  );
   verb.isNegated = true;
   adverb.english = 'either';
-  list.insertAfter(list.getPrevious(end) ?? following.at(-1) ?? verb, adverb);
+  list.insertAfter(complements.at(-1) ?? verb, adverb);
 }
 
 /** Leaves each clause with one negation, as English has. */

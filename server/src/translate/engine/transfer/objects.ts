@@ -1,6 +1,14 @@
 import { TAKES_TO } from '../../../spanish/english/gloss';
 import { resolveClitic } from '../clitics';
-import { createTerm, getBaseVerb, hasLemma, isInfinitive, isNoun, type VerbGroup } from '../phrase';
+import {
+  createTerm,
+  getBaseVerb,
+  hasKind,
+  hasLemma,
+  isNoun,
+  type NounPhrase,
+  type VerbGroup,
+} from '../phrase';
 import type { PhraseList } from '../phrase-list';
 import {
   findComplement,
@@ -9,6 +17,7 @@ import {
   findPredicate,
   isPrepositional,
   isTimeNoun,
+  takeUntil,
 } from '../syntax';
 import { TRAILING_PREPOSITION } from '../tables/prepositions';
 import {
@@ -20,24 +29,25 @@ import {
 } from '../tables/pronouns';
 import { DATIVE_VERBS, INTRANSITIVE_VERBS, REMOVAL_VERBS } from '../tables/verbs';
 
+function canDouble(verb: VerbGroup, clitic: string, noun: NounPhrase): boolean {
+  const personal = PERSONAL_PRONOUNS.get(noun.lemma);
+  const isThirdPerson = clitic === 'se' || clitic.startsWith('l');
+  if (!isThirdPerson) return personal === CLITIC_REFERENTS.get(clitic);
+  const hasRecipient = verb.clitics.length > 1 || DATIVE_VERBS.has(verb.english);
+  if (isAccusative(clitic) && hasRecipient) return false;
+  if (personal) return !['I', 'you', 'we'].includes(personal);
+  const isRecipient = noun.isAnimate || (DATIVE_VERBS.has(verb.english) && !isTimeNoun(noun));
+  return isRecipient && (clitic === 'se' || clitic === (noun.isPlural ? 'les' : 'le'));
+}
+
 /** The "a Ana" or "a mí" that repeats a clitic. */
 function findDoubledNoun(list: PhraseList, verb: VerbGroup, clitic: string) {
-  const following = list.getFollowing(verb);
-  const endIndex = following.findIndex(
-    ({ kind }) => !['noun', 'adverb', 'preposition', 'adjective'].includes(kind),
+  const complements = takeUntil(list.getFollowing(verb), (phrase) =>
+    hasKind(phrase, 'verb', 'conjunction', 'relative', 'punctuation'),
   );
-  return [...following.slice(0, endIndex === -1 ? undefined : endIndex), ...verb.clause.before]
+  return [...complements, ...verb.clause.before]
     .filter(isNoun)
-    .filter((noun) => hasLemma(list.getPrevious(noun), 'a'))
-    .find((noun) => {
-      const personal = PERSONAL_PRONOUNS.get(noun.lemma);
-      if (!/^(?:l|se)/.test(clitic)) return personal === CLITIC_REFERENTS.get(clitic);
-      if (isAccusative(clitic) && (verb.clitics.length > 1 || DATIVE_VERBS.has(verb.english)))
-        return false;
-      if (personal) return !['I', 'you', 'we'].includes(personal);
-      const isRecipient = noun.isAnimate || (DATIVE_VERBS.has(verb.english) && !isTimeNoun(noun));
-      return isRecipient && (clitic === 'se' || clitic === (noun.isPlural ? 'les' : 'le'));
-    });
+    .find((noun) => hasLemma(list.getPrevious(noun), 'a') && canDouble(verb, clitic, noun));
 }
 
 /** Undefined when a noun after the verb already names the object. */

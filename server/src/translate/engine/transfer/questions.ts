@@ -1,7 +1,7 @@
 import { renderInvertedOperator } from '../english/verb-group';
 import { createTerm, hasLemma, isConjugated, isVerb, type Phrase, type VerbGroup } from '../phrase';
 import type { PhraseList } from '../phrase-list';
-import { getConjugatedVerbs, isInQuestion } from '../syntax';
+import { getConjugatedVerbs, isInQuestion, takeUntil } from '../syntax';
 
 /** Whether `verb` is a main verb between "¿" and "?". */
 function isDirectQuestion(list: PhraseList, verb: VerbGroup): boolean {
@@ -33,9 +33,7 @@ export function invertQuestions(list: PhraseList): void {
 }
 
 function strandPreposition(list: PhraseList, preposition: Phrase, questionWord: Phrase): void {
-  const following = list.getFollowing(questionWord);
-  const commaIndex = following.findIndex(({ lemma }) => lemma === ',');
-  const question = commaIndex === -1 ? following : following.slice(0, commaIndex);
+  const question = takeUntil(list.getFollowing(questionWord), ({ lemma }) => lemma === ',');
   const last = question.findLast(({ kind }) => kind !== 'adverb');
   if (
     preposition.lemma === 'de' &&

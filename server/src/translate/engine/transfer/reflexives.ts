@@ -65,6 +65,7 @@ function convertReflexive(list: PhraseList, verb: VerbGroup, clitic: string): vo
   )
     return;
   const [next, afterNext] = list.getFollowing(verb);
+  // "a sí mismo" already gives the pronoun.
   if (hasLemma(next, 'a') && afterNext?.lemma.includes(' mism')) return;
 
   const { referent = 'one', noun } = findClauseSubject(list, verb) ?? {};

@@ -4,6 +4,7 @@ import { findAntecedents, findDirectObject, findPreviousVerb } from '../syntax';
 import { isAccusative } from '../tables/pronouns';
 import { COPULAS, INTRANSITIVE_VERBS } from '../tables/verbs';
 
+/** Whether the clause has no gap for a relative pronoun to fill. */
 function isComplete(list: PhraseList, verb: VerbGroup): boolean {
   const object = findDirectObject(list, verb);
   const needsNoObject = COPULAS.has(getBaseVerb(verb)) || INTRANSITIVE_VERBS.has(getBaseVerb(verb));

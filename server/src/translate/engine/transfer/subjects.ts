@@ -10,7 +10,13 @@ import {
 } from '../phrase';
 import { findSharedSubjectVerb } from '../parse/null-subjects';
 import type { PhraseList } from '../phrase-list';
-import { findGovernor, findNounPhraseEnd, getConjugatedVerbs, isInQuestion } from '../syntax';
+import {
+  findGovernor,
+  findNounPhraseEnd,
+  getConjugatedVerbs,
+  isInQuestion,
+  takeUntil,
+} from '../syntax';
 import { PERSONAL_PRONOUNS, PRONOUNS } from '../tables/pronouns';
 
 /** The subject with its complements and its restrictive relative clause. */
@@ -18,8 +24,10 @@ function getSubjectPhrases(list: PhraseList, verb: VerbGroup, subject: NounPhras
   const end = findNounPhraseEnd(list, subject);
   const following = list.getFollowing(end);
   if (following[0]?.kind !== 'relative') return list.getRange(subject, end);
-  const boundary = following.find(({ kind }) => kind === 'punctuation');
-  return list.getRange(subject, list.getPrevious(boundary) ?? following.at(-1) ?? end);
+  return [
+    ...list.getRange(subject, end),
+    ...takeUntil(following, ({ kind }) => kind === 'punctuation'),
+  ];
 }
 
 /** English too inverts "be" after a place: "by the bridge was Tomás". */
