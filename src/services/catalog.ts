@@ -1,3 +1,5 @@
+import { HOUR_MS } from '@glosa/core/time';
+
 import { fetchCatalog } from '@/api/catalog';
 import { cachedCatalog } from '@/db/catalog';
 import { createStore, type Store } from '@/stores/store';
@@ -8,6 +10,7 @@ import { describeFailure } from './failure';
 
 const FILLING_POLL_MS = 3000;
 const RETRY_MS = 20_000;
+const MAX_AGE_MS = HOUR_MS;
 
 export type Catalog = {
   /** The books of the phone's present country. Null until the cache or the server gives them. */
@@ -24,6 +27,7 @@ export function createCatalog({ api, device, storage, online, onClose }: Account
   const failure = createStore<string | null>(null);
   /** Replaced when the country changes, which voids any answer still on its way. */
   let visit: { country: string | null; loading?: Promise<void> } | null = null;
+  let fetchedAt = 0;
   let poll: ReturnType<typeof setTimeout> | undefined;
 
   async function load(country: string | null): Promise<void> {
@@ -37,6 +41,7 @@ export function createCatalog({ api, device, storage, online, onClose }: Account
       poll = setTimeout(refresh, RETRY_MS);
     });
     if (!fresh || visit !== started) return;
+    fetchedAt = device.clock.now();
     failure.set(null);
     if (fresh.filling) poll = setTimeout(refresh, FILLING_POLL_MS);
     if (JSON.stringify(fresh) === JSON.stringify(listing.get())) return;
@@ -57,9 +62,15 @@ export function createCatalog({ api, device, storage, online, onClose }: Account
     return (current.loading ??= load(country).finally(() => (current.loading = undefined)));
   }
 
-  const keepFresh = () => void (visit && refresh());
-  onClose(device.onResume(keepFresh));
-  onClose(online.subscribe(() => online.get() && keepFresh()));
+  function refreshIfStale(): void {
+    if (!visit) return;
+    const hasCountryChanged = visit.country !== device.region();
+    const hasExpired = device.clock.now() - fetchedAt > MAX_AGE_MS;
+    if (hasCountryChanged || hasExpired || failure.get() !== null) void refresh();
+  }
+
+  onClose(device.onResume(refreshIfStale));
+  onClose(online.subscribe(() => online.get() && refreshIfStale()));
   onClose(() => {
     visit = null;
     clearTimeout(poll);

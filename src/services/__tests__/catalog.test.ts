@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@glosa/core/time';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 
 import { addTestBook } from '../../../test/support/books';
@@ -64,6 +65,28 @@ test('the list loads by itself once the phone is back online', async () => {
   phone.online.set(true);
   await expect.poll(() => idsIn(catalog), { timeout: 30_000 }).toContain('everywhere');
   expect(catalog.failure.get()).toBeNull();
+});
+
+test('resuming does not request a recent list again', async () => {
+  const phone = createShelfPhone(backend);
+  const { catalog, books } = phone.launch();
+  await catalog.refresh();
+  const requestedUrls = [];
+  phone.intercept = ({ url }) => void requestedUrls.push(url);
+  phone.device.resume();
+  // A request made on resume would be intercepted before this one completes.
+  await books.outline('everywhere');
+  expect(requestedUrls).toEqual(['/books/everywhere']);
+});
+
+test('resuming refreshes a list that is over an hour old', async () => {
+  const phone = createShelfPhone(backend);
+  const { catalog } = phone.launch();
+  await catalog.refresh();
+  await addTestBook(backend, { id: 'added-later' });
+  phone.device.clock.advance(HOUR_MS + 1);
+  phone.device.resume();
+  await expect.poll(() => idsIn(catalog), { timeout: 30_000 }).toContain('added-later');
 });
 
 test('a full phone still shows the list', async () => {
