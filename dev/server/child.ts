@@ -5,7 +5,9 @@ import { once } from 'node:events';
 export function startChild(args: string[], options: SpawnOptions) {
   const child = spawn(process.execPath, args, options);
   const exited = once(child, 'exit');
-  process.once('exit', () => child.kill());
+  const killChild = () => child.kill();
+  process.once('exit', killChild);
+  child.once('exit', () => process.off('exit', killChild));
   return {
     child,
     exited,
