@@ -129,3 +129,13 @@ button:disabled {
   color: var(--danger);
   font-size: 0.875rem;
 }
+
+/* Keeps the field and its error above the keyboard. */
+@media (max-height: 600px) {
+  main {
+    padding-top: 12px;
+  }
+  .brand {
+    font-size: 1.5rem;
+  }
+}
