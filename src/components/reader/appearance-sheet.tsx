@@ -15,6 +15,9 @@ import { AppearanceSample } from './appearance-sample';
 import { SettingStepper } from './setting-stepper';
 import { ThemeChoice } from './theme-choice';
 
+/** On a small phone, the sheet scrolls so that a few lines of the page stay visible. */
+const MAX_HEIGHT_SHARE_OVER_PAGE = 0.6;
+
 type AppearanceSheetProps = {
   onClose(): void;
   /** The page behind the sheet shows each change, so no sample is needed. */
@@ -25,7 +28,11 @@ export function AppearanceSheet({ onClose, overPage }: AppearanceSheetProps) {
   const { t } = useTranslation('reader', { keyPrefix: 'appearance' });
   const { settings, theme, change } = useAppearance();
   return (
-    <Sheet label={t('title')} undimmed={overPage} onClose={onClose}>
+    <Sheet
+      label={t('title')}
+      undimmed={overPage}
+      maxHeightShare={overPage ? MAX_HEIGHT_SHARE_OVER_PAGE : undefined}
+      onClose={onClose}>
       <Row style={styles.titleRow}>
         <Fill>
           <AppText role="heading" variant="heading">
