@@ -1,6 +1,6 @@
 import { affinity, linkScore, pauseScore } from './affinities';
 import { ROLES } from './roles';
-import { sentenceFit } from './sentence-fit';
+import { scoreReading } from './sentence-fit';
 import type { Candidate, Word } from './word';
 
 /** The best run of readings that ends with `candidate`. */
@@ -35,7 +35,7 @@ function resolveAmbiguousRun(words: Word[], start: number): number {
     const word = words[end];
     if (!word || word.candidates.length === 1) break;
     paths = word.candidates.map((candidate) => {
-      const fit = candidate.weight + sentenceFit(words, end, candidate);
+      const fit = candidate.weight + scoreReading(words, end, candidate);
       const { previous, score } =
         end === start
           ? { previous: null, score: scoreTransition(words[start - 1]?.chosen, word, candidate) }

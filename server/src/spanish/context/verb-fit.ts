@@ -46,7 +46,7 @@ const INDEFINITE_SUBJECTS = wordSet('nadie alguien esto eso');
 const AFTER_A_NOUN = new Set<Role>(['of', 'adjective', 'relative']);
 const SUBJECT_ENDS = new Set<Role>(['noun', 'name', 'adjective', 'subject']);
 
-function subjectScore(subject: Word | undefined, verb: Candidate): number {
+function scoreSubject(subject: Word | undefined, verb: Candidate): number {
   const persons = subject && SUBJECT_PERSONS.get(subject.chosen.standard);
   if (!persons || !verb.person) return 0;
   const isShared = persons[0] === '1s' && verb.person === '3s' && sharesFirstAndThird(verb.tense);
@@ -70,7 +70,7 @@ function isPoliteCommand(words: Word[], index: number): boolean {
 }
 
 /** A subjunctive needs something to call for it, unless it is a command. */
-function moodScore(words: Word[], start: number, index: number): number {
+function scoreMood(words: Word[], start: number, index: number): number {
   const earlier = words.slice(Math.max(0, index - CLAUSE_REACH), index);
   if (requiresSubjunctive(words, start)) return 4;
   if (TEMPORAL_OPENERS.has(wordBefore(words, start)?.key ?? '')) return 2;
@@ -124,7 +124,7 @@ function scoreTense(words: Word[], index: number, verb: Candidate): number {
 }
 
 /** A clause has one finite verb. In el pato nada solo, only nada can be it. */
-function clauseScore(words: Word[], leadIn: number, index: number, verb: Candidate): number {
+function scoreClause(words: Word[], leadIn: number, index: number, verb: Candidate): number {
   const start = clauseEdge(words, index, -1);
   const before = wordBefore(words, index)?.chosen;
   // Lo que quería era dormir.
@@ -154,7 +154,12 @@ function clauseScore(words: Word[], leadIn: number, index: number, verb: Candida
 }
 
 /** How well a finite verb suits its subject, its pronouns and its clause. */
-export function verbFit(words: Word[], index: number, verb: Candidate, person: Person): number {
+export function scoreFiniteVerb(
+  words: Word[],
+  index: number,
+  verb: Candidate,
+  person: Person,
+): number {
   let start = index;
   while (
     index - start < LONGEST_LEAD_IN &&
@@ -166,10 +171,10 @@ export function verbFit(words: Word[], index: number, verb: Candidate, person: P
   const hasWrongPronoun =
     wordBefore(words, index)?.key === 'se' && REFLEXIVE_PRONOUNS[person] !== 'se';
   return (
-    (isGoverned ? 0 : subjectScore(wordBefore(words, start), verb)) +
-    Math.max(0, subjectScore(wordAfter(words, index), verb)) +
-    (verb.tense === 'subj' ? moodScore(words, start, index) : 0) +
-    clauseScore(words, start, index, verb) +
+    (isGoverned ? 0 : scoreSubject(wordBefore(words, start), verb)) +
+    Math.max(0, scoreSubject(wordAfter(words, index), verb)) +
+    (verb.tense === 'subj' ? scoreMood(words, start, index) : 0) +
+    scoreClause(words, start, index, verb) +
     scoreTense(words, index, verb) +
     (hasWrongPronoun ? -4 : 0)
   );

@@ -91,12 +91,11 @@ export function isReflexive(words: Word[], index: number, verb: Candidate): bool
     host,
   } = pronounGroup(words, index, verb);
   if (first === undefined || first.startsWith('l')) return false;
-  if (first === 'se')
-    return (
-      !/^l[oa]/.test(second) ||
-      (!/^[12]/.test(host.person ?? '') &&
-        (verb.entry.isPronominal || REFLEXIVE_WITH_OBJECT.has(verb.lemma)))
-    );
+  if (first === 'se') {
+    if (!/^l[oa]/.test(second)) return true;
+    const keepsPronoun = verb.entry.isPronominal || REFLEXIVE_WITH_OBJECT.has(verb.lemma);
+    return keepsPronoun && !/^[12]/.test(host.person ?? '');
+  }
   if (!host.person) return isOwnPronoun(words, index, first);
   if (REFLEXIVE_PRONOUNS[host.person] === first) return true;
   const mayBeFirstPerson =

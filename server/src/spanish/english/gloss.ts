@@ -43,17 +43,19 @@ const PRONOUN_PERSONS = new Map<string, Person>([
   ['os', '2p'],
 ]);
 export const TAKES_TO = wordSet(`
-  say write speak talk seem appear happen occur explain reply respond listen belong return confess declare
-  apply administer apologize describe propose suggest announce repeat whisper shout reveal dedicate add come lie matter`);
+  say write speak talk seem appear happen occur explain reply respond listen belong return
+  confess declare apply administer apologize describe propose suggest announce repeat whisper
+  shout reveal dedicate add come lie matter`);
 /** In romperle la cabeza, le is the head's owner, which English would not put after the verb. */
 const AFFECTS_OWNER = wordSet(`
   break cut tear remove open close shut put place lift like get be have fall rise tremble stick
   cover fix fill keep remain feel burn spring well pull throw go`);
 const AUXILIARIES = wordSet('haber poder soler');
 const TAKES_THING = wordSet(`
-  tell mean say do be buy sell read write eat drink believe think open close shut deny avoid achieve prove
-  explain confess repeat suppose imagine intend allow prevent solve finish sign spend pay use try
-  break cut light fill learn guess doubt swear promise admit declare express tear remedy fulfill`);
+  tell mean say do be buy sell read write eat drink believe think open close shut deny avoid
+  achieve prove explain confess repeat suppose imagine intend allow prevent solve finish sign
+  spend pay use try break cut light fill learn guess doubt swear promise admit declare express
+  tear remedy fulfill`);
 const TAKES_PERSON = wordSet(`
   kiss embrace hug love adore help kill call convince persuade console comfort greet marry visit
   accompany deceive offend insult invite punish please serve obey wake awaken guide scold annoy
@@ -74,7 +76,7 @@ function addObject(phrase: string, object: string): string {
   return PARTICLE.test(phrase) ? phrase.replace(PARTICLE, ` ${object}$&`) : `${phrase} ${object}`;
 }
 
-function withObjects(phrase: string, base: string, pronouns: readonly string[]): string {
+function addPronouns(phrase: string, base: string, pronouns: readonly string[]): string {
   const [first, second] = pronouns.map((pronoun) => translateObject(pronoun, base));
   if (!first) return phrase;
   if (second) {
@@ -93,7 +95,7 @@ function withObjects(phrase: string, base: string, pronouns: readonly string[]):
 }
 
 /** The attached pronouns that English shows: all but a reflexive one. */
-function objectPronouns(
+function listObjectPronouns(
   { pronouns, person, entry }: Inflection,
   sense: EntrySense,
 ): readonly string[] {
@@ -114,13 +116,17 @@ function joinSynonyms(first: string, second: string): string {
   return `${first}, ${second.startsWith(auxiliary) ? second.slice(auxiliary.length) : second}`;
 }
 
-function verbGloss(form: Inflection, sense: EntrySense): string {
+/** What replaces "oneself" and "one's" in a sense. A third-person command addresses usted. */
+function getReflexiveWords({ tense, person, pronouns }: Inflection): [string, string] {
+  if (tense === 'imp' && person === '3s') return SELVES['2s'];
+  const subject = person ?? PRONOUN_PERSONS.get(pronouns[0] ?? '');
+  return subject ? SELVES[subject] : ['oneself', "one's"];
+}
+
+function glossVerb(form: Inflection, sense: EntrySense): string {
   const { tense, person, suffix, entry } = form;
   const bases = synonymsOf(sense.english);
-  const subject = person ?? PRONOUN_PERSONS.get(form.pronouns[0] ?? '');
-  const [self, possessive] = subject
-    ? SELVES[tense === 'imp' && subject === '3s' ? '2s' : subject]
-    : ['oneself', "one's"];
+  const [self, possessive] = getReflexiveWords(form);
   const phrases = bases.map((base) => {
     const phrase = inflectVerb(base, tense ?? 'inf', person)
       .replace('oneself', self)
@@ -133,9 +139,9 @@ function verbGloss(form: Inflection, sense: EntrySense): string {
   });
   const [first = '', second = first] = phrases;
   if (suffix === 'sup') return fitBubble([`very ${first}`]);
-  const pronouns = objectPronouns(form, sense);
+  const pronouns = listObjectPronouns(form, sense);
   const [whole = first, secondWhole = whole] = phrases.map((phrase, index) =>
-    withObjects(phrase, bases[index] ?? '', pronouns),
+    addPronouns(phrase, bases[index] ?? '', pronouns),
   );
   const isParallel =
     (whole === first) === (secondWhole === second) && !/\/it\b/.test(`${whole} ${secondWhole}`);
@@ -150,7 +156,7 @@ function verbGloss(form: Inflection, sense: EntrySense): string {
 export function glossOf(form: Inflection, sense: EntrySense): string {
   const { entry, plural, suffix } = form;
   if (sense.isFixed) return sense.english;
-  if (entry.pos === 'verb') return verbGloss(form, sense);
+  if (entry.pos === 'verb') return glossVerb(form, sense);
   const isNoun = entry.pos === 'noun';
   const phrases = synonymsOf(sense.english).map((each) =>
     isNoun && plural ? toPlural(each) : each,
