@@ -1,7 +1,7 @@
 import { DAY_MS } from '@glosa/core/time';
 
 import { seedWords, testWord } from '../support/words';
-import { signInByMail } from './support/accounts';
+import { resumeApp, signInByMail } from './support/accounts';
 import { button, expect, openTab, setAirplaneMode, test } from './support/fixtures';
 import { openWords, wordRow } from './support/words';
 
@@ -25,8 +25,7 @@ async function answer(page, grade) {
   await button(page, grade).click();
 }
 
-async function reviewAfterRestart(page, grade) {
-  await page.reload();
+async function reviewDueWord(page, grade) {
   await openTab(page, 'Words');
   await button(page, 'Review (1 due)').click();
   await answer(page, grade);
@@ -43,13 +42,15 @@ test(
       HOMBRO,
     ]);
 
-    await reviewAfterRestart(page, 'Good 1 day');
+    await resumeApp(page);
+    await reviewDueWord(page, 'Good 1 day');
     await expect(wordRow(page, 'hombro')).toContainText('Due tomorrow');
     await expect(button(page, 'Review (0 due)')).toBeVisible();
 
     backend.clock.advance(DAY_MS);
     try {
-      await reviewAfterRestart(page, 'Good 3 days');
+      await page.reload();
+      await reviewDueWord(page, 'Good 3 days');
       await expect(wordRow(page, 'hombro')).toContainText('Due in 3 days');
     } finally {
       backend.clock.advance(-DAY_MS);
