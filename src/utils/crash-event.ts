@@ -1,4 +1,14 @@
-import type { ErrorEvent } from '@sentry/react-native';
+import type { ErrorEvent, StackFrame } from '@sentry/react-native';
+
+/**
+ * Sentry's stack parser also turns lines of a multi-line error message into frames, with the text
+ * in `function` and `filename`. Source maps restore real function names from the positions.
+ */
+function toCodePositions(frames: StackFrame[] = []): StackFrame[] {
+  return frames
+    .filter(({ lineno, colno }) => lineno !== undefined && colno !== undefined)
+    .map(({ filename, lineno, colno, in_app }) => ({ filename, lineno, colno, in_app }));
+}
 
 /** Keeps where a fault happened and on what. Messages go, since any of them may quote a book. */
 export function withoutReaderData(event: ErrorEvent): ErrorEvent {
@@ -20,7 +30,7 @@ export function withoutReaderData(event: ErrorEvent): ErrorEvent {
     exception: {
       values: event.exception?.values?.map((fault) => ({
         type: fault.type,
-        stacktrace: fault.stacktrace,
+        stacktrace: fault.stacktrace && { frames: toCodePositions(fault.stacktrace.frames) },
         mechanism: fault.mechanism && {
           type: fault.mechanism.type,
           handled: fault.mechanism.handled,

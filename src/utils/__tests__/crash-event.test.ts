@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { withoutReaderData } from '../crash-event';
 
 test('a crash report keeps the stack and drops book text, addresses and tokens', () => {
-  const stacktrace = { frames: [{ function: 'turnPage', lineno: 12 }] };
+  const stacktrace = { frames: [{ filename: 'app:///main.jsbundle', lineno: 1, colno: 120 }] };
   const report = withoutReaderData({
     release: 'glosa@1.0.0',
     message: 'SECRET',
