@@ -1,14 +1,9 @@
-import { constants, getPriority, setPriority } from 'node:os';
-
 import { Piscina } from 'piscina';
 
 import { createLogger } from '../logger';
 import type { ContentSettings } from '../settings';
 import { loadSpanish } from '../spanish/load';
 import { analyzeBatch, type BatchAnalyzer } from './batches';
-
-// An API process on the same machine gets the CPU first. On Linux this affects only this thread.
-setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
 
 // The worker itself has downloaded whatever can be had.
 const settings: ContentSettings = { ...Piscina.workerData, CONTENT_DOWNLOADS: false };

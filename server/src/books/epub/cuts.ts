@@ -22,6 +22,8 @@ const GUTENBERG_CREDIT = /^(?:Produced|E-text prepared) by /;
 const MOST_BLOCKS_ON_A_PAGE = 60;
 /** In characters. In a longer book, a single contents entry only names the first page. */
 const MAX_SINGLE_ENTRY_LENGTH = 20_000;
+/** The phone holds a book's whole outline in memory, so further chapters are merged. */
+export const MAX_CHAPTER_COUNT = 5000;
 
 /** A PDF's contents point to the top of a page, while the heading may stand further down. */
 function findOnPage(flow: FlowBlock[], top: number, title: string): number {
@@ -133,5 +135,6 @@ export function findCuts(flow: FlowBlock[], epub: Epub, isFromPdf: boolean): [nu
   for (const index of [0, found, asides].flat()) if (!cuts.has(index)) cuts.set(index, {});
 
   setBoilerplateApart(flow, cuts);
-  return [...cuts].sort(([a], [b]) => a - b);
+  const step = Math.ceil(cuts.size / MAX_CHAPTER_COUNT);
+  return [...cuts].sort(([a], [b]) => a - b).filter((_, index) => index % step === 0);
 }

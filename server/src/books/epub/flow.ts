@@ -2,6 +2,7 @@ import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 
 import { readBlocks } from '../html/blocks';
 import type { HtmlBlock } from '../html/draft';
+import { scanNesting } from '../html/markup';
 import { decodeText, targetOf } from './archive';
 import type { Epub } from './open';
 
@@ -12,6 +13,8 @@ import type { Epub } from './open';
 export type FlowBlock = HtmlBlock;
 
 export async function readFlow({ archive, documents }: Epub): Promise<FlowBlock[]> {
+  // Refuses before any text is held in memory.
+  for (const { bytes } of documents) scanNesting(bytes);
   const flow: FlowBlock[] = [];
   // A link to a page without text, such as a chapter's picture, leads to the next text.
   const waiting: string[] = [];

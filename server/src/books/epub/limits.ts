@@ -11,8 +11,6 @@ export const LIMITS = {
   /** Each file that describes the book: its package, contents or encryption manifest. */
   indexBytes: 4 * MB,
   indexElements: 100_000,
-  /** The phone holds a book's whole outline in memory. */
-  chapters: 10_000,
   coverBytes: 8 * MB,
 };
 

@@ -5,7 +5,6 @@ import { EpubFault } from './fault';
 import { readFlow } from './flow';
 import { splitFrontMatter } from './front-matter';
 import { createHyphenMender } from './hyphens';
-import { checkLimit } from './limits';
 import { placeNotes } from './notes';
 import type { Epub } from './open';
 import { mendParagraphs, splitOverlong, trimBreaks } from './paragraphs';
@@ -23,7 +22,6 @@ export async function readEpub(epub: Epub, { title, spanish }: Options): Promise
   }
 
   const cuts = findCuts(flow, epub, isFromPdf);
-  checkLimit('chapters', cuts.length);
   const { front, story } = splitFrontMatter(divide(flow, cuts, isFromPdf), epub);
   const sections = front.concat(story);
   const nameOf = createNamer(sections, title);

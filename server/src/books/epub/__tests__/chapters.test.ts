@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 
 import { PROSE } from '../../../../../test/support/epub';
 import { readTestEpub, textsOf, titlesOf } from '../../../../../test/support/epub-reading';
+import { MAX_CHAPTER_COUNT } from '../cuts';
 
 const P = `<p>${PROSE}</p>`;
 
@@ -128,6 +129,13 @@ test('a long book with one contents entry and no headings has a chapter per file
   const pages = { 'a.xhtml': P.repeat(60), 'b.xhtml': P.repeat(60) };
   const book = await readTestEpub({ pages, ncx: [['Start', 'a.xhtml']] });
   expect(book.chapters).toHaveLength(2);
+});
+
+test('chapters are merged in pairs when there are twice too many', async () => {
+  const page = '<h1>Sol</h1><p>Sale.</p>'.repeat(2 * MAX_CHAPTER_COUNT);
+  expect(textsOf(await readTestEpub({ pages: { 'a.xhtml': page } }))).toEqual(
+    Array(MAX_CHAPTER_COUNT).fill(['Sol', 'Sale.', 'Sol', 'Sale.']),
+  );
 });
 
 test('a page outside the reading order comes last', async () => {

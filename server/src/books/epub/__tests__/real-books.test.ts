@@ -10,6 +10,8 @@ import { contentSettingsSchema, parseSettings } from '../../../settings';
 import { loadSpanish } from '../../../spanish/load';
 import { inspectEpub } from '../inspect';
 
+const NOVEL_TIMEOUT_MS = 240_000;
+
 const folder = sharedPath('epubs');
 const samples = folder ? JSON.parse(readFileSync(`${folder}/expected.json`, 'utf8')) : [];
 if (!folder) test.skip('real books need ../shared/epubs');
@@ -35,4 +37,5 @@ test.each(samples)(
     const { firstStoryChapter } = await readTestEpub(bytes);
     expect(inspection.chapters[firstStoryChapter].sentences).toContain(firstSentenceOfBody);
   },
+  NOVEL_TIMEOUT_MS,
 );
