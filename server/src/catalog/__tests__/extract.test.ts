@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
+import { divideIntoChapters } from '../classics/chapters';
 import { extractChapters } from '../classics/extract';
 import { layoutSchema, markupSchema } from '../classics/manifest';
 import { readWorks } from '../works';
@@ -47,6 +48,16 @@ describe('extractChapters', () => {
     expect(extract(body, { markup: { initials: 'span' } })[0]).toContain(
       '¡Qué triste día! Llovía.',
     );
+  });
+
+  it('shortens a long ellipsis to three dots', () => {
+    expect(extract('<p>Se aleja....</p>')[0]).toContain('Se aleja...');
+  });
+
+  it('makes a heading of a paragraph that is only a Roman numeral', () => {
+    const blocks = ['II', 'Canta.'].map((text) => ({ kind: 'paragraph', text }));
+    const [chapter] = divideIntoChapters(blocks, 'El cuento', {});
+    expect(chapter.blocks).toContainEqual({ kind: 'heading', text: 'II' });
   });
 
   it('names the marker or correction that does not fit the file', () => {

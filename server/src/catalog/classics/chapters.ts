@@ -3,6 +3,7 @@ import type { Layout } from './manifest';
 
 const MAX_NAME_CHARS = 90;
 const NUMERAL = /^[IVXL]+$/i;
+const SECTION_NUMBER = /^[IVX]+$/;
 const AFTERWORD = /^(Epílogo|Conclusión)/;
 
 const isHeading = (block?: SourceBlock) => block?.kind === 'heading';
@@ -52,7 +53,7 @@ export function divideIntoChapters(
       // The printed title gives way to ours.
       continue;
     }
-    current.blocks.push(block);
+    current.blocks.push(SECTION_NUMBER.test(block.text) ? { ...block, kind: 'heading' } : block);
   }
   return withOpening(opening, chapters, layout).map(withoutStrayBreaks);
 }

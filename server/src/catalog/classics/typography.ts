@@ -6,6 +6,7 @@ import type { Markup } from './manifest';
 
 /** A row of stars, dots or dashes. A dash with dots after it is a speaker's silence. */
 const ORNAMENT = /^([*.·\s]+|[—_\s-]+)$/;
+const LONG_ELLIPSIS = /\.{4,}/g;
 const CAPITALS_THEN_PROSE = /^\p{Lu}{2,} \p{Ll}/u;
 const NUMBER_AND_NAME = /^([IVXL]+|\S+ PARTE|PARTE \S+)\.? (.+)/;
 /** A section's lower-case numeral stays so, which tells it from a chapter's. */
@@ -39,7 +40,7 @@ export function tidy(blocks: SourceBlock[], markup: Markup): SourceBlock[] {
   const prose = blocks.filter((block) => block.kind === 'paragraph');
   const casing = new Casing(prose.map((block) => block.text).join('\n'));
   return blocks.flatMap(({ kind, text: printed }) => {
-    const text = withDashes(printed, kind);
+    const text = withDashes(printed, kind).replace(LONG_ELLIPSIS, '...');
     if (kind === 'break' || ORNAMENT.test(text)) return { kind: 'break', text: '' };
     if (kind === 'heading') return tidyHeading(text, casing);
     const isOpening = markup.initials !== undefined || CAPITALS_THEN_PROSE.test(text);
