@@ -64,3 +64,15 @@ test.describe('no serious axe violation and no small touch target', { tag: '@a11
     });
   }
 });
+
+test.describe('the audit', { tag: '@a11y' }, () => {
+  test('detects a button without a name', async ({ page }) => {
+    await page.setContent('<button></button>');
+    expect(await findSeriousViolations(page)).toContainEqual(expect.stringMatching(/^button-name/));
+  });
+
+  test('detects a small touch target', async ({ page }) => {
+    await page.setContent('<button style="width: 80px; height: 43px">Save</button>');
+    expect(await findSmallTargets(page)).toEqual([{ name: 'Save', size: 43 }]);
+  });
+});

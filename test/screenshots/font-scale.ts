@@ -1,7 +1,7 @@
 /**
  * Runs in the page, and scales text as a phone's text size setting would. react-native-web ignores
- * `allowFontScaling` and `maxFontSizeMultiplier`, so they are read from React's tree. The Reader's
- * page is unaffected, because it takes its scale from `useWindowDimensions`.
+ * `allowFontScaling` and `maxFontSizeMultiplier`, so they are read from React's tree. The
+ * `fontScale` of `useWindowDimensions` stays 1.
  */
 export function emulateFontScale(fontScale) {
   const scaledElements = new WeakSet();
