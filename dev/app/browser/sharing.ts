@@ -7,4 +7,6 @@ export const browserSharing: Sharing = {
     Object.assign(document.createElement('a'), { href, download: name }).click();
     URL.revokeObjectURL(href);
   },
+  // A download leaves no copy in the app.
+  removeSharedFiles() {},
 };
