@@ -15,10 +15,13 @@ export function translateRoutes(router: IRouter, context: ApiContext): void {
   router.post('/translate', async (request, response) => {
     const input = parseInput(translateRequestSchema, request.body);
     if (input.kind === 'word') {
+      const answer = answerWord(await context.spanish, input.text);
       // "no-transform" skips compression, which would cost more than all the rest of a tap.
       response.append('Cache-Control', 'no-transform');
       response.setHeader('Content-Type', 'application/json; charset=utf-8');
-      response.end(answerWord(await context.spanish, input.text));
+      // Behind the compression middleware, a response without a length is sent chunked.
+      response.setHeader('Content-Length', answer.length);
+      response.end(answer);
       return;
     }
     const connection = new AbortController();

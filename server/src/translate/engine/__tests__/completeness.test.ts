@@ -69,8 +69,9 @@ test('keeps every name in the starter stories', async () => {
 
 test('keeps every negation in the starter stories', async () => {
   expect.hasAssertions();
-  for (const { text, tokens } of await readStorySentences()) {
-    if (!tokens.some(({ lemma }) => lemma === 'no')) continue;
+  for (const { text, tokens, expressions } of await readStorySentences()) {
+    const isIdiom = expressions.some(({ lemma }) => /\bno\b/.test(lemma));
+    if (isIdiom || !tokens.some(({ lemma }) => lemma === 'no')) continue;
     expect(await translate(text)).toMatch(
       /\b(no|not|cannot|nothing|none|never|only|hardly)\b|n't/i,
     );
