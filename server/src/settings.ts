@@ -27,7 +27,7 @@ export const workerSettingsSchema = contentSettingsSchema.extend({
     .int()
     .min(0)
     .max(16)
-    .default(Math.min(3, availableParallelism() - 1)),
+    .default(Math.max(0, Math.min(3, availableParallelism() - 2))),
 });
 export type WorkerSettings = z.infer<typeof workerSettingsSchema>;
 
