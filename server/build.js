@@ -22,17 +22,25 @@ const preserveModuleUrls = {
   },
 };
 
+/** Unlike `packages: 'external'`, this drops the imports of packages that only workers use. */
+const externalizePackages = {
+  name: 'externalize-packages',
+  setup({ onResolve }) {
+    onResolve({ filter: /^[@\w]/ }, ({ path }) =>
+      path.startsWith('@glosa/') ? undefined : { external: true, sideEffects: false },
+    );
+  },
+};
+
 await build({
   absWorkingDir: serverDirectory,
-  entryPoints: ['src/bin/api.ts'],
+  entryPoints: ['./src/bin/api.ts'],
   outfile: temporaryPath,
   bundle: true,
   platform: 'node',
   target: 'node20.19',
   format: 'esm',
-  packages: 'external',
-  alias: { '@glosa/core': '../core/src' },
-  plugins: [preserveModuleUrls],
+  plugins: [preserveModuleUrls, externalizePackages],
 });
 // A rename is atomic, so an API process that starts meanwhile never reads a partial file.
 await rename(temporaryPath, join(outputDirectory, 'api.js'));
