@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
@@ -31,6 +31,7 @@ type PageStatusProps = {
 function PageStatus({ view, waiting, returnPosition, actions }: PageStatusProps) {
   const { t } = useTranslation(['reader', 'common']);
   const palette = usePalette();
+  const { fontScale } = useWindowDimensions();
   const offeredList = useChapterOffer(view);
 
   const { outline } = view.book;
@@ -40,7 +41,7 @@ function PageStatus({ view, waiting, returnPosition, actions }: PageStatusProps)
   const pagesLeft = t(`left.${unit}.${exact ? 'exact' : 'about'}`, { count });
   const percent = Math.floor(percentRead(view));
   const canReturn = returnPosition !== null;
-  const fitsOffer = !canReturn || column.width >= MIN_WIDTH_FOR_TWO_LINKS;
+  const fitsOffer = !canReturn || column.width >= MIN_WIDTH_FOR_TWO_LINKS * fontScale;
   return (
     <Row style={[styles.fill, { paddingHorizontal: column.x }]}>
       {canReturn && (
