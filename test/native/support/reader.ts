@@ -1,0 +1,70 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
+
+import { findButton, findByRole, openTab, pressButton, waitForSheetToOpen } from './app';
+
+const STORY_TITLE = 'La lechera';
+
+export const findPageLines = () =>
+  screen.findAllByTestId('page-line', { includeHiddenElements: true });
+
+async function openStoryFromCatalog(buttonName) {
+  fireEvent.changeText(await findByRole('searchbox'), STORY_TITLE);
+  await pressButton(new RegExp(STORY_TITLE));
+  await pressButton(buttonName);
+  await findPageLines();
+}
+
+/** Goes from Welcome to the first page of a story. */
+export async function openStoryAsGuest() {
+  await pressButton('Browse as guest');
+  await openStoryFromCatalog('Read the first chapter');
+}
+
+/** Goes from a signed-in user's empty Library to the first page of a story. */
+export async function addStory() {
+  await openTab('Catalog');
+  await openStoryFromCatalog('Add to library');
+}
+
+function firePageGesture(handlerName, events) {
+  const gesture = screen
+    .UNSAFE_getAllByType(GestureDetector)
+    .find(({ props }) => props.children.props.testID === 'page')
+    .props.gesture.toGestureArray()
+    .find((candidate) => candidate.handlerName === handlerName);
+  return act(async () => fireGestureHandler(gesture, events));
+}
+
+/** Returns a point inside "mañana", the second word of the story. */
+async function findWordPoint() {
+  const line = (await findPageLines()).find(({ props }) => props.children.startsWith('Una mañana'));
+  const { left, top, paddingLeft, fontSize } = StyleSheet.flatten(line.props.style);
+  return { x: left + paddingLeft + 4 * fontSize, y: top + fontSize };
+}
+
+export const tapWord = async () => firePageGesture('TapGestureHandler', [await findWordPoint()]);
+
+export const holdWord = async () =>
+  firePageGesture('LongPressGestureHandler', [await findWordPoint()]);
+
+export const swipeLeft = () =>
+  firePageGesture('PanGestureHandler', [{ translationX: -150, velocityX: -800 }]);
+
+export async function openWordCard() {
+  await tapWord();
+  await pressButton('morning');
+  await waitForSheetToOpen();
+}
+
+/** Saves "mañana" for a signed-in user, and returns to the Catalog. */
+export async function saveWord() {
+  await addStory();
+  await openWordCard();
+  await pressButton('Save');
+  await findButton('Unsave');
+  await pressButton('Close');
+  await pressButton('Back');
+}
