@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector, State } from 'react-native-gesture-handler';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 
 import { findButton, findByRole, openTab, pressButton, waitForSheetToOpen } from './app';
@@ -29,13 +29,13 @@ export async function addStory() {
   await openStoryFromCatalog('Add to library');
 }
 
-function firePageGesture(handlerName, events) {
+function firePageGesture(handlerName, event) {
   const gesture = screen
     .UNSAFE_getAllByType(GestureDetector)
     .find(({ props }) => props.children.props.testID === 'page')
     .props.gesture.toGestureArray()
     .find((candidate) => candidate.handlerName === handlerName);
-  return act(async () => fireGestureHandler(gesture, events));
+  return act(async () => fireGestureHandler(gesture, [{ ...event, state: State.ACTIVE }]));
 }
 
 /** Returns a point inside "mañana", the second word of the story. */
@@ -45,13 +45,13 @@ async function findWordPoint() {
   return { x: left + paddingLeft + 4 * fontSize, y: top + fontSize };
 }
 
-export const tapWord = async () => firePageGesture('TapGestureHandler', [await findWordPoint()]);
+export const tapWord = async () => firePageGesture('TapGestureHandler', await findWordPoint());
 
 export const holdWord = async () =>
-  firePageGesture('LongPressGestureHandler', [await findWordPoint()]);
+  firePageGesture('LongPressGestureHandler', await findWordPoint());
 
 export const swipeLeft = () =>
-  firePageGesture('PanGestureHandler', [{ translationX: -150, velocityX: -800 }]);
+  firePageGesture('PanGestureHandler', { translationX: -150, velocityX: -800 });
 
 export async function openWordCard() {
   await tapWord();
