@@ -44,9 +44,10 @@ test('claiming every word is not believed', () => {
 
 test('for simulated readers, the estimate is mostly within 3 points of true coverage', async () => {
   const books = ['el-gato-con-botas', 'el-dean-y-el-mago', 'lazaro', 'el-clavo', 'a-la-deriva'];
-  const errorsWith = await simulateEstimates({ readers: 60, books, seed: 31_415 });
+  // One reader's errors are correlated across books, so a smaller sample is too noisy.
+  const errorsWith = await simulateEstimates({ readers: 200, books, seed: 31_415 });
   for (const evidence of ['check', 'reading', 'both']) {
     expect(errorsWith(evidence).meanError, evidence).toBeLessThan(1.75);
     expect(errorsWith(evidence).within3, evidence).toBeGreaterThan(85);
   }
-});
+}, 180_000);
