@@ -17,6 +17,7 @@ import { resolveNullSubjects } from './parse/null-subjects';
 import { groupNumbers } from './parse/numbers';
 import { groupPrepositions } from './parse/prepositions';
 import { resolveRelatives } from './parse/relatives';
+import { resolveShortReply } from './parse/replies';
 import { markSpeech } from './parse/speech';
 import { findSubjects } from './parse/subjects';
 import { convertTokens } from './parse/tokens';
@@ -101,13 +102,19 @@ async function runPasses(list: PhraseList, passes: Pass[]): Promise<void> {
   }
 }
 
-async function parseText({ spanish, lexicon }: EngineResources, text: string, context?: Phrase[]) {
-  const list = new PhraseList(convertTokens(lexicon, text, spanish.tag(text)), context);
+async function parseText(
+  { spanish, lexicon }: EngineResources,
+  text: string,
+  context: Phrase[] = [],
+) {
+  const sentence = spanish.tag(text);
+  resolveShortReply(sentence.words, context);
+  const list = new PhraseList(convertTokens(lexicon, text, sentence), context);
   await runPasses(list, PARSE_PASSES);
   return list;
 }
 
-/** Translates modern Spanish. `before` is the preceding text, which only resolves pronouns. */
+/** Translates modern Spanish. `before` is the preceding text, which is not translated. */
 export async function translateSentence(
   resources: EngineResources,
   text: string,

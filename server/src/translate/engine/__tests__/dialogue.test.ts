@@ -38,3 +38,10 @@ test.each([['«No puedo», pensó.', '“I cannot,” he thought.']])(
     expect(await translate(text)).toBe(expected);
   },
 );
+
+test.each([
+  ['¿Qué bebes?', 'Wine.'],
+  ['¿Y Ana?', 'She came.'],
+])('reads the reply "Vino." by the question %s', async (before, expected) => {
+  expect(await translate('Vino.', before)).toBe(expected);
+});
