@@ -148,7 +148,7 @@ export const ROUTE_SECTIONS: Record<string, Record<string, RouteDescription>> = 
       allowsGuests: true,
       request: translateRequestSchema,
       response: wordAnswerSchema.or(sentenceAnswerSchema),
-      errors: ['402 sentence-limit', '503 no-engine'],
+      errors: ['402 sentence-limit', '503 no-engine', '503 not-translated'],
     },
     'GET /conjugations/:lemma': {
       summary: "Returns a verb's conjugation.",
