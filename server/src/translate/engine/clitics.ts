@@ -1,8 +1,8 @@
 import { findAddress, getSpeakerHistory, isInSpeech } from './discourse';
-import { getBaseVerb, isInfinitive, type VerbGroup } from './phrase';
+import { getBaseVerb, isInfinitive, isNoun, type VerbGroup } from './phrase';
 import type { PhraseList } from './phrase-list';
 import { findClauseSubject, getNounMentions, isPerson, type Mention } from './referents';
-import { isPrepositional } from './syntax';
+import { isInalienable, isPrepositional } from './syntax';
 import { CLITIC_REFERENTS, type Referent } from './tables/pronouns';
 import { CLAUSE_VERBS, OFTEN_PERSONAL_OBJECT_VERBS, PERSONAL_OBJECT_VERBS } from './tables/verbs';
 
@@ -25,14 +25,19 @@ function resolveAccusative(
 ): Referent {
   const baseVerb = getBaseVerb(verb);
   const person = gender === 'f' ? 'she' : 'he';
-  if (PERSONAL_OBJECT_VERBS.has(baseVerb) || isInfinitive(list.getNext(verb))) return person;
+  const [next, afterNext] = list.getFollowing(verb);
+  const hasBodyPart = next?.english === 'by' && isNoun(afterNext) && isInalienable(afterNext);
+  if (PERSONAL_OBJECT_VERBS.has(baseVerb) || isInfinitive(next) || hasBodyPart) return person;
   const takesPerson = OFTEN_PERSONAL_OBJECT_VERBS.has(verb.lemma);
   const isNeuter =
     gender === 'm' && !takesPerson && (CLAUSE_VERBS.has(baseVerb) || verb.lemma === 'hacer');
   if (isNeuter || verb.clitics.length > 1) return 'it';
 
   const matches = mentions.filter(
-    (mention) => mention.gender === gender && mention.referent !== 'they',
+    (mention) =>
+      mention.gender === gender &&
+      mention.referent !== 'they' &&
+      !(mention.noun && isInalienable(mention.noun)),
   );
   const isEarlierObject = ({ noun }: Mention) =>
     noun && list.includes(noun) && !isPrepositional(list, noun);

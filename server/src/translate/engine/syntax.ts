@@ -38,6 +38,14 @@ export function findGovernor(list: PhraseList, phrase: Phrase): Phrase | undefin
   return list.getPreceding(phrase).find(({ kind }) => kind !== 'adverb');
 }
 
+/** The last complement of `verb`, or `verb` itself. */
+export function findClauseEnd(list: PhraseList, verb: VerbGroup): Phrase {
+  const complements = takeUntil(list.getFollowing(verb), (phrase) =>
+    hasKind(phrase, 'punctuation', 'conjunction'),
+  );
+  return complements.at(-1) ?? verb;
+}
+
 export function findPreviousVerb(list: PhraseList, phrase: Phrase): VerbGroup | undefined {
   return list.getPreceding(phrase).find(isVerb);
 }

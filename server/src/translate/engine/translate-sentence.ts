@@ -7,9 +7,15 @@ import { splitClauses } from './parse/clauses';
 import { markCommands } from './parse/commands';
 import { convertComparisons } from './parse/comparisons';
 import { markDialogueTags } from './parse/dialogue-tags';
+import { restoreDislocations } from './parse/dislocations';
+import { convertDurations } from './parse/durations';
 import { convertExperiencerVerbs } from './parse/experiencers';
 import { groupHeadlessPhrases } from './parse/headless-phrases';
-import { convertElapsedTimes, convertExistentials } from './parse/impersonals';
+import {
+  convertElapsedTimes,
+  convertExistentials,
+  convertIdentifications,
+} from './parse/impersonals';
 import { groupModifiers } from './parse/modifiers';
 import { groupNames } from './parse/names';
 import { groupNounPhrases } from './parse/noun-phrases';
@@ -26,7 +32,7 @@ import type { Phrase } from './phrase';
 import { PhraseList } from './phrase-list';
 import { placeAdjuncts } from './transfer/adjuncts';
 import { convertArticles } from './transfer/articles';
-import { markProgressives } from './transfer/aspect';
+import { markPerfects, markProgressives } from './transfer/aspect';
 import { translateConjunctions } from './transfer/conjunctions';
 import { convertDialogue } from './transfer/dialogue';
 import { convertGenitives } from './transfer/genitives';
@@ -37,7 +43,7 @@ import { convertNegation } from './transfer/negation';
 import { placeObjects } from './transfer/objects';
 import { resolvePossessives } from './transfer/possessives';
 import { adjustObjectPrepositions, translatePrepositions } from './transfer/prepositions';
-import { invertQuestions, strandPrepositions } from './transfer/questions';
+import { invertQuestions, markProposals, strandPrepositions } from './transfer/questions';
 import { convertReflexives } from './transfer/reflexives';
 import { translateRelatives } from './transfer/relatives';
 import { placeSubjects } from './transfer/subjects';
@@ -60,11 +66,14 @@ const PARSE_PASSES: Pass[] = [
   groupNounPhrases,
   groupHeadlessPhrases,
   convertElapsedTimes,
+  convertDurations,
   splitClauses,
   markDialogueTags,
   markCommands,
   convertExistentials,
+  convertIdentifications,
   convertExperiencerVerbs,
+  restoreDislocations,
   findSubjects,
   resolveNullSubjects,
 ];
@@ -77,6 +86,8 @@ const TRANSFER_PASSES: Pass[] = [
   translateRelatives,
   translateConjunctions,
   convertSubjunctives,
+  markProposals,
+  markPerfects,
   markProgressives,
   convertNaming,
   placeSubjects,

@@ -73,7 +73,7 @@ test('keeps every negation in the starter stories', async () => {
     const isIdiom = expressions.some(({ lemma }) => /\bno\b/.test(lemma));
     if (isIdiom || !tokens.some(({ lemma }) => lemma === 'no')) continue;
     expect(await translate(text)).toMatch(
-      /\b(no|not|cannot|nothing|none|never|only|hardly)\b|n't/i,
+      /\b(no|not|cannot|nothing|none|never|only|hardly|neither|since)\b|n't/i,
     );
   }
 });

@@ -61,7 +61,12 @@ function inflectChain(verb: VerbGroup, firstForm: VerbForm): string[] {
   const leading = auxiliaries.map((auxiliary, index) =>
     inflectAt(auxiliary.english, index).replace(/ able$/, ' able to'),
   );
-  const main = appendObjects(inflectAt(english, auxiliaries.length), objects);
+  const inflected = inflectAt(english, auxiliaries.length);
+  // The "lie" of "mentir" is regular.
+  const main = appendObjects(
+    verb.lemma === 'mentir' ? inflected.replace(/^la(?:y|in)\b/, 'lied') : inflected,
+    objects,
+  );
   return [...leading, main].join(' ').split(' ');
 }
 
@@ -90,7 +95,10 @@ export function renderVerbGroup(verb: VerbGroup): string[] {
     const { operator, rest } = splitOperator(verb);
     if (verb.isInverted) return [...adverbs, ...rest];
     const negated = operator === 'can' ? 'cannot' : `${operator} not`;
-    return [isNegated ? negated : operator, ...adverbs, ...rest];
+    if (!isNegated) return [operator, ...adverbs, ...rest];
+    // "still" precedes a negation: "I still do not know".
+    const leadingCount = adverbs[0] === 'still' ? 1 : 0;
+    return [...adverbs.toSpliced(leadingCount, 0, negated), ...rest];
   }
   const isHortative = form === 'imperative' && verb.person === '1p';
   const negation = form === 'imperative' && !isHortative ? 'do not' : 'not';

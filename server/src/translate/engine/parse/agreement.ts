@@ -1,6 +1,7 @@
 import { sharesFirstAndThird } from '../../../spanish/verbs/tenses';
 import {
   getBaseVerb,
+  hasKind,
   hasLemma,
   isNoun,
   type NounPhrase,
@@ -43,8 +44,9 @@ function headsPlural(list: PhraseList, noun: NounPhrase, phrases: Phrase[]): boo
 /** A noun of time is adverbial, except in "llegó la noche" or "pasaron diez días". */
 function isTemporalSubject(list: PhraseList, verb: VerbGroup, noun: NounPhrase): boolean {
   if (verb.lemma === 'pasar')
-    return !list.getFollowing(noun).some(({ kind }) => kind === 'preposition');
+    return !hasKind(list.getNext(noun), 'preposition', 'verb', 'adjective');
   if (hasLemma(verb, 'ser', 'transcurrir', 'faltar')) return true;
+  if (verb.lemma === 'quedar') return !verb.isPronominal;
   const isPlain =
     hasLemma(noun.determiners[0], 'el') &&
     hasLemma(noun, 'día', 'noche', 'tarde', 'hora', 'tiempo', 'momento', 'invierno', 'verano');

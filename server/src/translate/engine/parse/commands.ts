@@ -7,7 +7,7 @@ import { IMPERSONAL_VERBS, NON_COMMAND_VERBS } from '../tables/verbs';
 function rulesOutCommand(list: PhraseList, phrase: Phrase): boolean {
   const isVocative = hasLemma(list.getNext(phrase), ',');
   const isSubject = isNoun(phrase) && !isPrepositional(list, phrase) && !isVocative;
-  return isSubject || /^(?:quizás?|acaso|tal vez|ojalá|.*mente)$/.test(phrase.lemma);
+  return isSubject || /^(?:quizás?|acaso|tal vez|puede que|ojalá|.*mente)$/.test(phrase.lemma);
 }
 
 /** "mira" is "look" or "he looks". It is a command in words addressed to "tú". */

@@ -4,7 +4,10 @@ import { takeUntil } from '../syntax';
 
 function isComparative(phrase: Phrase): boolean {
   const hasDegree = (phrase.kind === 'adjective' || phrase.kind === 'adverb') && phrase.superlative;
-  return Boolean(hasDegree) || hasLemma(phrase, 'más', 'menos', 'más bien', 'mayor', 'otra cosa');
+  return (
+    Boolean(hasDegree) ||
+    hasLemma(phrase, 'más', 'menos', 'más bien', 'mayor', 'menor', 'otra cosa')
+  );
 }
 
 /** The phrases before `phrase`, nearest first, back to a comma or a subordinating word. */

@@ -2,6 +2,7 @@ import {
   createNounPhrase,
   hasKind,
   hasLemma,
+  isInfinitive,
   isNoun,
   type NounPhrase,
   type VerbGroup,
@@ -17,7 +18,7 @@ import {
 } from '../syntax';
 import { UNCOUNTABLE_NOUNS } from '../tables/nouns';
 import { CLITIC_REFERENTS, PERSONAL_PRONOUNS } from '../tables/pronouns';
-import { EXPERIENCER_VERBS } from '../tables/verbs';
+import { ACCIDENTAL_VERBS, EXPERIENCER_VERBS } from '../tables/verbs';
 
 /** The "a Ana" of "a Ana le gusta". */
 function findExperiencer(list: PhraseList, { clause }: VerbGroup): NounPhrase | undefined {
@@ -52,7 +53,7 @@ function demoteTheme(list: PhraseList, verb: VerbGroup): void {
   );
   if (fronted) list.insertAfter(verb, ...list.getRange(fronted, findNounPhraseEnd(list, fronted)));
   const theme = findComplement(list, verb);
-  const isExtracted = hasKind(subordinator, 'relative', 'noun');
+  const isExtracted = hasKind(subordinator, 'relative', 'noun') && verb.lemma !== 'parecer';
   if (!isExtracted && !hasKind(theme, 'noun', 'verb') && !hasLemma(theme, 'que', 'a')) {
     list.insertAfter(verb, createNounPhrase({ english: verb.person === '3p' ? 'them' : 'it' }));
   }
@@ -63,11 +64,22 @@ function demoteTheme(list: PhraseList, verb: VerbGroup): void {
   if (isGeneric) theme.determiners = theme.determiners.filter(({ lemma }) => lemma !== 'el');
 }
 
+function findExperiencerVerb(verb: VerbGroup): string | undefined {
+  const { lemma, clitics, clause } = verb;
+  if (clitics.length > 1) return ACCIDENTAL_VERBS.get(lemma);
+  if (lemma === 'importar' && verb.isNegated)
+    return clause.after.some(isNoun) ? 'care about' : 'mind';
+  if (lemma === 'parecer' && hasLemma(clause.subordinator, 'qué')) return 'think of';
+  if (lemma === 'parecer' && isInfinitive(clause.after[0]) && !clause.before.some(isNoun))
+    return 'think';
+  return EXPERIENCER_VERBS.get(lemma);
+}
+
 /** Swaps the subject and the indirect object of verbs like "gustar". */
 export function convertExperiencerVerbs(list: PhraseList): void {
   for (const verb of getConjugatedVerbs(list)) {
-    const english = EXPERIENCER_VERBS.get(verb.lemma);
-    const [clitic = 'se'] = verb.clitics;
+    const english = findExperiencerVerb(verb);
+    const clitic = verb.clitics.at(-1) ?? 'se';
     if (!english || /^(?:se|l[oa])/.test(clitic)) continue;
     if (verb.person === '2s') {
       verb.objects.push('you');

@@ -44,7 +44,10 @@ export function findExtractedSubject(list: PhraseList, verb: VerbGroup): NounPhr
     return isSubject && agreesWithVerb(subordinator, verb) ? subordinator : undefined;
   }
   if (subordinator.kind !== 'relative') return undefined;
-  const antecedent = findAntecedents(list, subordinator).find((noun) => agreesWithVerb(noun, verb));
+  const antecedents = findAntecedents(list, subordinator);
+  const antecedent = antecedents.find(
+    (noun) => subordinator.lemma === 'quien' || agreesWithVerb(noun, verb),
+  );
   return antecedent && (isSaturated || !needsObject(list, verb, antecedent))
     ? antecedent
     : undefined;

@@ -13,7 +13,7 @@ import { absorbPremodifiers } from './noun-phrases';
 
 /** English adjectives that need no "one" or "thing" after them. */
 const SELF_SUFFICIENT =
-  /^(?:first|second|third|last|same|following|opposite|contrary|best|worst|enough|.* thing|\p{Lu}.*)$/u;
+  /^(?:first|second|third|last|same|following|opposite|contrary|enough|.* thing|\p{Lu}.*)$/u;
 
 function replaceWithNoun(list: PhraseList, head: Phrase, english: string): NounPhrase {
   const { lemma, gender, isPlural, isInterrogative } = head;
@@ -38,6 +38,9 @@ function resolveNeuterArticle(list: PhraseList, article: Phrase, modifier: Term)
     list.remove(article, next);
   } else if (STRESSED_POSSESSIVES.has(modifier.lemma)) {
     article.english = hasLemma(list.getPrevious(article), 'todo') ? 'that is' : 'what is';
+    replaceWithNoun(list, modifier, english);
+  } else if (modifier.isParticiple && !/^(?:most|more|very|so) /.test(english)) {
+    article.english = /happened|occurred/.test(english) ? 'what had' : 'what was';
     replaceWithNoun(list, modifier, english);
   } else if (modifier.kind === 'adverb') {
     list.remove(article);

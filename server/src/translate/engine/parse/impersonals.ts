@@ -10,7 +10,14 @@ import {
   type VerbGroup,
 } from '../phrase';
 import type { PhraseList } from '../phrase-list';
-import { findAntecedents, findComplement, isPrepositional, isTimeNoun } from '../syntax';
+import {
+  findAntecedents,
+  findComplement,
+  getConjugatedVerbs,
+  isPrepositional,
+  isTimeNoun,
+} from '../syntax';
+import { PERSONAL_PRONOUNS, PRONOUNS } from '../tables/pronouns';
 import { IMPERSONAL_VERBS } from '../tables/verbs';
 
 /** "es verdad", "es fácil hacerlo", "parece que llueve". */
@@ -19,6 +26,7 @@ function isImpersonalCopula(list: PhraseList, verb: VerbGroup): boolean {
   const next = list.getNext(predicate);
   if (isNoun(predicate))
     return !predicate.isAnimate || predicate.type === 'name' || hasLemma(next, 'quien');
+  if (isInfinitive(predicate)) return verb.lemma === 'ser' || verb.clitics.length > 0;
   if (predicate?.kind !== 'adjective')
     return !hasLemma(predicate, 'de') && verb.clitics[0] !== 'lo';
   return isInfinitive(next) || (hasLemma(next, 'que') && !predicate.english.startsWith('so '));
@@ -29,6 +37,8 @@ export function isImpersonal(list: PhraseList, verb: VerbGroup): boolean {
   const baseVerb = getBaseVerb(verb);
   if (IMPERSONAL_VERBS.has(verb.lemma) || baseVerb === 'happen') return true;
   if (baseVerb === 'be' && /^(?:hacer|tratar|valer|ser .*)\b/.test(verb.lemma)) return true;
+  if (verb.lemma === 'hacer' && hasLemma(list.getNext(verb), 'tarde', 'de noche', 'de día'))
+    return true;
   if (verb.lemma === 'estar')
     return hasLemma(list.getNext(verb), 'bien', 'mal', 'claro', 'prohibir', 'prohibido');
   return (
@@ -40,13 +50,13 @@ function convertElapsedTime(list: PhraseList, verb: VerbGroup, duration: Phrase)
   const previous = list.getPrevious(verb);
   const next = list.getNext(duration);
   if (previous?.lemma === 'desde') {
-    Object.assign(previous, { lemma: 'durante', english: 'for' });
+    Object.assign(previous, { lemma: 'desde hace', english: 'for' });
     list.remove(verb);
   } else if (next?.lemma === 'que' && !hasKind(previous, 'verb', 'noun')) {
     verb.auxiliaries = [{ english: 'have', governs: 'participle' }];
     verb.english = 'be';
     verb.referent = 'it';
-    list.replace(next, createTerm('conjunction', 'since'));
+    list.replace(next, createTerm('conjunction', 'since', 'hacer'));
   } else {
     list.insertAfter(
       duration,
@@ -90,5 +100,30 @@ export function convertExistentials(list: PhraseList): void {
       (noun ?? antecedent ?? subordinator)?.isPlural || hasLemma(noun, 'gente') ? 'they' : 'it';
     verb.subject = antecedent?.english ? antecedent : createNounPhrase({ english: 'there' });
     if (verb.subject !== antecedent) list.insertBefore(verb, verb.subject);
+  }
+}
+
+/** "soy yo" is "it is me", "fue ella quien" is "it was she who", and "son las tres" is "it is three". */
+export function convertIdentifications(list: PhraseList): void {
+  for (const verb of getConjugatedVerbs(list)) {
+    const predicate = findComplement(list, verb);
+    const { before, subordinator } = verb.clause;
+    if (
+      verb.lemma !== 'ser' ||
+      !isNoun(predicate) ||
+      before.some(isNoun) ||
+      subordinator?.isInterrogative
+    )
+      continue;
+    const next = list.getNext(predicate);
+    const referent = PERSONAL_PRONOUNS.get(predicate.lemma);
+    if (referent && (hasKind(next, 'punctuation', 'relative') || next?.english === 'the one')) {
+      predicate.lemma = '';
+      predicate.english = PRONOUNS[referent][next?.kind === 'punctuation' ? 'object' : 'subject'];
+      if (isNoun(next)) list.remove(next);
+      verb.referent = 'it';
+    } else if (predicate.lemma === 'hora') {
+      verb.referent = 'it';
+    }
   }
 }

@@ -17,6 +17,7 @@ import {
   getConjugatedVerbs,
   isInQuestion,
   isPastTense,
+  isPrepositional,
 } from '../syntax';
 import { PERSON_REFERENTS, type Referent } from '../tables/pronouns';
 import { COPULAS, HUMAN_VERBS, PERSONAL_ADJECTIVES } from '../tables/verbs';
@@ -39,7 +40,8 @@ function isFirstPerson(list: PhraseList, verb: VerbGroup): boolean {
   if (tense.startsWith('subj') && hasLemma(clause.subordinator, 'que', 'para que')) {
     // The clause has another subject than its main clause: "me pidió que fuera".
     const main = findPreviousVerb(list, verb);
-    return main?.referent === 'you' || (main?.referent !== 'I' && main?.clitics[0] === 'me');
+    const isListenerMain = main?.referent === 'you' || main?.referent === 'formal';
+    return isListenerMain || (main?.referent !== 'I' && main?.clitics[0] === 'me');
   }
   const nearest = getSubjectMentions(getSpeakerHistory(list, verb)).find(
     (mention) => isPerson(mention) || mention.referent === 'I',
@@ -53,7 +55,10 @@ function isFirstPerson(list: PhraseList, verb: VerbGroup): boolean {
   if (nearest) return nearest.referent === 'I';
   if (isInQuestion(list, verb)) return false;
   const isSpoken = isInSpeech(list, verb) || findAddress(list, verb) === 'tú' || tense !== 'impf';
-  return list.getAll().some(refersToSpeaker) || (isSpoken && !clause.subordinator);
+  return (
+    list.getAll().some(refersToSpeaker) ||
+    (isSpoken && (!clause.subordinator || hasLemma(clause.subordinator, 'si')))
+  );
 }
 
 /** Earlier subjects first, then other nouns. */
@@ -100,7 +105,10 @@ function resolveThirdPerson(list: PhraseList, verb: VerbGroup): Mention {
   if (isImpersonal(list, verb)) return createMention('it');
   if (isListener(list, verb)) return createMention('formal');
   const attribute = findAttribute(list, verb);
-  const gender = attribute?.gender;
+  const hasHusband = verb.clause.after.some(
+    (phrase) => isNoun(phrase) && phrase.english === 'husband' && hasDeterminer(phrase, 'su'),
+  );
+  const gender = attribute?.gender ?? (hasHusband ? 'f' : null);
   const allowsThing = !needsPerson(list, verb);
   // A speaker is not the subject of a third-person verb in the speech.
   const others = isInSpeech(list, verb)
@@ -112,7 +120,10 @@ function resolveThirdPerson(list: PhraseList, verb: VerbGroup): Mention {
   ];
   const match = candidates.find((mention) => {
     if (gender && mention.gender && mention.gender !== gender) return false;
-    const isInSentence = mention.noun !== undefined && list.includes(mention.noun);
+    const isInSentence =
+      mention.noun !== undefined &&
+      list.includes(mention.noun) &&
+      !isPrepositional(list, mention.noun);
     return isPerson(mention) || (allowsThing && (isInSentence || COPULAS.has(verb.english)));
   });
   const isPassive = attribute?.kind === 'adjective' && attribute.isParticiple;

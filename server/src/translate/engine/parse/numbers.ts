@@ -70,7 +70,8 @@ function convertClockTime(list: PhraseList, hour: Phrase): void {
   const [article, preposition] = list.getPreceding(hour);
   const [next, afterNext] = list.getFollowing(hour);
   const hasArticle = hasLemma(article, 'el') && article?.gender === 'f';
-  const isGoverned = hasKind(preposition, 'preposition') || hasLemma(preposition, 'ser', 'dar');
+  const isGoverned =
+    hasKind(preposition, 'preposition') || hasLemma(preposition, 'ser', 'dar', 'casi', 'ya');
   if (!hasArticle || !isGoverned || !HOUR.test(hour.english)) return;
   if (isNoun(next) || next?.kind === 'adjective') return;
   const fraction = hasLemma(next, 'y') ? HOUR_FRACTIONS.get(afterNext?.lemma ?? '') : undefined;

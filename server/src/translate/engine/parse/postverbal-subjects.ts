@@ -1,4 +1,5 @@
 import {
+  getBaseVerb,
   hasKind,
   hasLemma,
   isBareNoun,
@@ -21,6 +22,7 @@ import { isAccusative, PERSONAL_PRONOUNS } from '../tables/pronouns';
 import {
   CONSUMPTION_VERBS,
   COPULAS,
+  ERGATIVE_VERBS,
   HUMAN_VERBS,
   TRANSITIVE_PRONOMINAL_VERBS,
 } from '../tables/verbs';
@@ -50,8 +52,14 @@ function hasExtractedObject(list: PhraseList, verb: VerbGroup): boolean {
 function takesObjectWithSe(verb: VerbGroup, noun: NounPhrase): boolean {
   if (verb.clitics.length > 1 || noun.lemma === 'sol') return false;
   const isTransitive = verb.isPronominal && TRANSITIVE_PRONOMINAL_VERBS.has(verb.lemma);
+  const { coordinate } = verb.clause;
+  const continuesPerson =
+    coordinate?.person === verb.person && coordinate.subject?.isAnimate === true;
+  const isSpontaneous =
+    ERGATIVE_VERBS.has(getBaseVerb(verb)) || hasLemma(verb, 'oír', 'ver', 'hacer', 'apagar');
+  if (verb.english.includes('oneself') || (continuesPerson && !isSpontaneous)) return true;
   const isPredicate = COPULAS.has(verb.english) && isBareNoun(noun);
-  return isTransitive || isPredicate || CONSUMPTION_VERBS.has(verb.lemma) || isInalienable(noun);
+  return isTransitive || isPredicate || CONSUMPTION_VERBS.has(verb.lemma);
 }
 
 function isSubject(list: PhraseList, verb: VerbGroup, noun: NounPhrase): boolean {
@@ -60,6 +68,7 @@ function isSubject(list: PhraseList, verb: VerbGroup, noun: NounPhrase): boolean
   if (verb.form === 'imperative' || hasLemma(noun, 'mucho', 'poco', 'tanto')) return false;
   if (hasLemma(verb, 'ser', 'parecer')) return isCopularSubject(list, verb, noun);
   if (verb.clitics.some(isAccusative)) return noun.lemma !== 'todo';
+  if (verb.clitics.join() === 'se' && isInalienable(noun)) return false;
   if (isTimeNoun(noun) || (verb.lemma === 'pasar' && hasLemma(list.getNext(verb), 'por')))
     return true;
   if (noun.type === 'number' && isDefinite(noun) && HUMAN_VERBS.has(verb.english)) return true;

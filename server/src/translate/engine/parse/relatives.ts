@@ -96,6 +96,17 @@ function isHeadless(list: PhraseList, relative: Phrase): boolean {
   );
 }
 
+/** "quien canta" is "he who sings", and "no hay quien" is "there is no one who". */
+function createRelativeHead({ isPlural }: Phrase, previous: Phrase | undefined): Phrase {
+  const fields = { isPlural, isAnimate: true };
+  if (isVerb(previous) && previous.isNegated && hasLemma(previous, 'haber', 'tener')) {
+    return createNounPhrase(fields, { lemma: 'nadie', english: 'no one' });
+  }
+  const singular =
+    hasKind(previous, 'verb', 'preposition') || hasLemma(previous, 'como') ? 'one' : 'he';
+  return createNounPhrase(fields, { english: isPlural ? 'those' : singular });
+}
+
 /** Tells relative "que" from the conjunction, and gives "el que", "lo que" and "quien" a head. */
 export function resolveRelatives(list: PhraseList): void {
   for (const word of list.getByLemma('que', 'cual', 'quien')) {
@@ -108,11 +119,7 @@ export function resolveRelatives(list: PhraseList): void {
     } else if (word.lemma === 'que') {
       word.kind = classifyQue(list, word);
     } else if (word.lemma === 'quien' && isHeadless(list, word)) {
-      const { isPlural } = word;
-      const singular =
-        hasKind(previous, 'verb', 'preposition') || hasLemma(previous, 'como') ? 'one' : 'he';
-      const english = isPlural ? 'those' : singular;
-      list.insertBefore(word, createNounPhrase({ english, isPlural, isAnimate: true }));
+      list.insertBefore(word, createRelativeHead(word, previous));
     }
   }
 }

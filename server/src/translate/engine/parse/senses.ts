@@ -1,11 +1,11 @@
-import { fittingSense } from '../../../spanish/context/cues';
+import { cueStrength, fittingSense } from '../../../spanish/context/cues';
 import type { Word } from '../../../spanish/context/word';
 import { hasCue, isContentWord, type EntrySense } from '../../../spanish/dictionary/entry';
 import { findExpressions, type FoundExpression } from '../../../spanish/expressions/matcher';
 import type { TaggedSentence } from '../../../spanish/types';
 import type { TransferLexicon } from '../lexicon';
 
-/** A transfer sense wins, except that an uncued one yields to a content word's cued sense. */
+/** A transfer sense wins, unless a content word's dictionary sense has stronger cues. */
 export function selectSense(
   lexicon: TransferLexicon,
   words: Word[],
@@ -23,8 +23,12 @@ export function selectSense(
   const transferEntry = lexicon.findEntry(chosen);
   const transferSense =
     transferEntry && fittingSense({ ...site, reading: { ...chosen, entry: transferEntry } });
-  const yieldsToCue = isContentWord(chosen) && transferSense?.cues.length === 0;
-  return yieldsToCue && sense?.cues.length ? sense : (transferSense ?? sense ?? defaultSense);
+  const keepsDictionarySense =
+    isContentWord(chosen) &&
+    sense &&
+    transferSense &&
+    cueStrength(sense, site) > cueStrength(transferSense, site);
+  return keepsDictionarySense ? sense : (transferSense ?? sense ?? defaultSense);
 }
 
 /** The expressions of both lexicons. Of two that overlap, the longer or else the transfer one stays. */

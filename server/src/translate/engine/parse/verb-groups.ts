@@ -92,7 +92,10 @@ function absorbMainVerb(list: PhraseList, verb: VerbGroup): boolean {
   const pattern = [verb.lemma, link?.lemma, main.tense].filter(Boolean).join(' ');
   const tense = verb.auxiliaries.length > 0 ? 'inf' : verb.tense;
   const periphrasis = PERIPHRASES.find(
-    (row) => row.pattern === pattern && (row.tenses?.includes(tense) ?? true),
+    (row) =>
+      row.pattern === pattern &&
+      (row.tenses?.includes(tense) ?? true) &&
+      (row.persons?.includes(verb.person ?? '3s') ?? true),
   );
   if (!periphrasis) return false;
 

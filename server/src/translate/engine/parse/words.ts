@@ -124,6 +124,7 @@ export function convertWord(word: Word, reading: Inflection, sense?: EntrySense)
       return Object.assign(createPhrase('literal'), fields);
     case 'adjective':
     case 'adverb':
+      if (fields.english === 'except') return Object.assign(createPhrase('preposition'), fields);
       return Object.assign(createPhrase(pos), fields, {
         english: reading.suffix === 'sup' ? `very ${fields.english}` : fields.english,
         isParticiple: pos === 'adjective' && PARTICIPLE_ENDING.test(lemma),

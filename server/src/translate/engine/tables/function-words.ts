@@ -10,6 +10,7 @@ export const INTERROGATIVES = new Set([
   'por qué',
   'para qué',
   'cuánto tiempo',
+  'desde cuándo',
   'hasta dónde',
   'qué es lo que',
   'qué diablos',
@@ -23,6 +24,7 @@ export const MEDIAL_ADVERBS = new Set([
     only probably rarely really scarcely seldom simply still surely usually yet`),
   'no longer',
   'not even',
+  'not only',
   'not yet',
   'hardly ever',
 ]);
@@ -67,6 +69,7 @@ export const NEGATIVE_CONCORD = new Map(
     'nadie más': 'anyone else',
     ninguno: 'any',
     nunca: 'ever',
+    'nunca más': 'ever again',
     tampoco: 'either',
     todavía: 'yet',
     aún: 'yet',

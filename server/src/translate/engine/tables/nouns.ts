@@ -5,23 +5,23 @@ import { wordSet } from '../../../spanish/text/word-set';
 export const ANIMATE_NOUNS = wordSet(`
   abbot accused actor actress adult angel apothecary archbishop assistant athlete aunt author baby
   bachelor baker bandit banker barber baron beggar bishop blonde boss boy boyfriend bricklayer
-  bride bridegroom brother brother-in-law canon captain captive cat chaplain chief child christian
-  citizen clerk coachman colleague colonel companion compatriot cook corporal count countess
-  cousin creature criminal customer dad damsel darling daughter dean devil director doctor dog
-  donkey driver duchess duenna duke emperor empress enemy fairy fan farmer father father-in-law
-  fellow fool fox friar friend general gentleman giant girl girlfriend gnome goatherd god goddess
-  godfather godmother governor granddaughter grandfather grandmother grandson guard guest guide
-  gypsy hero heroine host hostess housekeeper hunter husband infant inhabitant innkeeper judge kid
-  king kinsman knight lad lady landlady landlord lawyer leader licentiate lieutenant lion lord
-  lover madam magician magistrate maid maiden majesty marchioness marquis master mayor member
-  merchant milkmaid miller minister mistress mom monk moor mother mother-in-law muleteer musician
-  neighbor nephew niece notary nun nurse officer ogre orphan owner painter parent partner patient
-  peasant person player poet police pope preacher president priest prince princess prisoner pupil
-  queen rascal relative researcher rider robber rooster sailor saint scientist secretary sergeant
-  servant sexton shepherd shepherdess sir sister slave soldier son spokesperson squire steward
-  stranger student sultan teacher teenager thief tourist traveler twin uncle vicar viceroy victim
-  villain visitor waiter warrior widow wife witch witness wizard wolf worker worship wretch
-  youngster`);
+  bride bridegroom brother brother-in-law canon captain captive cat chap chaplain chief child
+  christian citizen classmate clerk coachman colleague colonel companion compatriot cook corporal
+  count countess cousin creature criminal customer dad damsel darling daughter dean detective
+  devil director doctor dog donkey driver duchess duenna duke emperor empress enemy fairy fan
+  farmer father father-in-law fellow fool fox friar friend general gentleman giant girl girlfriend
+  gnome goatherd god goddess godfather godmother governor granddaughter grandfather grandmother
+  grandson guard guest guide guy gypsy hero heroine host hostess housekeeper hunter husband infant
+  inhabitant innkeeper inspector judge kid king kinsman knight lad lady landlady landlord lawyer
+  leader licentiate lieutenant lion lord lover madam magician magistrate maid maiden majesty
+  marchioness marquis master mayor member merchant milkmaid miller minister mistress mom monk moor
+  mother mother-in-law muleteer musician neighbor nephew niece notary nun nurse officer ogre
+  orphan owner painter parent partner patient peasant person player poet police pope preacher
+  president priest prince princess prisoner pupil queen rascal relative researcher rider robber
+  rooster sailor saint scientist secretary sergeant servant sexton shepherd shepherdess sir sister
+  slave soldier son spokesperson squire steward stranger student sultan teacher teenager thief
+  tourist traveler twin uncle vicar viceroy victim villain visitor waiter warrior widow wife witch
+  witness wizard wolf worker worship wretch youngster`);
 
 /** English nouns that take no article in a general sense. */
 export const UNCOUNTABLE_NOUNS = new Set([
@@ -50,16 +50,20 @@ export const UNCOUNTABLE_NOUNS = new Set([
 export const CONCRETE_NOUNS = wordSet(`
   air beer blood bread business calm cheese coal coffee cold corn cotton damage dirt dust
   equipment evidence fever fire fish flour foliage food fruit furniture gold grass hair heat ice
-  imagination information land light meat milk money mud music news oil pain rain rest sand silk
-  silver smoke snow spirit summer taste thread time truth water wheat wine winter wood wool work`);
+  imagination information land light meat milk money mud music news oil pain rain rest salt sand
+  silk silver smoke snow spirit sugar summer taste thread time truth water wheat wine winter wood
+  wool work`);
 
 /** English nouns that take a possessive where Spanish has the article. */
 export const INALIENABLE_NOUNS = wordSet(`
-  arm arms back balance beard belly boots brain breast breath brow cap cheek cheeks chest chin
-  cloak clothes coat ear ears elbow elbows eye eyebrows eyelids eyes face feet finger fingers fist
-  fists foot forehead gaze gloves hair hand handkerchief hands hat head heart jacket knee knees
-  leg legs lip lips memory mind mouth mustache nails neck nose paws pocket pockets shirt shoes
-  shoulder shoulders skin soul stomach sword tail teeth throat tongue voice waist wings`);
+  ankle apron arm arms back balance beard belly belt blouse bones boots brain breast breasts
+  breath brow brows cap cheek cheeks chest chin cloak clothes coat collar ear ears elbow elbows
+  eye eyebrow eyebrows eyelids eyes face feet finger fingers fist fists foot forehead gaze glasses
+  gloves hair hand handkerchief hands hat head heart heels helmet hips jacket knee knees lap leg
+  legs lip lips memory mind mouth mustache nails nape neck nose palm pants paws pocket pockets
+  scarf shirt shoes shoulder shoulders skin skirt sleeve sleeves slippers socks soul stomach sweat
+  sword tail tears teeth temples throat thumb tie tongue trousers voice waist wallet wings wrist
+  wrists`);
 
 /** English nouns that precede the noun they qualify: "traje de seda" is "silk suit". */
 export const ATTRIBUTIVE_NOUNS = wordSet(`

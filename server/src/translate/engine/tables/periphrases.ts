@@ -1,4 +1,4 @@
-import type { Tense } from '../../../spanish/verbs/tenses';
+import type { Person, Tense } from '../../../spanish/verbs/tenses';
 import type { VerbForm } from '../phrase';
 import type { Referent } from './pronouns';
 
@@ -7,6 +7,7 @@ export type Periphrasis = {
   pattern: string;
   /** Restricts the row to these tenses of the first verb. The first matching row applies. */
   tenses?: Tense[];
+  persons?: Person[];
   /** The English auxiliary. Without one, the second verb takes the tense of the first. */
   english?: string;
   /** The form of the second verb in English. The default is the bare infinitive. */
@@ -49,6 +50,14 @@ export const PERIPHRASES: Periphrasis[] = [
     tense: 'pres',
   },
   { pattern: 'deber de inf', english: 'must' },
+  {
+    pattern: 'deber inf',
+    tenses: ['pret'],
+    persons: ['1s', '2s', '1p'],
+    english: 'should have',
+    governs: 'participle',
+    tense: 'pres',
+  },
   {
     pattern: 'deber inf',
     tenses: ['pret'],

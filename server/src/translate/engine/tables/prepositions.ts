@@ -84,8 +84,23 @@ const GOVERNMENT = new Map(
   ),
 );
 
+/** The same for English phrases, keyed by the phrase and the Spanish preposition. */
+const PHRASE_GOVERNMENT = new Map(
+  Object.entries({
+    'fall in love de': 'with',
+    'find out de': 'about',
+    'in love de': 'with',
+    'look away de': 'from',
+    'look up de': 'from',
+    'take a look a': 'at',
+    'take advantage de': 'of',
+  }),
+);
+
 /** The English that `governor` selects for a Spanish preposition. Empty when it takes an object. */
 export function findGovernedPreposition(governor: Phrase, spanish: string): string | undefined {
+  const selected = PHRASE_GOVERNMENT.get(`${governor.english} ${spanish}`);
+  if (selected) return selected;
   const phrase = governor.english.replace(TRAILING_PREPOSITION, '').replace(/ up$/, '');
   // The last word of "make use" is a noun, which must not match the verb "use".
   if (governor.kind === 'verb' && /^(?:make|take|have|give) /.test(phrase)) return undefined;
@@ -111,6 +126,6 @@ export const OBJECT_PREPOSITIONS = new Map(
 export const INFINITIVE_GOVERNORS = wordSet(`
   ability able afraid agree anxious attempt bother capacity chance choose consent courage decision
   delighted desire difficult duty eager easy effort efforts enough excited first forget free
-  freedom glad happy hard hesitate hurry impossible last long mission need obligation opportunity
-  opt order orders permission plan plans pleased power promise proud remember right slow strive
-  struggle sure temptation time unable urge want way ways will wish`);
+  freedom glad happy hard hesitate hurry impossible last long mission need nothing obligation
+  opportunity opt order orders permission plan plans pleased power promise proud remember right
+  slow something strive struggle sure temptation time unable urge want way ways will wish`);

@@ -50,10 +50,10 @@ export const CLAUSE_VERBS = new Set([
 export const HUMAN_VERBS = new Set([
   ...SPEECH_VERBS,
   ...wordSet(`
-    believe buy choose dare decide desire do doubt dream drink eat expect fear feel find forget hate hear
-    hope imagine intend kiss know laugh learn like listen look love marry need own pay pray prefer promise
-    read realize remember see seek sell sit sleep smile speak study swear talk try understand wait walk
-    want wear wish write`),
+  believe buy choose dance dare decide desire do doubt dream drink eat expect fear feel find
+  forget hate hear hope imagine intend kiss know laugh learn like listen look love marry need nod
+  own pay pray prefer promise read realize remember see seek sell shrug sigh sing sit sleep smile
+  smoke speak study swear talk try understand wait walk want wear wish write`),
 ]);
 
 /** Verbs whose "lo" or "la" is more often a person than a thing. */
@@ -91,10 +91,20 @@ export const PROGRESSIVE_VERBS = wordSet(
   'approach die drown happen joke listen-to look-for rain sleep snow tremble wait wait-for',
 );
 
-/** Spanish verbs that often precede their subject, whatever their English. */
-export const PRESENTATIVE_VERBS = wordSet(
-  'arder bastar comenzar empezar entrar estar faltar llegar nacer quedar salir sobrar transcurrir',
+/** Verbs that describe an action in progress after "mientras" or a question word. */
+export const ACTIVITY_VERBS = wordSet(
+  'cry do eat go laugh look read run sing speak talk walk work write',
 );
+
+/** Spanish verbs whose present tense, in a question, makes a request or a proposal. */
+export const REQUEST_VERBS = wordSet(`
+  abrir acompañar ayudar bailar cenar cerrar comer dar decir dejar empezar entrar hacer ir llevar
+  pasar perdonar poner prestar salir seguir traer`);
+
+/** Spanish verbs that often precede their subject, whatever their English. */
+export const PRESENTATIVE_VERBS = wordSet(`
+  arder bastar comenzar empezar entrar estar fallar faltar llegar nacer quedar salir sobrar sonar
+  transcurrir`);
 
 /** Spanish verbs whose third person is not also a command, or seldom is. */
 export const NON_COMMAND_VERBS = wordSet(
@@ -132,12 +142,19 @@ export const EXPERIENCER_VERBS = new Map(
   }),
 );
 
+/** The same with "se", for what happens by accident: "se me cayó" is "I dropped it". */
+export const ACCIDENTAL_VERBS = new Map(
+  Object.entries({ acabar: 'run out of', caer: 'drop', olvidar: 'forget', perder: 'lose' }),
+);
+
 /** Spanish verbs whose missing subject is "it". */
 export const IMPERSONAL_VERBS = new Set([
   ...wordSet(`
     acontecer amanecer anochecer bastar convenir costar depender doler durar funcionar granizar importar
     interesar llover lloviznar nevar ocurrir oscurecer significar suceder tronar`),
   'dar igual',
+  'dar pena',
+  'dar vergüenza',
   'hacer falta',
   'valer la pena',
 ]);

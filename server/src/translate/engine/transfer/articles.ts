@@ -69,6 +69,9 @@ function dropGenericArticle(list: PhraseList, noun: NounPhrase): void {
     hasLemma(next, 'de', 'con', 'en') ||
     hasKind(next, 'relative', 'adjective') ||
     (isVerb(next) && next.form === 'infinitive');
+  // "unos zapatos negros" is "black shoes".
+  if (getDeterminerPattern(noun) === 'un' && noun.isPlural && noun.modifiers.length > 0)
+    noun.determiners = [];
   if (getDeterminerPattern(noun) !== 'el' || noun.lemma === 'pueblo' || noun.modifiers.length > 0)
     return;
   const isAbstract = !isCountable(noun) && isUncountable(noun) && !CONCRETE_NOUNS.has(noun.english);

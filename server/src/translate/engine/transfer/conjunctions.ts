@@ -1,4 +1,4 @@
-import { hasKind, hasLemma, isBareNoun } from '../phrase';
+import { hasKind, hasLemma, isBareNoun, isInfinitive } from '../phrase';
 import type { PhraseList } from '../phrase-list';
 
 /** Translates the conjunctions whose English depends on their position in the sentence. */
@@ -18,11 +18,14 @@ export function translateConjunctions(list: PhraseList): void {
       !previous?.english.startsWith('as ')
     ) {
       conjunction.english = next?.isPlural ? 'like' : 'as';
+    } else if (conjunction.lemma === 'si' && isInfinitive(next)) {
+      conjunction.english = 'whether';
     } else if (conjunction.lemma === 'que') {
       // English has no "that" in "dijo que no" or "preguntó que dónde".
       const quotesAnswer =
         hasLemma(next, 'sí', 'no') && hasKind(list.getNext(next), 'punctuation', 'preposition');
-      conjunction.english = quotesAnswer || next?.isInterrogative ? '' : 'that';
+      const givesReason = hasLemma(previous, ',') && conjunction.english === 'because';
+      if (!givesReason) conjunction.english = quotesAnswer || next?.isInterrogative ? '' : 'that';
     }
   }
 }

@@ -22,6 +22,16 @@ function expandTemporalInfinitive(list: PhraseList, verb: VerbGroup): void {
   verb.referent = getReferent(subject);
 }
 
+/** "de haberlo sabido" is "if I had known". */
+function expandConditionalInfinitive(list: PhraseList, verb: VerbGroup, preposition: Phrase): void {
+  const main = list.getFollowing(verb).filter(isVerb).find(isConjugated);
+  const startsClause = list.getPrevious(preposition)?.kind === 'punctuation';
+  if (!startsClause || (main?.tense !== 'cond' && main?.tense !== 'subjra')) return;
+  Object.assign(preposition, { kind: 'conjunction', english: 'if' });
+  conjugateLike(verb, main);
+  verb.tense = 'pret';
+}
+
 /** Makes a finite clause of an infinitive that English cannot keep: "creyó ver" is "he thought he saw". */
 export function expandInfinitives(list: PhraseList): void {
   for (const verb of list.getVerbs().filter(isInfinitive)) {
@@ -36,7 +46,10 @@ export function expandInfinitives(list: PhraseList): void {
       'declarar',
       'manifestar',
     );
-    if (isReported && isVerb(previous) && previous.form === 'finite') conjugateLike(verb, previous);
+    const isImpression = previous?.lemma === 'parecer' && previous.english === 'think';
+    if ((isReported || isImpression) && isVerb(previous) && previous.form === 'finite')
+      conjugateLike(verb, previous);
+    else if (previous?.lemma === 'de') expandConditionalInfinitive(list, verb, previous);
     else expandTemporalInfinitive(list, verb);
   }
 }

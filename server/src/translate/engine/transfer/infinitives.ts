@@ -27,7 +27,9 @@ function convertAfterPreposition(list: PhraseList, preposition: Phrase): VerbFor
   const takesInfinitive = conjunct
     ? /^(?:bare|infinitive)$/.test(getMainVerbForm(conjunct))
     : INFINITIVE_GOVERNORS.has(governor?.english.replace(/.* /, '') ?? '');
-  const isSelected = hasLemma(preposition, 'de', 'en', 'por') && takesInfinitive;
+  const isDelayed =
+    preposition.lemma === 'en' && hasLemma(findPreviousVerb(list, preposition), 'tardar');
+  const isSelected = isDelayed || (hasLemma(preposition, 'de', 'en', 'por') && takesInfinitive);
   if (hasLemma(preposition, 'a', 'para') || isSelected) {
     list.remove(preposition);
     return 'infinitive';
@@ -70,15 +72,23 @@ function frontAgent(list: PhraseList, verb: VerbGroup): void {
   if (!isVerb(governor) || governor.objects.length > 0) return;
   if (!hasLemma(governor, 'hacer', 'dejar', 'ver', 'oír', 'sentir', 'mandar', 'permitir')) return;
   const [next, afterNext] = list.getFollowing(verb);
-  const agent = hasLemma(next, 'a') && isNoun(afterNext) && afterNext.isAnimate ? afterNext : next;
-  if (!next || !isNoun(agent)) return;
-  if (!INTRANSITIVE_VERBS.has(getBaseVerb(verb)) && !PRESENTATIVE_VERBS.has(verb.lemma)) {
+  const isMarked =
+    hasLemma(next, 'a') && isNoun(afterNext) && (afterNext.isAnimate || hasLemma(governor, 'oír'));
+  const agent = isMarked ? afterNext : next;
+  if (!isNoun(agent)) return;
+  const isPerceived = isMarked && hasLemma(governor, 'ver', 'oír');
+  if (
+    !isPerceived &&
+    !INTRANSITIVE_VERBS.has(getBaseVerb(verb)) &&
+    !PRESENTATIVE_VERBS.has(verb.lemma)
+  ) {
     // After a transitive verb the noun is its object: "mandó parar el coche".
     if (!hasLemma(governor, 'hacer', 'mandar')) return;
     governor.english = 'have';
     verb.form = 'participle';
   }
-  list.insertBefore(verb, ...list.getRange(next, findNounPhraseEnd(list, agent)));
+  if (isMarked) list.remove(next);
+  list.insertBefore(verb, ...list.getRange(agent, findNounPhraseEnd(list, agent)));
 }
 
 /** Chooses "to go", "go" or "going" for each Spanish infinitive. */

@@ -1,7 +1,6 @@
 import {
   createTerm,
   hasDeterminer,
-  hasKind,
   hasLemma,
   isBareNoun,
   isConjugated,
@@ -11,7 +10,7 @@ import {
   type VerbGroup,
 } from '../phrase';
 import type { PhraseList } from '../phrase-list';
-import { takeUntil } from '../syntax';
+import { findClauseEnd, takeUntil } from '../syntax';
 import { NEGATIVE_CONCORD } from '../tables/function-words';
 
 /** The phrases that a negation reaches: those up to the next clause. */
@@ -59,13 +58,16 @@ function convertRestriction(list: PhraseList, verb: VerbGroup): boolean {
 function relocateNegation(list: PhraseList, verb: VerbGroup): void {
   const scope = getScope(list, verb);
   const [object] = scope;
-  const never = scope.find(({ lemma }) => lemma === 'nunca');
-  replaceAdverb(verb, 'still', 'yet');
+  const isRepeated = scope.some(({ english }) => english === 'again');
+  const never = scope.find(
+    ({ lemma }) => lemma === 'nunca' || (isRepeated && lemma === 'nunca más'),
+  );
   if (never) {
     list.remove(never);
     verb.adverbs.unshift('never');
   }
   if (
+    (hasLemma(object, 'ni') && scope.filter(({ lemma }) => lemma === 'ni').length > 1) ||
     convertRestriction(list, verb) ||
     replaceAdverb(verb, 'almost', 'hardly') ||
     verb.adverbs.includes('never') ||
@@ -80,9 +82,23 @@ function relocateNegation(list: PhraseList, verb: VerbGroup): void {
   }
 }
 
+function hasNegativeSubject({ subject, clause }: VerbGroup): boolean {
+  if (!subject || clause.subordinator?.kind === 'relative') return false;
+  return /^(?:nadie|nada|ningun[oa])\b/.test(subject.lemma) || hasDeterminer(subject, 'ninguno');
+}
+
+/** "no vino nadie" is "no one came". */
+function removeVerbNegation(verb: VerbGroup): void {
+  verb.isNegated = false;
+  replaceAdverb(verb, 'never', 'ever');
+  replaceAdverb(verb, 'no longer', 'now');
+}
+
 function isNegative(verb: VerbGroup): boolean {
-  const hasNegativeAdverb = verb.adverbs.some((adverb) => /^(?:never|not? |hardly)/.test(adverb));
-  return verb.isNegated || hasNegativeAdverb || hasLemma(verb.subject, 'nadie', 'nada', 'ninguno');
+  const hasNegativeAdverb = verb.adverbs.some((adverb) =>
+    /^(?:never|no longer|hardly)/.test(adverb),
+  );
+  return verb.isNegated || hasNegativeAdverb || hasNegativeSubject(verb);
 }
 
 /** "ni" before a verb is "nor", a pair is "neither … nor", and one alone is "not even". */
@@ -105,20 +121,19 @@ function translateNi(list: PhraseList, conjunction: Phrase): void {
 function convertTampoco(list: PhraseList, adverb: Phrase): void {
   const verb = list.getFollowing(adverb).slice(0, 2).find(isVerb);
   if (!verb || isVerb(list.getPrevious(adverb))) return;
-  const complements = takeUntil(list.getFollowing(verb), (phrase) =>
-    hasKind(phrase, 'punctuation', 'conjunction'),
-  );
   verb.isNegated = true;
   adverb.english = 'either';
-  list.insertAfter(complements.at(-1) ?? verb, adverb);
+  list.insertAfter(findClauseEnd(list, verb), adverb);
 }
 
 /** Leaves each clause with one negation, as English has. */
 export function convertNegation(list: PhraseList): void {
   for (const adverb of list.getByLemma('tampoco')) convertTampoco(list, adverb);
   for (const verb of list.getVerbs()) {
+    if (replaceAdverb(verb, 'not even', 'even') || replaceAdverb(verb, 'not yet', 'yet'))
+      verb.isNegated = true;
+    if (hasNegativeSubject(verb)) removeVerbNegation(verb);
     if (verb.isNegated) relocateNegation(list, verb);
-    if (hasLemma(verb.subject, 'nadie', 'nada')) replaceAdverb(verb, 'never', 'ever');
     if (isNegative(verb)) removeConcord(list, verb);
   }
   for (const negator of list.getByLemma('sin', 'sin que')) removeConcord(list, negator);

@@ -109,11 +109,19 @@ function placeIndirectObject(list: PhraseList, verb: VerbGroup, pronoun: string)
   }
 }
 
-/** English leaves out the pronoun of "lo es", "no lo sé", "lo sabe todo" and "los hay". */
+/** English leaves out the pronoun of "lo es", "no lo sé", "te lo dije", "lo sabe todo" and "los hay". */
 function isUntranslated(list: PhraseList, verb: VerbGroup, clitic: string): boolean {
   if (clitic !== 'lo') return verb.lemma === 'haber';
   const isCopular = getBaseVerb(verb) === 'be' && !TRAILING_PREPOSITION.test(verb.english);
-  return isCopular || hasLemma(verb, 'saber', 'preguntar') || hasLemma(list.getNext(verb), 'todo');
+  const isReported =
+    verb.clitics.length > 1 &&
+    hasLemma(verb, 'decir', 'contar', 'prometer', 'asegurar', 'jurar', 'advertir');
+  return (
+    isCopular ||
+    isReported ||
+    hasLemma(verb, 'saber', 'preguntar') ||
+    hasLemma(list.getNext(verb), 'todo')
+  );
 }
 
 function convertClitics(list: PhraseList, verb: VerbGroup): void {

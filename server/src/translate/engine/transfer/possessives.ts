@@ -75,12 +75,28 @@ function takeInalienableOwner(list: PhraseList, verb: VerbGroup, noun: NounPhras
     const movesIt = hasLemma(verb, 'bajar', 'levantar', 'alzar', 'mover', 'abrir', 'cerrar');
     return isAnimate || movesIt ? subject.referent : undefined;
   }
+  const object = list.getNext(verb);
+  const isRecipient = verb.lemma === 'dar' && object !== noun;
   const hasOtherObject =
-    isNoun(list.getNext(verb)) ||
+    (isNoun(object) && !isRecipient) ||
     INTRANSITIVE_VERBS.has(getBaseVerb(verb)) ||
     verb.subject === noun;
   if (hasOtherObject) verb.clitics = verb.clitics.filter((clitic) => clitic !== dative);
   return resolveClitic(list, verb, dative);
+}
+
+/** "la tomó de la mano" is "took her by the hand", and "lo miró a los ojos" is "in the eyes". */
+function convertContact(list: PhraseList, verb: VerbGroup, noun: NounPhrase): boolean {
+  const [preposition, governor] = list.getPreceding(noun);
+  if (!preposition || governor !== verb || !hasLemma(preposition, 'de', 'por', 'a')) return false;
+  if (
+    verb.clitics.length !== 1 ||
+    !hasLemma(verb, 'tomar', 'coger', 'agarrar', 'asir', 'sujetar', 'llevar', 'mirar')
+  )
+    return false;
+  if (verb.isPronominal) return false;
+  Object.assign(preposition, { lemma: '', english: preposition.lemma === 'a' ? 'in' : 'by' });
+  return true;
 }
 
 function resolveInalienable(list: PhraseList, noun: NounPhrase): void {
@@ -89,7 +105,9 @@ function resolveInalienable(list: PhraseList, noun: NounPhrase): void {
   if (hasLemma(next, 'que') || (hasLemma(next, 'de') && !isBareNoun(afterNext))) return;
   if (hasLemma(list.getPrevious(noun), ',') && !findPredicate(list, noun)) return;
   // "tiene los ojos azules" is "has blue eyes".
-  if (hasLemma(list.getPrevious(noun), 'tener', 'con') && noun.modifiers.length > 0) {
+  const isListed =
+    hasLemma(list.getPrevious(noun), 'y') && hasLemma(list.getPrevious(noun, 3), 'tener', 'con');
+  if ((isListed || hasLemma(list.getPrevious(noun), 'tener', 'con')) && noun.modifiers.length > 0) {
     noun.determiners = [];
     return;
   }
@@ -99,6 +117,7 @@ function resolveInalienable(list: PhraseList, noun: NounPhrase): void {
     return;
   }
   const verb = findPredicate(list, noun) ?? findPreviousVerb(list, noun);
+  if (verb && convertContact(list, verb, noun)) return;
   const hadClitic = verb?.clitics.includes('le');
   const owner = verb && takeInalienableOwner(list, verb, noun);
   if (!owner) return;

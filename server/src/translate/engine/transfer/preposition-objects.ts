@@ -117,6 +117,12 @@ const translateEntre: Rule = (list, _preposition, object) => {
   return object.isPlural && !isPair ? 'among' : undefined;
 };
 
+const translatePor: Rule = (_list, _preposition, object) => {
+  if (hasLemma(object, 'radio', 'televisión')) return 'on';
+  if (hasLemma(object, 'pelo', 'cabello')) return 'through';
+  return hasLemma(object, 'frente', 'cara', 'rostro', 'labio', 'hombro') ? 'over' : undefined;
+};
+
 const RULES = new Map(
   Object.entries({
     a: translateA,
@@ -125,6 +131,7 @@ const RULES = new Map(
     en: translateEn,
     entre: translateEntre,
     hasta: translateHasta,
+    por: translatePor,
   }),
 );
 

@@ -58,9 +58,9 @@ function translateByGovernor(preposition: Phrase, governor: Phrase): string | un
     governor.clitics.length > 0
   )
     return 'from';
-  if (lemma === 'de' && governor.english.endsWith(' out')) return 'of';
   const governed = findGovernedPreposition(governor, lemma);
   if (governed !== undefined && (isVerb(governor) || governed !== '')) return governed;
+  if (lemma === 'de' && governor.english.endsWith(' out')) return 'of';
   const takesAgent = isVerb(governor)
     ? isPassive(governor)
     : governor.kind === 'adjective' && governor.isParticiple;
@@ -103,10 +103,15 @@ function adjustObjectPreposition(list: PhraseList, verb: VerbGroup): void {
   const preposition = OBJECT_PREPOSITIONS.get(verb.english);
   if (verb.form === 'participle') return;
   if (!hasPronoun && !isExtracted && !findDirectObject(list, verb)) {
+    if (verb.english === 'look like') verb.english = 'look alike';
     if (verb.lemma === 'llegar' && verb.english === 'reach') verb.english = 'arrive';
     if (!isVerb(complement) || complement.form === 'infinitive')
       verb.english = verb.english.replace(TRAILING_PREPOSITION, '');
-  } else if (preposition && complement !== verb.subject) {
+  } else if (
+    preposition &&
+    complement !== verb.subject &&
+    !hasLemma(list.getNext(complement), 'ojo', 'cara')
+  ) {
     verb.english += ` ${preposition}`;
   }
 }

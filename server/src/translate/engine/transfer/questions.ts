@@ -2,6 +2,7 @@ import { renderInvertedOperator } from '../english/verb-group';
 import { createTerm, hasLemma, isConjugated, isVerb, type Phrase, type VerbGroup } from '../phrase';
 import type { PhraseList } from '../phrase-list';
 import { getConjugatedVerbs, isInQuestion, takeUntil } from '../syntax';
+import { DATIVE_VERBS, REQUEST_VERBS } from '../tables/verbs';
 
 /** Whether `verb` is a main verb between "¿" and "?". */
 function isDirectQuestion(list: PhraseList, verb: VerbGroup): boolean {
@@ -34,6 +35,7 @@ export function invertQuestions(list: PhraseList): void {
 
 function strandPreposition(list: PhraseList, preposition: Phrase, questionWord: Phrase): void {
   const question = takeUntil(list.getFollowing(questionWord), ({ lemma }) => lemma === ',');
+  const isDirect = isInQuestion(list, preposition) && list.getPreceding(preposition).length < 2;
   const last = question.findLast(({ kind }) => kind !== 'adverb');
   if (
     preposition.lemma === 'de' &&
@@ -42,12 +44,7 @@ function strandPreposition(list: PhraseList, preposition: Phrase, questionWord: 
   ) {
     questionWord.english = 'whose';
     list.remove(preposition);
-  } else if (
-    last &&
-    question.some(isVerb) &&
-    isInQuestion(list, preposition) &&
-    list.getPreceding(preposition).length < 2
-  ) {
+  } else if (last && question.some(isVerb) && (isDirect || questionWord.lemma === 'dónde')) {
     list.insertAfter(last, preposition);
   } else if (questionWord.lemma === 'quién') {
     questionWord.english = 'whom';
@@ -59,8 +56,22 @@ export function strandPrepositions(list: PhraseList): void {
   for (const questionWord of list.getByLemma('qué', 'quién', 'dónde')) {
     const preposition = list.getPrevious(questionWord);
     if (preposition?.kind !== 'preposition') continue;
-    if (preposition.lemma === 'a' && list.getPreceding(preposition).length < 2)
-      list.remove(preposition);
+    const verb = list.getFollowing(questionWord).find(isVerb);
+    const marksObject = preposition.lemma === 'a' && !DATIVE_VERBS.has(verb?.english ?? '');
+    if (marksObject && list.getPreceding(preposition).length < 2) list.remove(preposition);
     else strandPreposition(list, preposition, questionWord);
+  }
+}
+
+/** "¿nos vamos?" is "should we leave?", and "¿me ayudas?" is "will you help me?". */
+export function markProposals(list: PhraseList): void {
+  for (const verb of getConjugatedVerbs(list)) {
+    const isSimplePresent =
+      verb.tense === 'pres' && verb.auxiliaries.length === 0 && !verb.isNegated;
+    if (!isSimplePresent || !isDirectQuestion(list, verb) || !REQUEST_VERBS.has(verb.lemma))
+      continue;
+    if (verb.person === '1s' || verb.person === '1p')
+      verb.auxiliaries.push({ english: 'should', governs: 'bare' });
+    else if (verb.clitics[0] === 'me' && !verb.clause.subordinator) verb.tense = 'fut';
   }
 }

@@ -2,7 +2,7 @@ import { REFLEXIVE_PRONOUNS } from '../../../spanish/verbs/tenses';
 import { getBaseVerb, hasLemma, isNoun, type Phrase, type VerbGroup } from '../phrase';
 import type { PhraseList } from '../phrase-list';
 import { findClauseSubject } from '../referents';
-import { findComplement, findDirectObject, findPreviousVerb } from '../syntax';
+import { findComplement, findDirectObject, findPreviousVerb, isPastTense } from '../syntax';
 import { CLITIC_REFERENTS, isAccusative, PRONOUNS, type Referent } from '../tables/pronouns';
 import {
   CLAUSE_VERBS,
@@ -38,13 +38,17 @@ function convertImpersonal(list: PhraseList, verb: VerbGroup): boolean {
   if (verb.subject || verb.person !== '3s' || verb.form !== 'finite') return false;
   const baseVerb = getBaseVerb(verb);
   const complement = findComplement(list, verb);
-  const isGeneral = !verb.antecedent && verb.tense !== 'pret';
+  const isGeneral =
+    !verb.antecedent && (!isPastTense(verb) || verb.auxiliaries[0]?.english === 'can');
   if (CLAUSE_VERBS.has(baseVerb) && hasLemma(complement, 'que', 'si')) {
     verb.referent = 'it';
     makePassive(verb);
   } else if (
     hasLemma(verb, 'poder', 'deber') ||
-    (isGeneral && (INTRANSITIVE_VERBS.has(baseVerb) || isNoun(complement)))
+    (isGeneral &&
+      (INTRANSITIVE_VERBS.has(baseVerb) ||
+        hasLemma(verb, 'fumar', 'entrar', 'hablar', 'comer', 'saber') ||
+        isNoun(complement)))
   ) {
     verb.referent = 'one';
   } else if (isGeneral && !ERGATIVE_VERBS.has(baseVerb)) {
@@ -54,8 +58,24 @@ function convertImpersonal(list: PhraseList, verb: VerbGroup): boolean {
   return true;
 }
 
+/** With no subject, "no se veía a nadie" is "one could not see anyone", and "se veían" is mutual. */
+function convertPerception(list: PhraseList, verb: VerbGroup): boolean {
+  if (!hasLemma(verb, 'ver', 'oír') || verb.subject || verb.form !== 'finite') return false;
+  const next = list.getNext(verb);
+  const isImpersonal = verb.person === '3s' && hasLemma(next, 'a', 'más', 'sino');
+  const isMutual = verb.person === '3p' && verb.english === 'be seen';
+  if (!isImpersonal && !isMutual) return false;
+  verb.english = verb.lemma === 'ver' ? 'see' : 'hear';
+  if (isMutual) verb.objects.push('each other');
+  else verb.referent = 'one';
+  if (isImpersonal && verb.auxiliaries.length === 0)
+    verb.auxiliaries.push({ english: 'can', governs: 'bare' });
+  return true;
+}
+
 function convertReflexive(list: PhraseList, verb: VerbGroup, clitic: string): void {
   const baseVerb = getBaseVerb(verb);
+  if (clitic === 'se' && convertPerception(list, verb)) return;
   if (verb.isPronominal || COPULAS.has(baseVerb)) return;
   if (clitic === 'se' && convertImpersonal(list, verb)) return;
   if (

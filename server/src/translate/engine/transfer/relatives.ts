@@ -30,7 +30,7 @@ function chooseRelative(list: PhraseList, relative: Phrase): string {
   ) {
     // After a command, "que" gives the reason: "ven, que es tarde".
     const main = findPreviousVerb(list, relative);
-    return !main || main.form === 'imperative' || main.referent === 'you' ? 'for' : 'that';
+    return !main || main.form === 'imperative' || main.referent === 'you' ? 'because' : 'that';
   }
   if (previous?.kind === 'preposition') return isAnimate ? 'whom' : 'which';
   if (isAnimate && (subject || !verb || relative.lemma === 'quien')) return 'who';

@@ -64,7 +64,11 @@ function convertTimeAdverbial(list: PhraseList, noun: NounPhrase): void {
       hasLemma(list.getPrevious(governor), 'hora') && hasLemma(noun, 'mañana', 'tarde', 'noche');
     if (governor.lemma === 'de' && followsClockTime)
       Object.assign(governor, { lemma: '', english: 'in' });
-  } else if (isArgument || hasLemma(next, 'hacer', 'después', 'antes', 'más tarde')) {
+  } else if (
+    isArgument ||
+    next?.kind === 'adjective' ||
+    hasLemma(next, 'hacer', 'después', 'antes', 'más tarde')
+  ) {
     return;
   } else if (POINTS_IN_TIME.has(noun.lemma) && hasDeterminer(noun, 'un') && !noun.isPlural) {
     noun.determiners = [createTerm('determiner', 'one')];
