@@ -34,7 +34,6 @@ export const reminderChangeSchema = z.object({
   time: reminderTimeSchema.nullable(),
   updatedAt: timestampSchema,
 });
-export type ReminderChange = z.infer<typeof reminderChangeSchema>;
 
 /** The body of PATCH /account, which answers with the user. */
 export const accountChangeSchema = z.object({

@@ -17,7 +17,7 @@ export function StartReading({ book }: { book: ListedBook }) {
   const { t } = useTranslation('catalog');
   const navigation = useRootNavigation();
   const gate = useGate();
-  const { library, mode } = useAccount();
+  const { mode } = useAccount();
   const status = useReadingStatus(book.id);
   const [adding, setAdding] = useState(false);
   const openReader = () => navigation.replace('Reader', { bookId: book.id });
