@@ -1,4 +1,4 @@
-import { button, expect, test } from './support/fixtures';
+import { button, expect, test, waitForSheetsClosed } from './support/fixtures';
 import { startReading } from './support/lookup';
 
 test.describe('an open sheet', () => {
@@ -19,4 +19,19 @@ test.describe('an open sheet', () => {
     await page.touchscreen.tap(195, 100);
     await expect(page.getByRole('dialog')).toHaveCount(0);
   });
+});
+
+test('a sheet closes when it is dismissed before it has opened', async ({ page, backend }) => {
+  await startReading(page, backend);
+  await button(page, 'Appearance').evaluate(async (appearanceButton) => {
+    const findCloseButton = () => document.querySelector('[role="dialog"] > [aria-label="Close"]');
+    appearanceButton.click();
+    await new Promise((resolve) => {
+      const observer = new MutationObserver(() => findCloseButton() && resolve());
+      observer.observe(document, { childList: true, subtree: true });
+    });
+    findCloseButton().click();
+  });
+  await expect(button(page, 'Contents')).toBeVisible();
+  await waitForSheetsClosed(page);
 });

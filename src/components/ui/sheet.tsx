@@ -63,8 +63,9 @@ export function Sheet({
   const id = useId();
   const { frame, openSheetIds } = useSheetHost();
   const [presented, setPresented] = useState(false);
+  const [dismissRequested, setDismissRequested] = useState(false);
   const modal = useRef<BottomSheetModal>(null);
-  const dismiss = () => modal.current?.dismiss();
+  const dismiss = () => setDismissRequested(true);
 
   useBackButton(dismiss);
   useEffect(() => {
@@ -73,6 +74,11 @@ export function Sheet({
     modal.current?.present();
     return () => openSheetIds.set(openSheetIds.get().filter((openId) => openId !== id));
   }, [id, openSheetIds]);
+
+  // The library drops a dismiss() that precedes its first layout, so an early one is deferred.
+  useEffect(() => {
+    if (presented && dismissRequested) modal.current?.dismiss();
+  }, [presented, dismissRequested]);
 
   const maxHeight = frame.height * maxHeightShare;
   const content = (
