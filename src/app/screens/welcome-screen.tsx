@@ -26,7 +26,7 @@ export function WelcomeScreen() {
               style={styles.name}>
               {t('name')}
             </AppText>
-            <AppText variant="display" maxFontSizeMultiplier={1.3} style={styles.promise}>
+            <AppText variant="display" style={styles.promise}>
               {t('promise')}
             </AppText>
             <SampleLine />

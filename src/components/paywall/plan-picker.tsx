@@ -30,7 +30,7 @@ export function PlanPicker({ plans, suggested }: PlanPickerProps) {
   const [chosen, setChosen] = useState(suggested);
   const price = t(`price.${chosen.period}`, { price: chosen.price });
   return (
-    <View style={[styles.stack, styles.picker]}>
+    <View style={styles.stack}>
       <View role="radiogroup" aria-label={t('plans')} style={styles.stack}>
         {plans.map((plan) => (
           <PlanOption
@@ -74,6 +74,5 @@ export function PlanPicker({ plans, suggested }: PlanPickerProps) {
 
 const styles = StyleSheet.create({
   stack: { gap: Space.md },
-  picker: { marginTop: 'auto' },
   links: { justifyContent: 'space-evenly' },
 });

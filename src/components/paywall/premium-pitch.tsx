@@ -25,7 +25,7 @@ export function PremiumPitch({ reason }: PremiumPitchProps) {
   return (
     <View style={styles.pitch}>
       <CoverFan />
-      <AppText role="heading" variant="display" centered maxFontSizeMultiplier={1.3}>
+      <AppText role="heading" variant="display" centered>
         {t(`reason.${reason}.title`)}
       </AppText>
       <AppText color="textSecondary" centered>

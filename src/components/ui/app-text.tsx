@@ -6,6 +6,14 @@ import { usePalette } from '@/hooks/use-palette';
 
 import { Announcement } from './announcement';
 
+/** Large styles grow less than body text, so that a long word still fits on a line. */
+const MAX_FONT_SCALES: Partial<Record<keyof typeof TextStyles, number>> = {
+  display: 1.3,
+  spanishWord: 1.3,
+  title: 1.7,
+  spanishHeading: 1.7,
+};
+
 type AppTextProps = TextProps & {
   variant?: keyof typeof TextStyles;
   color?: ColorName;
@@ -26,7 +34,7 @@ export function AppText({
   return (
     <>
       <Text
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
         style={[TextStyles[variant], { color: palette[color] }, centered && styles.centered, style]}
         {...rest}
       />
