@@ -6,7 +6,7 @@ import { Row } from '@/components/ui/row';
 import { Space } from '@/constants/theme';
 
 /** In a shorter window, the illustration would push the Purchase button off the screen. */
-const MIN_WINDOW_HEIGHT = 840;
+const MIN_WINDOW_HEIGHT = 780;
 
 const POSITIONS = ['left', 'center', 'right'] as const;
 
