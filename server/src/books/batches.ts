@@ -20,7 +20,7 @@ export type AnalyzedBatch = {
 
 export type BatchAnalyzer = (batch: Batch) => Promise<AnalyzedBatch>;
 
-const BATCH_CHARS = 80_000;
+const BATCH_CHARS = 40_000;
 
 export function batchesOf(chapters: SourceChapter[]): Batch[] {
   const batches: Batch[] = [];

@@ -108,7 +108,9 @@ function unlistedCuts(flow: FlowBlock[], listed: Cuts, fileStarts: Set<number>):
 function setBoilerplateApart(flow: FlowBlock[], cuts: Cuts): void {
   let start = flow.findIndex((block) => GUTENBERG_START.test(block.text)) + 1;
   if (start > 0 && GUTENBERG_CREDIT.test(flow[start]?.text ?? '')) start += 1;
-  const end = flow.findIndex((block) => GUTENBERG_END.test(block.text));
+  // In several books joined into one, only the last licence runs to the end.
+  const lastStart = flow.findLastIndex((block) => GUTENBERG_START.test(block.text));
+  const end = flow.findIndex((block, index) => index > lastStart && GUTENBERG_END.test(block.text));
   for (const index of cuts.keys())
     if (index < start || (end >= start && index > end)) cuts.delete(index);
   if (start > 0) {

@@ -5,6 +5,7 @@ import { readTestEpub, textsOf, titlesOf } from '../../../../../test/support/epu
 import { MAX_CHAPTER_COUNT } from '../cuts';
 
 const P = `<p>${PROSE}</p>`;
+const formatMarker = (edge) => `<p>*** ${edge} OF THE PROJECT GUTENBERG EBOOK ***</p>`;
 
 /** A book in one file, with a listed chapter for each title. */
 const listed = (titles) => ({
@@ -138,6 +139,13 @@ test('chapters are merged in pairs when there are twice too many', async () => {
   );
 });
 
+test('the second of two joined Gutenberg books keeps its chapters', async () => {
+  const page = ['Sol', 'Mar']
+    .map((title) => `${formatMarker('START')}<h2>${title}</h2>${P}${formatMarker('END')}`)
+    .join('');
+  expect(titlesOf(await readTestEpub({ pages: { 'a.xhtml': page } }))).toContain('Mar');
+});
+
 test('a page outside the reading order comes last', async () => {
   const book = await readTestEpub({
     pages: { 'a.xhtml': '<p>Uno.</p>', 'extra.xhtml': '<p>Aparte.</p>', 'b.xhtml': '<p>Dos.</p>' },
@@ -182,8 +190,7 @@ describe('where the book opens', () => {
   });
 
   test("between Project Gutenberg's header and its licence", async () => {
-    const mark = (edge) => `<p>*** ${edge} OF THE PROJECT GUTENBERG EBOOK ***</p>`;
-    const page = `<p>Free to all.</p>${mark('START')}<p>Produced by many.</p><h2>Sol</h2>${P}${mark('END')}<h2>Terms</h2><p>Few.</p>`;
+    const page = `<p>Free to all.</p>${formatMarker('START')}<p>Produced by many.</p><h2>Sol</h2>${P}${formatMarker('END')}<h2>Terms</h2><p>Few.</p>`;
     const book = await readTestEpub({ pages: { 'a.xhtml': page } });
     expect(titlesOf(book)).toEqual(['About this edition', 'Sol', 'Licence']);
     expect(textsOf(book)[book.firstStoryChapter]).toEqual(['Sol', PROSE]);
