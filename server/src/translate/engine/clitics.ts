@@ -1,5 +1,5 @@
 import { findAddress, getSpeakerHistory, isInSpeech } from './discourse';
-import { getBaseVerb, isInfinitive, isNoun, type VerbGroup } from './phrase';
+import { getBaseVerb, hasLemma, isInfinitive, isNoun, type VerbGroup } from './phrase';
 import type { PhraseList } from './phrase-list';
 import { findClauseSubject, getNounMentions, isPerson, type Mention } from './referents';
 import { isInalienable, isPrepositional } from './syntax';
@@ -25,13 +25,14 @@ function resolveAccusative(
 ): Referent {
   const baseVerb = getBaseVerb(verb);
   const person = gender === 'f' ? 'she' : 'he';
+  if (verb.clitics.length > 1) return 'it';
   const [next, afterNext] = list.getFollowing(verb);
   const hasBodyPart = next?.english === 'by' && isNoun(afterNext) && isInalienable(afterNext);
   if (PERSONAL_OBJECT_VERBS.has(baseVerb) || isInfinitive(next) || hasBodyPart) return person;
   const takesPerson = OFTEN_PERSONAL_OBJECT_VERBS.has(verb.lemma);
   const isNeuter =
     gender === 'm' && !takesPerson && (CLAUSE_VERBS.has(baseVerb) || verb.lemma === 'hacer');
-  if (isNeuter || verb.clitics.length > 1) return 'it';
+  if (isNeuter) return 'it';
 
   const matches = mentions.filter(
     (mention) =>
@@ -45,7 +46,10 @@ function resolveAccusative(
     matches.find(isEarlierObject) ??
     (takesPerson ? matches.find(isPerson) : undefined) ??
     matches[0];
-  return match?.referent ?? (takesPerson ? person : 'it');
+  return (
+    match?.referent ??
+    (takesPerson || hasLemma(next, 'muerto', 'dormido', 'solo', 'vivo') ? person : 'it')
+  );
 }
 
 /** Resolves an object pronoun, which never refers to the subject of its own clause. */

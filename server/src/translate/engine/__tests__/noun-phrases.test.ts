@@ -109,3 +109,13 @@ test.each([
 ])('drops the personal "a" and keeps the directional one: %s', async (text, expected) => {
   expect(await translate(text)).toBe(expected);
 });
+
+test.each([
+  ['Pagué lo prometido.', 'I paid what was promised.'],
+  ['¿Tienes algo de comer?', 'Do you have something to eat?'],
+])(
+  'translates "lo" with a participle, and "algo de" with an infinitive: %s',
+  async (text, expected) => {
+    expect(await translate(text)).toBe(expected);
+  },
+);

@@ -92,3 +92,27 @@ test.each([
 ])('gives a body part its owner: %s', async (text, expected) => {
   expect(await translate(text)).toBe(expected);
 });
+
+test.each([
+  [
+    'Marta entró y se sirvió una copa de vino.',
+    'Marta entered and poured herself a glass of wine.',
+  ],
+  ['Se compró un libro.', 'He bought a book.'],
+])('keeps the object of a verb with a benefactive "se": %s', async (text, expected) => {
+  expect(await translate(text)).toBe(expected);
+});
+
+test.each([
+  ['A Juan lo mataron.', 'They killed Juan.'],
+  ['La carta la escribió Ana.', 'Ana wrote the letter.'],
+])('returns a fronted object to its clause: %s', async (text, expected) => {
+  expect(await translate(text)).toBe(expected);
+});
+
+test.each([
+  ['¿Por qué no me lo dijiste?', "Why didn't you tell me?"],
+  ['No lo sé.', 'I do not know.'],
+])('omits a "lo" that stands for reported words: %s', async (text, expected) => {
+  expect(await translate(text)).toBe(expected);
+});

@@ -109,3 +109,41 @@ test.each([
 ])('translates "se" by its function: %s', async (text, expected) => {
   expect(await translate(text)).toBe(expected);
 });
+
+test.each([
+  ['Llevo tres horas caminando.', 'I have been walking for three hours.'],
+  ['Llevo dos años sin fumar.', 'I have not smoked for two years.'],
+  ['Sigo sin entender.', 'I still do not understand.'],
+  ['Vivo aquí desde hace diez años.', 'I have lived here for ten years.'],
+])('translates a duration: %s', async (text, expected) => {
+  expect(await translate(text)).toBe(expected);
+});
+
+test.each([
+  ['No ha llegado nadie.', 'No one has arrived.'],
+  ['No ocurrió nada.', 'Nothing happened.'],
+])('does not negate the verb of a negative subject: %s', async (text, expected) => {
+  expect(await translate(text)).toBe(expected);
+});
+
+test.each([
+  ['Soy yo.', 'It is me.'],
+  ['Fue ella quien cantó.', 'It was she who sang.'],
+  ['Son las tres.', "It is three o'clock."],
+])('gives "it" to a cleft or a clock time: %s', async (text, expected) => {
+  expect(await translate(text)).toBe(expected);
+});
+
+test.each([
+  ['Se me olvidó la llave.', 'I forgot the key.'],
+  ['Se nos acabó el dinero.', 'We ran out of money.'],
+])('makes the indirect object the subject of an accident: %s', async (text, expected) => {
+  expect(await translate(text)).toBe(expected);
+});
+
+test.each([
+  ['¿Nos vamos?', 'Should we leave?'],
+  ['¿Me ayudas?', 'Will you help me?'],
+])('reads a present-tense question as a proposal or a request: %s', async (text, expected) => {
+  expect(await translate(text)).toBe(expected);
+});

@@ -63,6 +63,7 @@ export function findSubjectCandidates(
 ): NounPhrase[] {
   const candidates = phrases.filter(isNoun).filter((noun) => {
     if (isPrepositional(list, noun) || noun.english.startsWith('with ')) return false;
+    if (hasLemma(noun, 'mucho', 'poco', 'tanto') && !noun.isPlural) return false;
     const allowsCompound = verb.person === '3p' || (verb.person === '1p' && noun.isAnimate);
     return agreesWithVerb(noun, verb) || (allowsCompound && headsPlural(list, noun, phrases));
   });

@@ -22,7 +22,9 @@ function isDialogueTag(list: PhraseList, verb: VerbGroup): boolean {
     (mark.lemma === ',' &&
       verb.tense === 'pret' &&
       (mark.mode === 'speech' || !verb.clause.before.some(isNoun)));
-  return isSpeechVerb && isQuoted && !hasClause;
+  const next = list.getNext(verb);
+  const hasObject = mark.lemma === ',' && isNoun(next) && !next.isAnimate;
+  return isSpeechVerb && isQuoted && !hasClause && !hasObject;
 }
 
 /** Marks each verb that says who speaks the words before it: "—Ven —dijo el rey." */

@@ -1,3 +1,4 @@
+import { findAddress } from '../discourse';
 import {
   createNounPhrase,
   hasKind,
@@ -13,6 +14,7 @@ import {
   findComplement,
   findNounPhraseEnd,
   getConjugatedVerbs,
+  isInQuestion,
   isPrepositional,
   isTimeNoun,
 } from '../syntax';
@@ -38,7 +40,9 @@ function promoteExperiencer(list: PhraseList, verb: VerbGroup, clitic: string): 
   }
   const mention =
     clitic === 'le' ? getNounMentions(list.getHistory(verb)).find(isPerson) : undefined;
-  verb.referent = mention?.referent ?? CLITIC_REFERENTS.get(clitic);
+  const isListener =
+    clitic === 'le' && isInQuestion(list, verb) && findAddress(list, verb) !== 'tú';
+  verb.referent = isListener ? 'formal' : (mention?.referent ?? CLITIC_REFERENTS.get(clitic));
 }
 
 /** The Spanish subject becomes the object. */
@@ -54,7 +58,7 @@ function demoteTheme(list: PhraseList, verb: VerbGroup): void {
   if (fronted) list.insertAfter(verb, ...list.getRange(fronted, findNounPhraseEnd(list, fronted)));
   const theme = findComplement(list, verb);
   const isExtracted = hasKind(subordinator, 'relative', 'noun') && verb.lemma !== 'parecer';
-  if (!isExtracted && !hasKind(theme, 'noun', 'verb') && !hasLemma(theme, 'que', 'a')) {
+  if (!isExtracted && !hasKind(theme, 'noun', 'verb') && !hasLemma(theme, 'que', 'a', 'de')) {
     list.insertAfter(verb, createNounPhrase({ english: verb.person === '3p' ? 'them' : 'it' }));
   }
   const isGeneric =
@@ -64,10 +68,10 @@ function demoteTheme(list: PhraseList, verb: VerbGroup): void {
   if (isGeneric) theme.determiners = theme.determiners.filter(({ lemma }) => lemma !== 'el');
 }
 
-function findExperiencerVerb(verb: VerbGroup): string | undefined {
+function findExperiencerVerb(list: PhraseList, verb: VerbGroup): string | undefined {
   const { lemma, clitics, clause } = verb;
   if (clitics.length > 1) return ACCIDENTAL_VERBS.get(lemma);
-  if (lemma === 'importar' && verb.isNegated)
+  if (lemma === 'importar' && (verb.isNegated || isInQuestion(list, verb)))
     return clause.after.some(isNoun) ? 'care about' : 'mind';
   if (lemma === 'parecer' && hasLemma(clause.subordinator, 'qué')) return 'think of';
   if (lemma === 'parecer' && isInfinitive(clause.after[0]) && !clause.before.some(isNoun))
@@ -78,7 +82,7 @@ function findExperiencerVerb(verb: VerbGroup): string | undefined {
 /** Swaps the subject and the indirect object of verbs like "gustar". */
 export function convertExperiencerVerbs(list: PhraseList): void {
   for (const verb of getConjugatedVerbs(list)) {
-    const english = findExperiencerVerb(verb);
+    const english = findExperiencerVerb(list, verb);
     const clitic = verb.clitics.at(-1) ?? 'se';
     if (!english || /^(?:se|l[oa])/.test(clitic)) continue;
     if (verb.person === '2s') {

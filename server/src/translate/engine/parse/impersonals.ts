@@ -18,7 +18,7 @@ import {
   isTimeNoun,
 } from '../syntax';
 import { PERSONAL_PRONOUNS, PRONOUNS } from '../tables/pronouns';
-import { IMPERSONAL_VERBS } from '../tables/verbs';
+import { EMOTION_VERBS, IMPERSONAL_VERBS } from '../tables/verbs';
 
 /** "es verdad", "es fácil hacerlo", "parece que llueve". */
 function isImpersonalCopula(list: PhraseList, verb: VerbGroup): boolean {
@@ -36,9 +36,13 @@ function isImpersonalCopula(list: PhraseList, verb: VerbGroup): boolean {
 export function isImpersonal(list: PhraseList, verb: VerbGroup): boolean {
   const baseVerb = getBaseVerb(verb);
   if (IMPERSONAL_VERBS.has(verb.lemma) || baseVerb === 'happen') return true;
-  if (baseVerb === 'be' && /^(?:hacer|tratar|valer|ser .*)\b/.test(verb.lemma)) return true;
+  if (baseVerb === 'be' && /^(?:hacer|tocar|tratar|valer|ser .*)\b/.test(verb.lemma)) return true;
   if (verb.lemma === 'hacer' && hasLemma(list.getNext(verb), 'tarde', 'de noche', 'de día'))
     return true;
+  const complement = findComplement(list, verb);
+  const hasClausalSubject = hasLemma(complement, 'que') || isInfinitive(complement);
+  if (EMOTION_VERBS.has(verb.lemma) && !verb.isPronominal && hasClausalSubject) return true;
+  if (verb.clause.subordinator?.english === 'than') return false;
   if (verb.lemma === 'estar')
     return hasLemma(list.getNext(verb), 'bien', 'mal', 'claro', 'prohibir', 'prohibido');
   return (

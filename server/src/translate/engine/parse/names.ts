@@ -36,6 +36,15 @@ function absorbSurnames(list: PhraseList, name: NounPhrase): void {
 }
 
 function absorbTitles(list: PhraseList, name: NounPhrase): void {
+  const link = list.getPrevious(name);
+  if (
+    link?.lemma === 'de' &&
+    name.isAnimate &&
+    hasLemma(list.getPrevious(link), 'señor', 'señora', 'señorita')
+  ) {
+    name.english = `de ${name.english}`;
+    list.remove(link);
+  }
   const [title, determiner] = list.getPreceding(name);
   if (!title || title.isPlural) return;
   const courtesyTitle = COURTESY_TITLES.get(title.lemma);

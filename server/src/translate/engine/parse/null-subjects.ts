@@ -13,11 +13,11 @@ import type { PhraseList } from '../phrase-list';
 import { getNounMentions, getSubjectMentions, isPerson, type Mention } from '../referents';
 import {
   findComplement,
+  findPredicate,
   findPreviousVerb,
   getConjugatedVerbs,
   isInQuestion,
   isPastTense,
-  isPrepositional,
 } from '../syntax';
 import { PERSON_REFERENTS, type Referent } from '../tables/pronouns';
 import { COPULAS, HUMAN_VERBS, PERSONAL_ADJECTIVES } from '../tables/verbs';
@@ -41,7 +41,10 @@ function isFirstPerson(list: PhraseList, verb: VerbGroup): boolean {
     // The clause has another subject than its main clause: "me pidió que fuera".
     const main = findPreviousVerb(list, verb);
     const isListenerMain = main?.referent === 'you' || main?.referent === 'formal';
-    return isListenerMain || (main?.referent !== 'I' && main?.clitics[0] === 'me');
+    return (
+      isListenerMain ||
+      (main?.clitics[0] === 'me' && main.referent !== 'I' && main.referent !== 'it')
+    );
   }
   const nearest = getSubjectMentions(getSpeakerHistory(list, verb)).find(
     (mention) => isPerson(mention) || mention.referent === 'I',
@@ -120,14 +123,11 @@ function resolveThirdPerson(list: PhraseList, verb: VerbGroup): Mention {
   ];
   const match = candidates.find((mention) => {
     if (gender && mention.gender && mention.gender !== gender) return false;
-    const isInSentence =
-      mention.noun !== undefined &&
-      list.includes(mention.noun) &&
-      !isPrepositional(list, mention.noun);
-    return isPerson(mention) || (allowsThing && (isInSentence || COPULAS.has(verb.english)));
+    const isEarlierSubject = mention.noun !== undefined && findPredicate(list, mention.noun);
+    return isPerson(mention) || (allowsThing && (isEarlierSubject || COPULAS.has(verb.english)));
   });
   const isPassive = attribute?.kind === 'adjective' && attribute.isParticiple;
-  if (verb.lemma === 'ser' && allowsThing && !isPassive && gender !== 'f')
+  if (verb.lemma === 'ser' && attribute && allowsThing && !isPassive && gender !== 'f')
     return createMention('it');
   return match ?? createMention(gender === 'f' ? 'she' : 'he');
 }

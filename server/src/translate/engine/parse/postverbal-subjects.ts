@@ -1,5 +1,6 @@
 import {
   getBaseVerb,
+  hasDeterminer,
   hasKind,
   hasLemma,
   isBareNoun,
@@ -58,6 +59,7 @@ function takesObjectWithSe(verb: VerbGroup, noun: NounPhrase): boolean {
   const isSpontaneous =
     ERGATIVE_VERBS.has(getBaseVerb(verb)) || hasLemma(verb, 'oír', 'ver', 'hacer', 'apagar');
   if (verb.english.includes('oneself') || (continuesPerson && !isSpontaneous)) return true;
+  if (hasLemma(verb, 'comprar', 'preparar', 'tomar') && hasDeterminer(noun, 'un')) return true;
   const isPredicate = COPULAS.has(verb.english) && isBareNoun(noun);
   return isTransitive || isPredicate || CONSUMPTION_VERBS.has(verb.lemma);
 }
@@ -65,7 +67,7 @@ function takesObjectWithSe(verb: VerbGroup, noun: NounPhrase): boolean {
 function isSubject(list: PhraseList, verb: VerbGroup, noun: NounPhrase): boolean {
   if (PERSONAL_PRONOUNS.has(noun.lemma) || noun.lemma === 'vuestra merced') return true;
   if (verb.isDialogueTag && list.getNext(verb) === noun && !isInalienable(noun)) return true;
-  if (verb.form === 'imperative' || hasLemma(noun, 'mucho', 'poco', 'tanto')) return false;
+  if (verb.form === 'imperative') return false;
   if (hasLemma(verb, 'ser', 'parecer')) return isCopularSubject(list, verb, noun);
   if (verb.clitics.some(isAccusative)) return noun.lemma !== 'todo';
   if (verb.clitics.join() === 'se' && isInalienable(noun)) return false;

@@ -11,6 +11,7 @@ import {
 } from '../phrase';
 import type { PhraseList } from '../phrase-list';
 import { findGovernor, findPreviousVerb, isTimeNoun } from '../syntax';
+import { PERSONAL_PRONOUNS } from '../tables/pronouns';
 import { CLAUSE_VERBS } from '../tables/verbs';
 
 /** Whether the preposition before `phrase` follows a noun: "la casa en la que". */
@@ -76,6 +77,7 @@ function classifyQue(list: PhraseList, word: Term): Term['kind'] {
   const [previous, beforePrevious] = list.getPreceding(word);
   if (!previous || isVerb(findGovernor(list, word)) || hasLemma(previous, 'de'))
     return 'conjunction';
+  if (PERSONAL_PRONOUNS.has(previous.lemma) && isVerb(beforePrevious)) return 'conjunction';
   if (isVerbComplement(list, word) || isConsecutive(list, word)) return 'conjunction';
   if (isCoordinator(previous)) {
     const earlier = list.getPreceding(word).find(({ lemma }) => lemma === 'que');

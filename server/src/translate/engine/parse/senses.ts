@@ -1,5 +1,5 @@
 import { cueStrength, fittingSense } from '../../../spanish/context/cues';
-import type { Word } from '../../../spanish/context/word';
+import { wordAfter, type Word } from '../../../spanish/context/word';
 import { hasCue, isContentWord, type EntrySense } from '../../../spanish/dictionary/entry';
 import { findExpressions, type FoundExpression } from '../../../spanish/expressions/matcher';
 import type { TaggedSentence } from '../../../spanish/types';
@@ -42,7 +42,11 @@ export function selectExpressions(
     const overlaps = selected.some(({ tokens }) =>
       tokens.some((index) => candidate.tokens.includes(index)),
     );
-    if (!overlaps) selected.push(candidate);
+    // In "no se preocupe usted", the words are a clause with a subject, and not a set phrase.
+    const next = wordAfter(words, candidate.tokens.at(-1) ?? 0);
+    const hasSubject =
+      candidate.parse.entry.pos === 'interjection' && next?.chosen.role === 'subject';
+    if (!overlaps && !hasSubject) selected.push(candidate);
   }
   return selected;
 }

@@ -27,7 +27,7 @@ const VERB_FORMS: Partial<Record<string, VerbForm>> = {
   part: 'participle',
   imp: 'imperative',
 };
-const PARTICIPLE_ENDING = /(?:[aií]do|ierto|uelto|uesto|echo|scrito|visto)$/;
+const PARTICIPLE_ENDING = /(?:[aií]do|bierto|uelto|uesto|hecho|scrito|visto)$/;
 /** Tested on a Spanish lemma and its English head word: "sepulturero gravedigger". */
 const PERSON_ENDING = /man$|ista \w+$|ero \w+er$/;
 const ACRONYM = /^\p{Lu}{2,5}$/u;

@@ -12,6 +12,7 @@ export const INTERROGATIVES = new Set([
   'cuánto tiempo',
   'desde cuándo',
   'hasta dónde',
+  'lo mucho que',
   'qué es lo que',
   'qué diablos',
   'qué demonios',

@@ -58,15 +58,15 @@ export const HUMAN_VERBS = new Set([
 
 /** Verbs whose "lo" or "la" is more often a person than a thing. */
 export const PERSONAL_OBJECT_VERBS = wordSet(`
-  accompany accuse admire adore amuse annoy arrest bless bore call calm comfort console convince
-  deceive embrace encourage follow forgive frighten greet hate help hug insult interrupt invite
-  kill kiss love marry meet miss obey offend persuade please punish reassure scold surprise thank
-  tire torment visit wake wound`);
+  accompany accuse admire adore amuse annoy arrest bless bore call calm comfort compel console
+  convince deceive embrace encourage follow force forgive frighten greet hate help hug insult
+  interrupt invite kill kiss love marry meet miss obey oblige offend persuade please punish
+  reassure scold surprise thank tire torment visit wake wound`);
 
 /** Verbs whose subjunctive clause becomes an object and an infinitive: "wants him to go". */
 export const OBJECT_CONTROL_VERBS = wordSet(`
   advise allow ask beg cause command convince encourage entreat expect forbid force get implore
-  invite let like make need order permit persuade prefer request tell urge want wish`);
+  invite let like make need order permit persuade prefer request tell urge wait want wish`);
 
 export const BARE_INFINITIVE_VERBS = wordSet('feel have hear let make see watch');
 
@@ -113,10 +113,11 @@ export const NON_COMMAND_VERBS = wordSet(
 
 /** Spanish verbs whose "lo" or "la" is a person, unless the sentence has just named a thing. */
 export const OFTEN_PERSONAL_OBJECT_VERBS = wordSet(`
-  buscar conocer dejar encontrar escuchar esperar llevar mirar ver vestir`);
+  buscar conocer dejar escuchar esperar llevar mirar querer ver vestir`);
 
 /** Spanish verbs whose "se" only adds emphasis: "se comió el pan". */
-export const CONSUMPTION_VERBS = wordSet('beber comer creer fumar gastar guardar tragar');
+export const CONSUMPTION_VERBS = wordSet(`
+  beber comer creer fumar gastar guardar temer tragar`);
 
 export const TRANSITIVE_PRONOMINAL_VERBS = wordSet('imaginar llamar llevar poner quitar');
 
@@ -138,7 +139,12 @@ export const EXPERIENCER_VERBS = new Map(
     apetecer: 'fancy',
     faltar: 'lack',
     'hacer falta': 'need',
+    'caer bien': 'like',
+    'caer mal': 'dislike',
+    'dar ganas': 'feel an urge',
     'dar miedo': 'be afraid of',
+    'entrar ganas': 'feel an urge',
+    'quedar más remedio que': 'have any choice but',
   }),
 );
 
@@ -156,8 +162,19 @@ export const IMPERSONAL_VERBS = new Set([
   'dar pena',
   'dar vergüenza',
   'hacer falta',
+  'hacerse tarde',
   'valer la pena',
 ]);
+
+/** Spanish verbs whose subject may be a clause after them: "me sorprende que". */
+export const EMOTION_VERBS = wordSet(
+  'alegrar asombrar asustar consolar disgustar extrañar fastidiar inquietar irritar molestar preocupar sorprender',
+);
+
+/** Spanish verbs that take a period of time as their object. */
+export const TIME_OBJECT_VERBS = wordSet(`
+  cumplir dar durar faltar haber hacer imaginar llevar necesitar olvidar pasar perder querer
+  recordar ser tardar tener ver`);
 
 /** Spanish adjectives that describe a person after "ser", where others describe a thing or a fact. */
 export const PERSONAL_ADJECTIVES = wordSet(`

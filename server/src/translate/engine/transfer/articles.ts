@@ -21,6 +21,7 @@ function isUncountable({ english }: NounPhrase): boolean {
 }
 
 function isCountable(noun: NounPhrase): boolean {
+  if (isTimeNoun(noun) && noun.modifiers.length > 0) return true;
   return noun.isAnimate
     ? noun.english !== 'people'
     : !isUncountable(noun) && !/[^su]s$/.test(noun.english);

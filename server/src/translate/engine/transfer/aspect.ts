@@ -49,7 +49,9 @@ export function markPerfects(list: PhraseList): void {
     );
     if (!followsElapsedTime && !hasStart) continue;
     verb.auxiliaries.push({ english: 'have', governs: 'participle' });
-    // "since" implies the negation of "hace años que no lo veo".
-    if (followsElapsedTime && subordinator.english.endsWith('since')) verb.isNegated = false;
+    if (!followsElapsedTime || !subordinator.english.endsWith('since')) continue;
+    // "since" implies that the action has stopped, so it stands for the "no".
+    if (verb.isNegated) verb.isNegated = false;
+    else subordinator.english = subordinator.english.replace(/since$/, 'that');
   }
 }

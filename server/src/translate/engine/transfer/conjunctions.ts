@@ -1,8 +1,31 @@
-import { hasKind, hasLemma, isBareNoun, isInfinitive } from '../phrase';
+import {
+  createTerm,
+  hasKind,
+  hasLemma,
+  isBareNoun,
+  isCoordinator,
+  isInfinitive,
+  type VerbGroup,
+} from '../phrase';
 import type { PhraseList } from '../phrase-list';
+
+/** "apenas llegó, cenó" is "as soon as he arrived, he had supper". */
+function convertApenas(list: PhraseList, verb: VerbGroup): void {
+  if (
+    verb.tense !== 'pret' ||
+    verb.adverbs[0] !== 'hardly' ||
+    !hasLemma(list.getPrevious(verb), '.', 'y', 'pero')
+  )
+    return;
+  const main = list.getVerbs().find(({ clause }) => clause.coordinate === verb);
+  if (!main || list.getRange(verb, main).some(isCoordinator)) return;
+  verb.adverbs.shift();
+  list.insertBefore(verb, createTerm('conjunction', 'as soon as'));
+}
 
 /** Translates the conjunctions whose English depends on their position in the sentence. */
 export function translateConjunctions(list: PhraseList): void {
+  for (const verb of list.getVerbs()) convertApenas(list, verb);
   for (const conjunction of list.getAll().filter(({ kind }) => kind === 'conjunction')) {
     const previous = list.getPrevious(conjunction);
     const following = list.getFollowing(conjunction);

@@ -1,4 +1,12 @@
-import { hasLemma, isConjugated, isInfinitive, isNoun, isVerb, type VerbGroup } from '../phrase';
+import {
+  hasLemma,
+  isConjugated,
+  isInfinitive,
+  isNoun,
+  isVerb,
+  type Phrase,
+  type VerbGroup,
+} from '../phrase';
 import type { PhraseList } from '../phrase-list';
 import { getReferent } from '../referents';
 import { isPastTense } from '../syntax';

@@ -31,7 +31,10 @@ function convertAfterPreposition(list: PhraseList, preposition: Phrase): VerbFor
     preposition.lemma === 'en' && hasLemma(findPreviousVerb(list, preposition), 'tardar');
   const isSelected = isDelayed || (hasLemma(preposition, 'de', 'en', 'por') && takesInfinitive);
   if (hasLemma(preposition, 'a', 'para') || isSelected) {
-    list.remove(preposition);
+    const verb = list.getNext(preposition);
+    if (preposition.lemma === 'para' && isVerb(verb) && verb.isNegated)
+      Object.assign(preposition, { lemma: '', english: 'so as' });
+    else list.remove(preposition);
     return 'infinitive';
   }
   if (preposition.lemma === 'por') Object.assign(preposition, { lemma: '', english: 'for' });
@@ -47,6 +50,7 @@ function getMainVerbForm(verb: VerbGroup): VerbForm {
 function chooseForm(list: PhraseList, verb: VerbGroup): VerbForm {
   const previous = findGovernor(list, verb);
   const previousVerb = findPreviousVerb(list, verb);
+  if (list.getPrevious(verb)?.isInterrogative) return 'infinitive';
   if (previous?.kind === 'preposition') return convertAfterPreposition(list, previous);
   if (previous?.lemma === 'que') {
     if (list.getPrevious(previous)?.kind !== 'preposition') list.remove(previous);

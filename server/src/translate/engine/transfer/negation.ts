@@ -111,7 +111,8 @@ function translateNi(list: PhraseList, conjunction: Phrase): void {
     list.getFollowing(conjunction).some(({ lemma }) => lemma === 'ni');
   const joinsPhrases =
     isNoun(previous) || previous?.kind === 'adjective' || previous?.lemma === ',';
-  const joinsVerbs = isVerb(previous) && isVerb(list.getNext(conjunction));
+  const next = list.getNext(conjunction);
+  const joinsVerbs = isVerb(previous) && (isVerb(next) || next?.isInterrogative);
   if (!isFirst || joinsVerbs || (joinsPhrases && !opensPair)) return;
   if (conjunction.english === 'or') conjunction.english = opensPair ? 'either' : 'even';
   else conjunction.english = opensPair ? 'neither' : 'not even';

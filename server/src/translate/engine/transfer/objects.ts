@@ -77,6 +77,8 @@ function chooseSayOrTell(list: PhraseList, verb: VerbGroup): void {
 /** The preposition before an indirect object, which is empty where English needs none. */
 function chooseDativePreposition(verb: VerbGroup): string {
   if (REMOVAL_VERBS.has(verb.lemma)) return 'from';
+  if (hasLemma(verb, 'abrir', 'arreglar', 'preparar', 'guardar', 'hacerse tarde')) return 'for';
+  if (verb.lemma === 'jurar') return 'to';
   const includesObject =
     verb.lemma.includes(' ') &&
     /^(?:pay|give|do|cause|take|lend|make(?= no )) \w+/.test(verb.english) &&
@@ -115,7 +117,7 @@ function isUntranslated(list: PhraseList, verb: VerbGroup, clitic: string): bool
   const isCopular = getBaseVerb(verb) === 'be' && !TRAILING_PREPOSITION.test(verb.english);
   const isReported =
     verb.clitics.length > 1 &&
-    hasLemma(verb, 'decir', 'contar', 'prometer', 'asegurar', 'jurar', 'advertir');
+    hasLemma(verb, 'decir', 'contar', 'pedir', 'prometer', 'asegurar', 'jurar', 'advertir');
   return (
     isCopular ||
     isReported ||
@@ -130,7 +132,9 @@ function convertClitics(list: PhraseList, verb: VerbGroup): void {
     if (isUntranslated(list, verb, clitic)) continue;
     const referent = takeReferent(list, verb, clitic);
     if (!referent) continue;
-    if (isAccusative(clitic)) verb.objects.push(PRONOUNS[referent].object);
+    if (verb.english.includes("someone's"))
+      verb.english = verb.english.replace("someone's", PRONOUNS[referent].possessive);
+    else if (isAccusative(clitic)) verb.objects.push(PRONOUNS[referent].object);
     else placeIndirectObject(list, verb, PRONOUNS[referent].object);
   }
 }

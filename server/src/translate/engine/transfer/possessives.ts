@@ -117,6 +117,11 @@ function resolveInalienable(list: PhraseList, noun: NounPhrase): void {
     return;
   }
   const verb = findPredicate(list, noun) ?? findPreviousVerb(list, noun);
+  const subjectPossessive = verb?.subject?.determiners.find(({ lemma }) => lemma === '');
+  if (subjectPossessive) {
+    noun.determiners[0] = subjectPossessive;
+    return;
+  }
   if (verb && convertContact(list, verb, noun)) return;
   const hadClitic = verb?.clitics.includes('le');
   const owner = verb && takeInalienableOwner(list, verb, noun);

@@ -119,6 +119,7 @@ const translateEntre: Rule = (list, _preposition, object) => {
 
 const translatePor: Rule = (_list, _preposition, object) => {
   if (hasLemma(object, 'radio', 'televisión')) return 'on';
+  if (object.lemma === 'mejilla') return 'down';
   if (hasLemma(object, 'pelo', 'cabello')) return 'through';
   return hasLemma(object, 'frente', 'cara', 'rostro', 'labio', 'hombro') ? 'over' : undefined;
 };

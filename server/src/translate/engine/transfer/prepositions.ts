@@ -20,6 +20,8 @@ import {
   DOUBLE_OBJECT_VERBS,
   INTRANSITIVE_VERBS,
   MOTION_VERBS,
+  OFTEN_PERSONAL_OBJECT_VERBS,
+  PERSONAL_OBJECT_VERBS,
   REMOVAL_VERBS,
 } from '../tables/verbs';
 import { translateByObject } from './preposition-objects';
@@ -39,6 +41,15 @@ function isPersonalA(list: PhraseList, verb: VerbGroup, object: NounPhrase): boo
   return object.isAnimate && !includesObject;
 }
 
+/** "el niño a quien quería" is "the child whom she loved". */
+function isDirectObjectGap(list: PhraseList, relative: Phrase): boolean {
+  const verb = list.getFollowing(relative).find(isVerb);
+  if (!verb || relative.english !== 'whom' || findDirectObject(list, verb)) return false;
+  return (
+    PERSONAL_OBJECT_VERBS.has(getBaseVerb(verb)) || OFTEN_PERSONAL_OBJECT_VERBS.has(verb.lemma)
+  );
+}
+
 function isPassive({ auxiliaries }: VerbGroup): boolean {
   return auxiliaries.some(({ english, governs }) => english === 'be' && governs === 'participle');
 }
@@ -48,7 +59,7 @@ function translateByGovernor(preposition: Phrase, governor: Phrase): string | un
   if (TRAILING_PREPOSITION.test(governor.english) && hasLemma(preposition, 'a', 'de')) return '';
   if (
     governor.english.endsWith(` ${english}`) ||
-    (lemma === 'a' && governor.english.endsWith(' on'))
+    / (?:on a|off de)$/.test(`${governor.english} ${lemma}`)
   )
     return '';
   if (
@@ -80,6 +91,8 @@ function translatePreposition(list: PhraseList, preposition: Phrase): string | u
   const governor = findGovernor(list, preposition);
   const object = list.getNext(preposition);
   if (object?.kind === 'conjunction' && object.lemma === 'que') return '';
+  if (preposition.lemma === 'a' && object?.kind === 'relative' && isDirectObjectGap(list, object))
+    return '';
   const selected =
     findRepeated(list, preposition)?.english ??
     (governor && translateByGovernor(preposition, governor));
@@ -103,7 +116,7 @@ function adjustObjectPreposition(list: PhraseList, verb: VerbGroup): void {
   const preposition = OBJECT_PREPOSITIONS.get(verb.english);
   if (verb.form === 'participle') return;
   if (!hasPronoun && !isExtracted && !findDirectObject(list, verb)) {
-    if (verb.english === 'look like') verb.english = 'look alike';
+    if (verb.lemma === 'parecer' && verb.english === 'look like') verb.english = 'look alike';
     if (verb.lemma === 'llegar' && verb.english === 'reach') verb.english = 'arrive';
     if (!isVerb(complement) || complement.form === 'infinitive')
       verb.english = verb.english.replace(TRAILING_PREPOSITION, '');

@@ -44,7 +44,7 @@ function strandPreposition(list: PhraseList, preposition: Phrase, questionWord: 
   ) {
     questionWord.english = 'whose';
     list.remove(preposition);
-  } else if (last && question.some(isVerb) && (isDirect || questionWord.lemma === 'dónde')) {
+  } else if (last && question.some(isVerb) && (isDirect || question.filter(isVerb).length === 1)) {
     list.insertAfter(last, preposition);
   } else if (questionWord.lemma === 'quién') {
     questionWord.english = 'whom';

@@ -77,6 +77,7 @@ function convertReflexive(list: PhraseList, verb: VerbGroup, clitic: string): vo
   const baseVerb = getBaseVerb(verb);
   if (clitic === 'se' && convertPerception(list, verb)) return;
   if (verb.isPronominal || COPULAS.has(baseVerb)) return;
+  if (clitic !== 'se' && CONSUMPTION_VERBS.has(verb.lemma)) return;
   if (clitic === 'se' && convertImpersonal(list, verb)) return;
   if (
     INTRANSITIVE_VERBS.has(baseVerb) ||

@@ -1,4 +1,11 @@
-import { createNounPhrase, getBaseVerb, hasLemma, type Phrase, type VerbGroup } from '../phrase';
+import {
+  createNounPhrase,
+  getBaseVerb,
+  hasLemma,
+  isNoun,
+  type Phrase,
+  type VerbGroup,
+} from '../phrase';
 import type { PhraseList } from '../phrase-list';
 import { findPreviousVerb, getConjugatedVerbs } from '../syntax';
 import { PRONOUNS } from '../tables/pronouns';
@@ -22,7 +29,9 @@ function convertControlClause(list: PhraseList, verb: VerbGroup, conjunction: Ph
   const form = BARE_INFINITIVE_VERBS.has(baseVerb) ? 'bare' : 'infinitive';
   const namesAgent =
     governor.clitics.length > 0 ||
-    list.getRange(governor, conjunction).some(({ lemma }) => lemma === 'a');
+    list
+      .getRange(governor, conjunction)
+      .some((phrase) => phrase.lemma === 'a' && isNoun(list.getNext(phrase)));
   if (namesAgent && verb.subject) return false;
   if (namesAgent) verb.form = form;
   else reduceClause(list, verb, form);

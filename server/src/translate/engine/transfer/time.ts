@@ -10,6 +10,7 @@ import {
 import type { PhraseList } from '../phrase-list';
 import { findGovernor, findPredicate, isTimeNoun } from '../syntax';
 import { WEEKDAYS } from '../tables/nouns';
+import { TIME_OBJECT_VERBS } from '../tables/verbs';
 
 const POINTS_IN_TIME = new Set([...WEEKDAYS, 'día', 'mañana', 'tarde', 'noche', 'madrugada']);
 
@@ -42,22 +43,7 @@ function convertTimeAdverbial(list: PhraseList, noun: NounPhrase): void {
   const governor = findGovernor(list, noun);
   const next = list.getNext(noun);
   const isArgument =
-    hasLemma(
-      governor,
-      'ser',
-      'haber',
-      'hacer',
-      'tener',
-      'pasar',
-      'durar',
-      'tardar',
-      'llevar',
-      'cumplir',
-      'dar',
-      'perder',
-      'necesitar',
-      'faltar',
-    ) || findPredicate(list, noun) !== undefined;
+    TIME_OBJECT_VERBS.has(governor?.lemma ?? '') || findPredicate(list, noun) !== undefined;
   if (governor?.kind === 'preposition') {
     if (governor.lemma === 'durante' && isDuration(noun)) governor.english = 'for';
     const followsClockTime =
