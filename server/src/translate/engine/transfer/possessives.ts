@@ -111,9 +111,11 @@ function resolveInalienable(list: PhraseList, noun: NounPhrase): void {
     noun.determiners = [];
     return;
   }
-  const [conjunction, conjunct] = list.getPreceding(noun);
-  if (hasLemma(conjunction, 'y') && isNoun(conjunct) && conjunct.determiners[0]?.lemma === '') {
-    noun.determiners[0] = conjunct.determiners[0];
+  const [link, linkedNoun] = list.getPreceding(noun);
+  // "el hombre de la barba" describes the man.
+  if (hasLemma(link, 'de') && isNoun(linkedNoun) && linkedNoun.isAnimate) return;
+  if (hasLemma(link, 'y') && isNoun(linkedNoun) && linkedNoun.determiners[0]?.lemma === '') {
+    noun.determiners[0] = linkedNoun.determiners[0];
     return;
   }
   const verb = findPredicate(list, noun) ?? findPreviousVerb(list, noun);
