@@ -36,7 +36,7 @@ describe('the review reminder', () => {
   async function enableReminder() {
     await signIn();
     await openTab('Settings');
-    fireEvent(await findByRole('switch', { name: 'Review reminder' }), 'valueChange', true);
+    fireEvent(await screen.findByLabelText('Review reminder'), 'valueChange', true);
   }
 
   test('is scheduled daily once the permission is granted', async () => {
