@@ -1,3 +1,5 @@
+import { detectVariety } from '@glosa/server/spanish/text/variety';
+
 import { isRightBubble, isRightTap, readLabels } from '../support/bubbles';
 import { tapAt } from '../support/spanish';
 import { findOccurrence } from './words-catalog';
@@ -14,7 +16,9 @@ export async function scoreHardTaps(spanish, file) {
 export async function scoreCatalogTaps(spanish, catalog, file) {
   return (await readLabels(file)).map(([bookId, word, occurrence, english]) => {
     const { paragraph, start } = findOccurrence(catalog.get(bookId), word, Number(occurrence));
-    const { bubble } = tapAt(spanish, paragraph, start);
+    const variety = detectVariety(catalog.get(bookId));
+    const analyze = (text) => spanish.analyze(text, variety);
+    const { bubble } = tapAt({ ...spanish, analyze }, paragraph, start);
     return {
       isRight: isRightBubble(bubble, english),
       isFirstMeaningRight: isRightBubble(bubble && bubble.split(', ')[0], english),

@@ -7,6 +7,7 @@ import { createLogger } from '../logger';
 import { contentSettingsSchema, parseSettings } from '../settings';
 import { DICTIONARY_FOLDER } from '../spanish/dictionary/learner-dictionary';
 import { loadSpanish } from '../spanish/load';
+import { detectVariety } from '../spanish/text/variety';
 import { StartupError } from '../startup-error';
 
 const HEADER = '# Counted in the catalog by `npm run count-lemmas`.';
@@ -22,9 +23,11 @@ runMain(async () => {
     if (!source || !spanish.hasReference) {
       throw new StartupError('Counting needs every book and the reference dictionary.');
     }
-    for (const block of source.chapters.flatMap(({ blocks }) => blocks)) {
+    const paragraphs = source.chapters.flatMap(({ blocks }) => blocks.map(({ text }) => text));
+    const variety = detectVariety(paragraphs);
+    for (const paragraph of paragraphs) {
       const analyses = spanish
-        .analyze(block.text)
+        .analyze(paragraph, variety)
         .flatMap(({ tokens, expressions }) => [...tokens, ...expressions]);
       for (const { lemma, pos, sense, band } of analyses) {
         if (sense === null || band === null) continue;

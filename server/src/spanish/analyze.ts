@@ -8,6 +8,7 @@ import { findExpressions, type FoundExpression } from './expressions/matcher';
 import type { PatternIndex } from './expressions/patterns';
 import { splitSentences } from './text/sentences';
 import { opensWithSpeech } from './text/tokens';
+import type { Variety } from './text/variety';
 import type { AnalyzedSentence } from './types';
 
 function toToken({ surface, start, chosen: reading }: Word, index: number, words: Word[]): Token {
@@ -30,6 +31,7 @@ export function analyzeParagraph(
   paragraph: string,
   findCandidates: FindCandidates,
   patterns: PatternIndex,
+  variety: Variety,
 ): AnalyzedSentence[] {
   const isCommonWord = (word: string) =>
     !['name', 'noun', 'adjective'].includes(findCandidates(word).chosen.pos);
@@ -38,6 +40,7 @@ export function analyzeParagraph(
       text,
       findCandidates,
       opensWithSpeech(paragraph) || opensWithSpeech(text),
+      variety,
     );
     const expressions = findExpressions(words, patterns).map(toExpression);
     return { start, text, tokens: words.map(toToken), expressions };

@@ -12,11 +12,12 @@ import { indexPatterns } from './expressions/patterns';
 import { modernizeSentence } from './modernize';
 import { createWordParser } from './morphology/word-parser';
 import { stripAccents } from './text/accents';
+import { detectVariety } from './text/variety';
 import type { Spanish } from './types';
 import { conjugationTable } from './verbs/conjugation-table';
 
 /** Raise this with any change to the code that alters an analysis or a reading. */
-const RULES_VERSION = 2;
+const RULES_VERSION = 3;
 
 export async function loadSpanish(context: ContentContext): Promise<Spanish> {
   const [dictionary, reference] = await Promise.all([
@@ -31,7 +32,8 @@ export async function loadSpanish(context: ContentContext): Promise<Spanish> {
   return {
     version: `${RULES_VERSION}-${dictionary.hash}-${reference ? 'full' : 'own'}`,
     hasReference: reference !== null,
-    analyze: (paragraph) => analyzeParagraph(paragraph, findCandidates, patterns),
+    analyze: (paragraph, variety = detectVariety([paragraph])) =>
+      analyzeParagraph(paragraph, findCandidates, patterns, variety),
     tag(sentence) {
       const words = tagSentence(sentence, findCandidates);
       return { words, expressions: findExpressions(words, patterns) };

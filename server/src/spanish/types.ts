@@ -3,6 +3,7 @@ import type { Conjugation, Reading } from '@glosa/core/translation';
 
 import type { Word } from './context/word';
 import type { FoundExpression } from './expressions/matcher';
+import type { Variety } from './text/variety';
 
 export type TaggedSentence = { words: Word[]; expressions: FoundExpression[] };
 
@@ -15,8 +16,11 @@ export type Spanish = {
   version: string;
   /** False when Wiktionary could not be had, and only the learner's dictionary answers. */
   hasReference: boolean;
-  /** The sentences cover every character of the paragraph but the white space between them. */
-  analyze(paragraph: string): AnalyzedSentence[];
+  /**
+   * The sentences cover every character of the paragraph but the white space between them.
+   * `variety` is that of the paragraph's book, and defaults to the paragraph's own.
+   */
+  analyze(paragraph: string, variety?: Variety): AnalyzedSentence[];
   /** One sentence with its full readings, for the sentence engine. */
   tag(sentence: string): TaggedSentence;
   /** The word groups that cues may name, such as @clothes. */

@@ -35,6 +35,8 @@ const STRENGTHS: Record<Cue['kind'], number> = {
   ask: 1,
   obj: 0.9,
   pl: 0.8,
+  american: 0.4,
+  modern: 0.3,
 };
 const NEGATED_STRENGTH = 0.1;
 const NO_NAMES = new Set<string>();
@@ -58,6 +60,10 @@ function holds({ kind, steps }: Cue, site: Site): boolean | number {
   const { words, first, last, reading } = site;
   const names = steps[0] ?? NO_NAMES;
   switch (kind) {
+    case 'modern':
+      return words[first]?.variety.isModern === true;
+    case 'american':
+      return words[first]?.variety.isAmerican === true;
     case 'se':
       return isReflexive(words, first, reading);
     case 'le':

@@ -1,4 +1,5 @@
 import { opensWithSpeech, splitWords } from '../text/tokens';
+import { detectVariety } from '../text/variety';
 import type { FindCandidates } from './candidates';
 import { settleNames } from './names';
 import { chooseReadings } from './tagger';
@@ -9,11 +10,23 @@ export function tagSentence(
   text: string,
   findCandidates: FindCandidates,
   isSpeech = opensWithSpeech(text),
+  variety = detectVariety([text]),
 ): Word[] {
   const words = splitWords(text, isSpeech).map(
     ({ surface, start, gap, followsSpeech, tone }): Word => {
       const { key, candidates, chosen, isKnownName } = findCandidates(surface);
-      return { surface, start, gap, followsSpeech, tone, key, candidates, chosen, isKnownName };
+      return {
+        surface,
+        start,
+        gap,
+        followsSpeech,
+        tone,
+        key,
+        candidates,
+        chosen,
+        isKnownName,
+        variety,
+      };
     },
   );
   settleNames(words);

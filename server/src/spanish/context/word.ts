@@ -1,6 +1,7 @@
 import type { Entry } from '../dictionary/entry';
 import type { Parse } from '../morphology/word-parser';
 import type { WrittenWord } from '../text/tokens';
+import type { Variety } from '../text/variety';
 import type { Role } from './roles';
 
 /** A reading with all that the tagger asks of it worked out once, and close at hand. */
@@ -30,6 +31,8 @@ export type Word = WrittenWord & {
   chosen: Candidate;
   /** Capitalized, and in one of our lists of names. */
   isKnownName: boolean;
+  /** Of the text that the word is in. */
+  variety: Variety;
 };
 
 /** The word after `index`, unless punctuation comes between. */

@@ -1,6 +1,8 @@
 import type { PartOfSpeech, Reading } from '@glosa/core/translation';
 
 export const FLAG_CUES = [
+  'modern',
+  'american',
   'se',
   'le',
   'm',

@@ -5,7 +5,7 @@ import irregulars from 'english-verbs-irregular/dist/verbs.json' with { type: 'j
 import { isFiniteTense, type Person, type Tense } from '../verbs/tenses';
 
 /** American spelling keeps the single l of an unstressed syllable: traveling, but rebelling. */
-const UNSTRESSED_L = /(?<!^(?:reb|exc|.*p))(?<=[aeiou].+)[ae]l$/;
+const UNSTRESSED_L = /(?<!^(?:reb|exc|.*p))(?<=[aeiou].+|^di)[ae]l$/;
 const GERUNDS = Object.fromEntries(
   Object.entries(gerunds).filter(([verb]) => !UNSTRESSED_L.test(verb)),
 );
