@@ -37,7 +37,8 @@ export function findSavedTranslation(
 ): string | null {
   const { lemma, pos } = termOf(word).analysis;
   const saved = savedWords.get(lemma);
+  if (!saved?.translation) return null;
   // The noun "sobre" (envelope) shares its lemma with the preposition, but not its translation.
-  if (saved?.pos !== pos) return null;
+  if (saved.pos !== pos) return null;
   return saved.translationEdited || gloss?.kind === 'offline' ? saved.translation : null;
 }

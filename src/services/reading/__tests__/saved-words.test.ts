@@ -39,6 +39,7 @@ describe('findSavedTranslation', () => {
     ['prefers an edited translation', { translationEdited: true }, 'found', 'to head off'],
     ['leaves an unedited word to the inflected gloss', {}, 'found', null],
     ['uses an unedited translation offline', {}, 'offline', 'to head off'],
+    ['ignores an empty translation', { translation: '' }, 'offline', null],
     ['ignores another part of speech', { translationEdited: true, pos: 'noun' }, 'found', null],
   ])('%s', (_, fields, kind, expected) => {
     const word = { sentence: SENTENCE, token: 2 };
