@@ -41,7 +41,11 @@ export function storedRecord<T>(storage: KeyValueStorage, key: string, schema: z
 }
 
 /** A `storedRecord` in two rows, for a value that only this phone has: it survives one bad row. */
-export function mirroredRecord<T>(storage: KeyValueStorage, key: string, schema: z.ZodType<T>) {
+export function createMirroredRecord<T>(
+  storage: KeyValueStorage,
+  key: string,
+  schema: z.ZodType<T>,
+) {
   const keys = [key, `${key}-mirror`];
   return {
     async read(): Promise<T | null> {

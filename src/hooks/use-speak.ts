@@ -2,12 +2,11 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/stores/toast-store';
-import type { Speech } from '@/types/speech';
 
 import { useServices } from './use-services';
 
 /** Speaks Spanish, says so when there is no voice for it, and falls silent on unmounting. */
-export function useSpeak(): Speech['speak'] {
+export function useSpeak(): (text: string) => Promise<void> {
   const { t } = useTranslation('lookup');
   const { speech } = useServices().device;
   const utterances = useRef(0);
@@ -19,11 +18,10 @@ export function useSpeak(): Speech['speak'] {
     [speech],
   );
 
-  return async (text, options) => {
+  return async (text) => {
     utterances.current += 1;
-    const outcome = await speech.speak(text, options);
+    const outcome = await speech.speak(text);
     utterances.current -= 1;
     if (outcome === 'no-voice') showToast(t('noVoice'));
-    return outcome;
   };
 }

@@ -5,7 +5,7 @@ import {
 } from '@glosa/core/reader-settings';
 import { z } from 'zod';
 
-import { mirroredRecord, storedRecord } from '@/db/record';
+import { createMirroredRecord, storedRecord } from '@/db/record';
 import { createStore, type Store } from '@/stores/store';
 import type { KeyValueStorage } from '@/types/device';
 
@@ -19,7 +19,7 @@ export type Appearance = {
 };
 
 export async function loadAppearance(storage: KeyValueStorage): Promise<Appearance> {
-  const record = mirroredRecord(storage, 'appearance', readerSettingsSchema);
+  const record = createMirroredRecord(storage, 'appearance', readerSettingsSchema);
   const hintRecord = storedRecord(storage, 'reader-hint-seen', z.boolean());
   const [stored, seen] = await Promise.all([record.read(), hintRecord.read()]);
   const settings = createStore(stored ?? DEFAULT_READER_SETTINGS);

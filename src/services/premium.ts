@@ -5,7 +5,7 @@ import { z } from 'zod';
 
 import { reportEntitlement } from '@/api/account';
 import { ApiError } from '@/api/client';
-import { mirroredRecord, storedRecord } from '@/db/record';
+import { createMirroredRecord, storedRecord } from '@/db/record';
 import { createStore, type Store } from '@/stores/store';
 import type { Entitlement } from '@/types/billing';
 import { createTurns } from '@/utils/turns';
@@ -59,7 +59,7 @@ function watchPremium(
 
 export function createPremium(context: AccountContext, { sync }: UserData) {
   const { device, api, updateUser } = context;
-  const unreported = mirroredRecord(context.storage, 'unreported-proof', z.string());
+  const unreported = createMirroredRecord(context.storage, 'unreported-proof', z.string());
   const reported = storedRecord(context.storage, 'reported-proof', z.string().nullable());
   const inTurn = createTurns();
 

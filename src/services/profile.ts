@@ -1,7 +1,7 @@
 import { reminderChangeSchema } from '@glosa/core/account';
 
 import { changeAccount } from '@/api/account';
-import { mirroredRecord } from '@/db/record';
+import { createMirroredRecord } from '@/db/record';
 import { i18n } from '@/i18n';
 import { createStore, type Store } from '@/stores/store';
 import { createTurns } from '@/utils/turns';
@@ -43,7 +43,7 @@ function scheduleReminder({ device, user, onClose }: AccountContext): Store<bool
 /** The account's country and reminder. */
 export function createProfile(context: AccountContext, { sync }: UserData) {
   const { device, api, user, updateUser } = context;
-  const unsent = mirroredRecord(context.storage, 'unsent-reminder', reminderChangeSchema);
+  const unsent = createMirroredRecord(context.storage, 'unsent-reminder', reminderChangeSchema);
   const saveInTurn = createTurns();
 
   async function exchange(inDoubt: boolean): Promise<void> {

@@ -115,11 +115,11 @@ test('a search that empties the list before its rows are measured breaks nothing
   await catalogSearch(page).fill('zz');
   await expect(page.getByText('No books match')).toBeVisible();
   await catalogSearch(page).evaluate(async (input) => {
-    const nextFrame = () => new Promise((done) => requestAnimationFrame(() => setTimeout(done)));
+    const waitForFrame = () => new Promise((done) => requestAnimationFrame(() => setTimeout(done)));
     for (const query of ['a', 'zz', 'e', 'zz']) {
       input.select();
       document.execCommand('insertText', false, query);
-      await nextFrame();
+      await waitForFrame();
     }
   });
   await expect(page.getByText('No books match')).toBeVisible();

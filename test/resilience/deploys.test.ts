@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { connect as connectSocket } from 'node:net';
 
-import { connect } from '@glosa/server/db/connection';
+import { connectDatabase } from '@glosa/server/db/connection';
 import { migrate, requireMigrated } from '@glosa/server/db/migrator';
 import { expect, onTestFinished, test } from 'vitest';
 
@@ -13,7 +13,7 @@ import { interruptWrite } from './write-lock';
 async function createEmptyDatabase() {
   const database = await createTestDatabase({ migrated: false });
   onTestFinished(database.drop);
-  const sequelize = await connect(database.url);
+  const sequelize = await connectDatabase(database.url);
   onTestFinished(() => sequelize.close());
   return { url: database.url, sequelize };
 }

@@ -3,7 +3,7 @@ import { pipeline } from 'node:stream';
 
 import { LANGUAGES } from '@glosa/core/translate-api';
 import { createSmtpMailer } from '@glosa/server/auth/smtp-mailer';
-import { connect } from '@glosa/server/db/connection';
+import { connectDatabase } from '@glosa/server/db/connection';
 import { listen } from '@glosa/server/http/listen';
 import { afterEach, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 
@@ -66,7 +66,7 @@ test('an API killed in mid-sync neither loses nor duplicates a change', async ()
 describe('a database outage', () => {
   async function setConnectionsAllowed(isAllowed) {
     const databaseName = api.db.sequelize.getDatabaseName();
-    const server = await connect(serverUrl);
+    const server = await connectDatabase(serverUrl);
     await server.query(`ALTER DATABASE ${databaseName} ALLOW_CONNECTIONS ${isAllowed}`);
     await server.close();
   }

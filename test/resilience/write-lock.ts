@@ -1,4 +1,4 @@
-import { connect } from '@glosa/server/db/connection';
+import { connectDatabase } from '@glosa/server/db/connection';
 import { expect } from 'vitest';
 
 const SELECT_BLOCKED_WRITES = `
@@ -11,7 +11,7 @@ const SELECT_BLOCKED_WRITES = `
  * connection. Resolves to the result of `startWrite`.
  */
 export async function interruptWrite(databaseUrl, { startWrite, injectFault }) {
-  const sequelize = await connect(databaseUrl);
+  const sequelize = await connectDatabase(databaseUrl);
   let pendingWrite;
   await sequelize
     .transaction(async (transaction) => {

@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 
 import { findOutdatedBooks, reanalyzeBook } from '@glosa/server/books/reanalysis';
-import { connect } from '@glosa/server/db/connection';
+import { connectDatabase } from '@glosa/server/db/connection';
 import { migrate } from '@glosa/server/db/migrator';
 import { describe, expect, onTestFinished, test } from 'vitest';
 
@@ -19,7 +19,7 @@ const SELECT_COLUMNS = `
   FROM information_schema.columns WHERE table_schema = 'public' ORDER BY 1`;
 
 async function runSql(databaseUrl, sql) {
-  const sequelize = await connect(databaseUrl);
+  const sequelize = await connectDatabase(databaseUrl);
   const [rows] = await sequelize.query(sql).finally(() => sequelize.close());
   return rows;
 }

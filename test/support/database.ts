@@ -1,6 +1,10 @@
 import { randomBytes } from 'node:crypto';
 
-import { connect, createDatabaseIfMissing, withDatabaseName } from '@glosa/server/db/connection';
+import {
+  connectDatabase,
+  createDatabaseIfMissing,
+  withDatabaseName,
+} from '@glosa/server/db/connection';
 import { migrate } from '@glosa/server/db/migrator';
 import { readEnvironment } from '@glosa/server/settings';
 
@@ -20,7 +24,7 @@ export async function createTestDatabase({ migrated = true } = {}) {
   return {
     url,
     async drop() {
-      const server = await connect(serverUrl);
+      const server = await connectDatabase(serverUrl);
       await server.query(`DROP DATABASE ${name} WITH (FORCE)`);
       await server.close();
     },

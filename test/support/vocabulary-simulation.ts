@@ -1,7 +1,7 @@
 import { CHECK_ROUNDS, nextRound, tallyCheck } from '@glosa/core/vocabulary/check';
 import { ENOUGH_READING, estimateVocabulary } from '@glosa/core/vocabulary/estimate';
 import { tallyPage } from '@glosa/core/vocabulary/evidence';
-import { coverage } from '@glosa/core/vocabulary/fit';
+import { getCoverage } from '@glosa/core/vocabulary/fit';
 import { readWorks } from '@glosa/server/catalog/works';
 import { loadSpanish } from '@glosa/server/spanish/load';
 
@@ -97,7 +97,11 @@ export async function simulateEstimates({ readers, books, seed }) {
       const truth = (100 * knownWords) / text.words.length;
       return estimates
         .filter(({ grounded }) => grounded)
-        .map(({ evidence, known }) => ({ evidence, truth, error: coverage(known, text) - truth }));
+        .map(({ evidence, known }) => ({
+          evidence,
+          truth,
+          error: getCoverage(known, text) - truth,
+        }));
     });
   }).flat();
 

@@ -22,27 +22,27 @@ const VERDICT_FLOORS = [
 
 export type Fit = { percent: number; verdict: 'easy' | 'good' | 'stretch' | 'hard' };
 
-const wordsIn = ({ bandCounts }: TextProfile) => sumOf(bandCounts, (count) => count);
+const getWordCount = ({ bandCounts }: TextProfile) => sumOf(bandCounts, (count) => count);
 
 const getLevelPenalty = ({ level }: TextProfile) => (level === 'C1' ? C1_PENALTY_POINTS : 0);
 
 /** The percentage of a text's running words that the reader knows, names and figures aside. */
-export function coverage(known: ByBand, text: TextProfile): number {
+export function getCoverage(known: ByBand, text: TextProfile): number {
   const knownWords = sumOf(text.bandCounts, (count, band) => count * inBand(known, band));
-  return (100 * knownWords) / Math.max(1, wordsIn(text));
+  return (100 * knownWords) / Math.max(1, getWordCount(text));
 }
 
 /** Null while too little is known of the reader or the text. It never promises every word. */
-export function fitOf({ known, grounded }: Vocabulary, text: TextProfile): Fit | null {
-  if (!grounded || wordsIn(text) === 0) return null;
-  const percent = Math.min(99, Math.round(coverage(known, text)));
+export function getFit({ known, grounded }: Vocabulary, text: TextProfile): Fit | null {
+  if (!grounded || getWordCount(text) === 0) return null;
+  const percent = Math.min(99, Math.round(getCoverage(known, text)));
   const easeScore = percent - getLevelPenalty(text);
   const verdict = VERDICT_FLOORS.find(([, floor]) => easeScore >= floor)?.[0] ?? 'hard';
   return { percent, verdict };
 }
 
 const getEaseScore = (known: ByBand, text: TextProfile) =>
-  coverage(known, text) - getLevelPenalty(text);
+  getCoverage(known, text) - getLevelPenalty(text);
 
 /** Too hard is twice as bad as too easy. */
 function misfit(percent: number, target: number): number {
@@ -69,14 +69,14 @@ function countLevelsDropped(previous: TextProfile, next: TextProfile): number {
 }
 
 /** With no estimate yet, the best guide to what fits is the book just finished. */
-export function nextBook<Book extends TextProfile>(
+export function chooseNextBook<Book extends TextProfile>(
   unread: readonly Book[],
   finished: TextProfile,
   { known, grounded }: Vocabulary,
 ): Book | undefined {
   const target = grounded ? IDEAL_COVERAGE : getEaseScore(known, finished);
-  const easyLength = EASY_GROWTH * Math.max(1, wordsIn(finished));
-  const leap = (book: Book) => Math.max(0, Math.log2(wordsIn(book) / easyLength));
+  const easyLength = EASY_GROWTH * Math.max(1, getWordCount(finished));
+  const leap = (book: Book) => Math.max(0, Math.log2(getWordCount(book) / easyLength));
   const getCost = (book: Book) =>
     misfit(getEaseScore(known, book), target) +
     leap(book) +

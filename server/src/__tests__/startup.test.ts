@@ -4,7 +4,7 @@ import { expect, onTestFinished, test } from 'vitest';
 
 import { createTestDatabase, serverUrl } from '../../../test/support/database';
 import { startTestApi } from '../../../test/support/test-api';
-import { connect, createDatabaseIfMissing, withDatabaseName } from '../db/connection';
+import { connectDatabase, createDatabaseIfMissing, withDatabaseName } from '../db/connection';
 import { requireMigrated } from '../db/migrator';
 import { listen } from '../http/listen';
 import { apiSettingsSchema, parseSettings } from '../settings';
@@ -32,20 +32,20 @@ test('bad settings are named', () => {
 
 test('an unreachable database says what to do', async () => {
   const port = await occupyPort();
-  await expect(connect(`postgres://glosa@127.0.0.1:${port}/glosa`)).rejects.toThrow(
+  await expect(connectDatabase(`postgres://glosa@127.0.0.1:${port}/glosa`)).rejects.toThrow(
     `PostgreSQL does not answer at 127.0.0.1:${port}: start it, or set DATABASE_URL to its address.`,
   );
 });
 
 test('a refused login says what to do', async () => {
-  await expect(connect(asRole(serverUrl, 'glosa_no_such_role'))).rejects.toThrow(
+  await expect(connectDatabase(asRole(serverUrl, 'glosa_no_such_role'))).rejects.toThrow(
     'PostgreSQL refused the login of "glosa_no_such_role"',
   );
 });
 
 test('a role that may not create databases says what to do', async ({ skip }) => {
   const role = `glosa_test_role_${process.pid}`;
-  const server = await connect(serverUrl);
+  const server = await connectDatabase(serverUrl);
   onTestFinished(() => server.close());
   await server
     .query(`CREATE ROLE ${role} LOGIN PASSWORD '${role}'`)
@@ -70,7 +70,7 @@ test('a taken port says what to do', async () => {
 test('a database that lacks a migration is not served', async () => {
   const database = await createTestDatabase({ migrated: false });
   onTestFinished(database.drop);
-  const sequelize = await connect(database.url);
+  const sequelize = await connectDatabase(database.url);
   onTestFinished(() => sequelize.close());
   await expect(requireMigrated(sequelize)).rejects.toThrow('run "npm run migrate" first');
 });

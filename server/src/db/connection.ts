@@ -30,7 +30,7 @@ function explain(error: DriverError, url: string): StartupError {
   );
 }
 
-export async function connect(
+export async function connectDatabase(
   url: string,
   poolSize = 2,
   driverOptions: ClientConfig = {},
@@ -55,12 +55,12 @@ export function withDatabaseName(url: string, name: string): string {
 
 export async function createDatabaseIfMissing(url: string): Promise<void> {
   try {
-    return await (await connect(url)).close();
+    return await (await connectDatabase(url)).close();
   } catch (error) {
     if ((error as Error).cause !== NO_SUCH_DATABASE) throw error;
   }
   const name = databaseName(url);
-  const server = await connect(withDatabaseName(url, 'postgres'));
+  const server = await connectDatabase(withDatabaseName(url, 'postgres'));
   try {
     await server.getQueryInterface().createDatabase(name);
   } catch (error) {

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@glosa/core/time';
 
 import type { WorkerSettings } from '../settings';
-import { connect } from './connection';
+import { connectDatabase } from './connection';
 import { defineAccountModels } from './models/accounts';
 import { defineBookModels } from './models/books';
 import { defineImportModels } from './models/imports';
@@ -17,7 +17,7 @@ const CONNECTION_TIMEOUTS = {
 export async function openDatabase(
   settings: Pick<WorkerSettings, 'DATABASE_URL' | 'DATABASE_POOL'>,
 ) {
-  const sequelize = await connect(
+  const sequelize = await connectDatabase(
     settings.DATABASE_URL,
     settings.DATABASE_POOL,
     CONNECTION_TIMEOUTS,

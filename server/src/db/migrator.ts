@@ -5,7 +5,7 @@ import { QueryTypes, type Sequelize, type Transaction } from 'sequelize';
 import { Umzug, type UmzugStorage } from 'umzug';
 
 import { StartupError } from '../startup-error';
-import { connect } from './connection';
+import { connectDatabase } from './connection';
 
 const WAIT_FOR_OTHER_RUNS = "SELECT pg_advisory_xact_lock(hashtext('glosa migrations'))";
 const CREATE_RECORD = 'CREATE TABLE IF NOT EXISTS migrations (name text PRIMARY KEY)';
@@ -51,7 +51,7 @@ function createMigrator(sequelize: Sequelize, transaction?: Transaction) {
  * together with their records, or not at all.
  */
 export async function migrate(databaseUrl: string): Promise<string[]> {
-  const sequelize = await connect(databaseUrl);
+  const sequelize = await connectDatabase(databaseUrl);
   try {
     return await sequelize.transaction(async (transaction) => {
       await sequelize.query(WAIT_FOR_OTHER_RUNS, { transaction });

@@ -4,7 +4,7 @@ import { Radius, type ColorName } from '@/constants/theme';
 import type { Panel } from '@/hooks/reader/use-reader-actions';
 import { usePalette } from '@/hooks/use-palette';
 import { useStore, useStoreSelector } from '@/hooks/use-store';
-import { boxesBetween, sentenceBoxes, wordBoxes } from '@/services/layout/geometry';
+import { getRangeBoxes, sentenceBoxes, wordBoxes } from '@/services/layout/geometry';
 import { findWordAtPosition, type Page } from '@/services/layout/page';
 import type { Box } from '@/services/layout/page-format';
 import type { Reading } from '@/services/reading/reading';
@@ -40,7 +40,7 @@ function SearchMark({ page, reading }: MarkProps) {
   const match = useStore(reading.search.selectedMatch);
   if (!match) return null;
   return (
-    <Highlight testID="search-mark" boxes={boxesBetween(page.lines, match.start, match.end)} />
+    <Highlight testID="search-mark" boxes={getRangeBoxes(page.lines, match.start, match.end)} />
   );
 }
 

@@ -58,5 +58,4 @@ export function ReaderHeader({ reading: { session, search }, actions }: ReaderHe
 
 const styles = StyleSheet.create({
   header: { height: HEADER_HEIGHT, gap: 0, paddingHorizontal: Space.sm },
-  title: { flex: 1 },
 });

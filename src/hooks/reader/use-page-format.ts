@@ -1,7 +1,7 @@
 import { useLayoutEffect, useState } from 'react';
 import { Platform, useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 
-import { pageFormat } from '@/services/layout/page-format';
+import { createPageFormat } from '@/services/layout/page-format';
 import type { ReadingSession } from '@/services/reading/session';
 
 import { useAppearance } from './use-appearance';
@@ -16,7 +16,9 @@ export function usePageFormat(session: ReadingSession): (event: LayoutChangeEven
   useLayoutEffect(() => {
     if (width === 0) return;
     const settings = { fontFamily, fontSize, lineSpacing, margin };
-    void session.setFormat(pageFormat(settings, { width, height, fontScale, fontPixelRatio }));
+    void session.setFormat(
+      createPageFormat(settings, { width, height, fontScale, fontPixelRatio }),
+    );
   }, [
     session,
     fontFamily,

@@ -1,5 +1,5 @@
 import type { BookOutline } from '@glosa/core/book';
-import { nextBook } from '@glosa/core/vocabulary/fit';
+import { chooseNextBook } from '@glosa/core/vocabulary/fit';
 
 import type { ListedBook } from '@/types/catalog';
 
@@ -14,5 +14,5 @@ export function useNextBook(finished: BookOutline): ListedBook | undefined {
   const books = useListing()?.books ?? [];
   const catalogEntry = books.find(({ id }) => id === finished.id);
   const unread = books.filter(({ id }) => id !== finished.id && positions.get(id)?.percent !== 100);
-  return vocabulary ? nextBook(unread, catalogEntry ?? finished, vocabulary) : undefined;
+  return vocabulary ? chooseNextBook(unread, catalogEntry ?? finished, vocabulary) : undefined;
 }

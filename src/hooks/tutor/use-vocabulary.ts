@@ -1,5 +1,5 @@
 import type { Vocabulary } from '@glosa/core/vocabulary/estimate';
-import { fitOf, type Fit, type TextProfile } from '@glosa/core/vocabulary/fit';
+import { getFit, type Fit, type TextProfile } from '@glosa/core/vocabulary/fit';
 
 import { useFocusedStore } from '../use-focused-store';
 import { useAccount } from '../use-services';
@@ -11,5 +11,5 @@ export function useVocabulary(): Vocabulary | null {
 
 export function useFit(book: TextProfile): Fit | null {
   const vocabulary = useVocabulary();
-  return vocabulary && fitOf(vocabulary, book);
+  return vocabulary && getFit(vocabulary, book);
 }

@@ -23,7 +23,7 @@ function xAt(line: PlacedLine, offset: number): number {
 }
 
 /** A box for each line that shows some of the text between the positions `start` and `end`. */
-export function boxesBetween(lines: PlacedLine[], start: number, end: number): Box[] {
+export function getRangeBoxes(lines: PlacedLine[], start: number, end: number): Box[] {
   return lines.flatMap((line) => {
     const from = Math.max(line.from, start - line.block.place);
     const to = Math.min(line.to, end - line.block.place);
@@ -36,7 +36,7 @@ export function boxesBetween(lines: PlacedLine[], start: number, end: number): B
 }
 
 export function sentenceBoxes(page: Page, sentence: Sentence): Box[] {
-  return boxesBetween(page.lines, placeOf(sentence), placeOf(sentence) + sentence.text.length);
+  return getRangeBoxes(page.lines, placeOf(sentence), placeOf(sentence) + sentence.text.length);
 }
 
 /** Covers a word, or the whole expression that it is part of. Neighbouring words share a box. */
@@ -47,7 +47,7 @@ export function wordBoxes(page: Page, word: WordInSentence): Box[] {
   return word.sentence.tokens.flatMap((token, index) => {
     start = marked.includes(index) ? (start ?? token.start) : undefined;
     if (start === undefined || marked.includes(index + 1)) return [];
-    return boxesBetween(page.lines, place + start, place + token.end);
+    return getRangeBoxes(page.lines, place + start, place + token.end);
   });
 }
 
@@ -72,7 +72,7 @@ export function getUnderlines(page: Page, spans: { start: number; end: number }[
     const lineEnd = line.block.place + line.to;
     return spans
       .filter(({ start, end }) => start < lineEnd && end > line.place)
-      .flatMap(({ start, end }) => boxesBetween([line], start, end))
+      .flatMap(({ start, end }) => getRangeBoxes([line], start, end))
       .map((box) => ({ x: Math.round(box.x), y, width: Math.round(box.width) }));
   });
 }
@@ -80,10 +80,10 @@ export function getUnderlines(page: Page, spans: { start: number; end: number }[
 export function wordsOn(line: PlacedLine): PlacedWord[] {
   return line.block.sentences.flatMap((sentence) => {
     const place = placeOf(sentence);
-    if (boxesBetween([line], place, place + sentence.text.length).length === 0) return [];
+    if (getRangeBoxes([line], place, place + sentence.text.length).length === 0) return [];
     return sentence.tokens.flatMap(({ start, end }, token) => {
       const word = { sentence, token };
-      return boxesBetween([line], place + start, place + end).map((box) => ({ word, box }));
+      return getRangeBoxes([line], place + start, place + end).map((box) => ({ word, box }));
     });
   });
 }

@@ -43,7 +43,7 @@ export type PageFormat = {
 
 type LayoutSettings = Pick<ReaderSettings, 'fontFamily' | 'fontSize' | 'lineSpacing' | 'margin'>;
 
-export function pageFormat(settings: LayoutSettings, surface: Surface): PageFormat {
+export function createPageFormat(settings: LayoutSettings, surface: Surface): PageFormat {
   const { fontFamily, lineSpacing, margin } = settings;
   const ratio = surface.fontPixelRatio;
   const bodySize = settings.fontSize * Math.min(surface.fontScale, MAX_FONT_SCALE);

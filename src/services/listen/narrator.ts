@@ -135,11 +135,15 @@ export function createNarrator({ session, speech, settings }: NarratorOptions) {
     else if (isUserMove) seek(move.to.place);
   }
 
+  function restartUtterance(): void {
+    if (speaking.get()) seek(cursor);
+  }
+
   /** Follows the user's moves and speed setting. Unsubscribing also stops playback. */
   function start(): Unsubscribe {
     const subscriptions = [
       session.lastMove.subscribe(followMove),
-      settings.subscribe(() => speaking.get() && seek(cursor)),
+      settings.subscribe(restartUtterance),
     ];
     return () => {
       subscriptions.forEach((unsubscribe) => unsubscribe());

@@ -22,11 +22,11 @@ export function createWordLimit({ user, device, onClose }: AccountContext, data:
   let count = 0;
 
   const isUnlimited = () => hasPremium(user.get(), data.clock.now());
-  const room = () => (isUnlimited() ? Infinity : FREE_SAVED_WORDS - count);
+  const getRemainingCapacity = () => (isUnlimited() ? Infinity : FREE_SAVED_WORDS - count);
   const isOnPhoneOnly = (lemma: string) => !serverEntry(lemma)?.savedAt.length;
 
   function excess(): string[] {
-    if (room() >= 0) return [];
+    if (getRemainingCapacity() >= 0) return [];
     return [...all.get().values()]
       .map(({ lemma, createdAt }) => ({
         lemma,
@@ -45,7 +45,7 @@ export function createWordLimit({ user, device, onClose }: AccountContext, data:
 
   /** Editing and grading move no word across the limit, and so cost no ranking. */
   function check(): void {
-    if (Math.max(0, -room()) !== readOnly.get().size) rank();
+    if (Math.max(0, -getRemainingCapacity()) !== readOnly.get().size) rank();
   }
 
   all.subscribe(() => {
@@ -63,7 +63,7 @@ export function createWordLimit({ user, device, onClose }: AccountContext, data:
     isUnlimited,
     allows(lemma: string): boolean {
       check();
-      return all.get().has(lemma) ? !readOnly.get().has(lemma) : room() > 0;
+      return all.get().has(lemma) ? !readOnly.get().has(lemma) : getRemainingCapacity() > 0;
     },
   };
 }

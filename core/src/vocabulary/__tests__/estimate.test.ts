@@ -4,7 +4,7 @@ import { DAY_MS } from '../../time';
 import { byBand } from '../bands';
 import { estimateVocabulary } from '../estimate';
 import { tallyPage } from '../evidence';
-import { coverage, fitOf, nextBook, sortByFit } from '../fit';
+import { getCoverage, getFit, chooseNextBook, sortByFit } from '../fit';
 
 const NOVEL = { bandCounts: [620, 100, 60, 40, 30, 30, 25, 20, 20, 20, 20, 15] };
 
@@ -29,25 +29,25 @@ function readingTappedFrom(first, at = 1) {
 
 const estimate = (history) =>
   estimateVocabulary({ checks: [], readings: [], knownWords: [], ...history });
-const percent = (history) => coverage(estimate(history).known, NOVEL);
+const percent = (history) => getCoverage(estimate(history).known, NOVEL);
 const times = (count, make) => Array.from({ length: count }, make);
 
 describe('the estimate', () => {
   const checks = [checkUpTo(4)];
 
   test('says nothing until there is a check, or enough reading with taps', () => {
-    expect(fitOf(estimate({}), NOVEL)).toBeNull();
-    expect(fitOf(estimate({ readings: times(2, () => readingTappedFrom(5)) }), NOVEL)).toBeNull();
-    expect(fitOf(estimate({ readings: times(9, () => readingTappedFrom(99)) }), NOVEL)).toBeNull();
+    expect(getFit(estimate({}), NOVEL)).toBeNull();
+    expect(getFit(estimate({ readings: times(2, () => readingTappedFrom(5)) }), NOVEL)).toBeNull();
+    expect(getFit(estimate({ readings: times(9, () => readingTappedFrom(99)) }), NOVEL)).toBeNull();
     expect(
-      fitOf(estimate({ readings: times(3, () => readingTappedFrom(5)) }), NOVEL),
+      getFit(estimate({ readings: times(3, () => readingTappedFrom(5)) }), NOVEL),
     ).not.toBeNull();
-    expect(fitOf(estimate({ checks }), NOVEL)).not.toBeNull();
+    expect(getFit(estimate({ checks }), NOVEL)).not.toBeNull();
   });
 
   test('gives no figure for a book without words, and never says 100%', () => {
-    expect(fitOf(estimate({ checks }), { bandCounts: [] })).toBeNull();
-    expect(fitOf(estimate({ checks }), { bandCounts: [50] })).toEqual({
+    expect(getFit(estimate({ checks }), { bandCounts: [] })).toBeNull();
+    expect(getFit(estimate({ checks }), { bandCounts: [50] })).toEqual({
       percent: 99,
       verdict: 'easy',
     });
@@ -113,8 +113,8 @@ describe('choosing books', () => {
   });
 
   test('a C1 book keeps its coverage but gets a harder verdict', () => {
-    expect(fitOf(reader, { ...book(94), level: 'B2' })).toEqual({ percent: 94, verdict: 'good' });
-    expect(fitOf(reader, { ...book(94), level: 'C1' })).toEqual({
+    expect(getFit(reader, { ...book(94), level: 'B2' })).toEqual({ percent: 94, verdict: 'good' });
+    expect(getFit(reader, { ...book(94), level: 'C1' })).toEqual({
       percent: 94,
       verdict: 'stretch',
     });
@@ -129,7 +129,9 @@ describe('choosing books', () => {
   });
 
   test('a first story is not followed by a long novel', () => {
-    expect(nextBook([book(96, 20_000), book(95, 300)], book(96), reader)).toEqual(book(95, 300));
+    expect(chooseNextBook([book(96, 20_000), book(95, 300)], book(96), reader)).toEqual(
+      book(95, 300),
+    );
   });
 
   test('the next book keeps the level when an easier one fits only slightly better', () => {
@@ -137,11 +139,11 @@ describe('choosing books', () => {
       { ...book(96), level: 'A2' },
       { ...book(94), level: 'B1' },
     ];
-    expect(nextBook(unread, { ...book(93), level: 'B1' }, reader).level).toBe('B1');
+    expect(chooseNextBook(unread, { ...book(93), level: 'B1' }, reader).level).toBe('B1');
   });
 
   test('without an estimate, the next book is about as hard as the last', () => {
-    expect(nextBook([book(96), book(86)], book(85), { ...reader, grounded: false })).toEqual(
+    expect(chooseNextBook([book(96), book(86)], book(85), { ...reader, grounded: false })).toEqual(
       book(86),
     );
   });

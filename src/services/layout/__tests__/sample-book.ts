@@ -1,6 +1,6 @@
 import { DEFAULT_READER_SETTINGS } from '@glosa/core/reader-settings';
 
-import { pageFormat } from '../page-format';
+import { createPageFormat } from '../page-format';
 
 const WORDS = 'el viejo molinero vivía con sus tres hijos en una casa junto al río'.split(' ');
 const LEMMAS = new Map(
@@ -54,7 +54,7 @@ export function paragraphs(count) {
 }
 
 export function sampleFormat(settings = {}, surface = {}) {
-  return pageFormat(
+  return createPageFormat(
     { ...DEFAULT_READER_SETTINGS, ...settings },
     { width: 390, height: 700, fontScale: 1, fontPixelRatio: null, ...surface },
   );

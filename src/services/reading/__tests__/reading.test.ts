@@ -15,10 +15,10 @@ const OFFLINE = new ApiError(null, 'offline', '');
 const placeOfSentence = (index) => placeOf(BOOK.sentences[index]);
 const createAccount = (options?) => createFakeAccount(BOOK, options);
 
-async function open(account, options?) {
+async function openSampleBook(account, options?) {
   const reading = await openReading(account, options);
-  const shows = (index) => sentencesOn(reading.getPage()).includes(BOOK.sentences[index]);
-  return { ...reading, page: reading.getPage, shows };
+  const showsSentence = (index) => sentencesOn(reading.getPage()).includes(BOOK.sentences[index]);
+  return { ...reading, page: reading.getPage, showsSentence };
 }
 
 async function readOn(session) {
@@ -30,20 +30,23 @@ async function readOn(session) {
 describe('the position', () => {
   test('is saved at each turn, and opens the same page again', async () => {
     const reader = createAccount();
-    const { session, page } = await open(reader);
+    const { session, page } = await openSampleBook(reader);
     for (let turns = 1; turns <= 12; turns += 1) {
       await session.turn(turns % 4 === 0 ? -1 : 1);
       await expect.poll(() => reader.positions.save).toHaveBeenCalledTimes(turns);
-      expect((await open(reader)).page()).toMatchObject({ start: page().start, end: page().end });
+      expect((await openSampleBook(reader)).page()).toMatchObject({
+        start: page().start,
+        end: page().end,
+      });
     }
   });
 
   test.each([12, 40])('stays at sentence %i through ten changes of size', async (index) => {
     const reader = createAccount({ atSentence: index });
-    const { session, page, shows, closeBook } = await open(reader);
+    const { session, page, showsSentence, closeBook } = await openSampleBook(reader);
     for (const fontSize of Array(10).fill([16, 30]).flat()) {
       await session.setFormat(sampleFormat({ fontSize }));
-      expect([page().format.body.fontSize, shows(index)]).toEqual([fontSize, true]);
+      expect([page().format.body.fontSize, showsSentence(index)]).toEqual([fontSize, true]);
     }
     closeBook();
     expect(reader.positions.save).not.toHaveBeenCalled();
@@ -51,15 +54,15 @@ describe('the position', () => {
 
   test('is restored in the saved font size', async () => {
     const reader = createAccount();
-    const { session, shows, closeBook } = await open(reader, { fontSize: 32 });
-    while (!shows(90)) await session.turn(1);
+    const { session, showsSentence, closeBook } = await openSampleBook(reader, { fontSize: 32 });
+    while (!showsSentence(90)) await session.turn(1);
     closeBook();
-    expect((await open(reader, { fontSize: 32 })).shows(90)).toBe(true);
+    expect((await openSampleBook(reader, { fontSize: 32 })).showsSentence(90)).toBe(true);
   });
 
   test('reaches the last word and 100% after the font grows in the last chapter', async () => {
     const reader = createAccount({ atSentence: 240 });
-    const { session, page } = await open(reader, { fontSize: 14 });
+    const { session, page } = await openSampleBook(reader, { fontSize: 14 });
     await session.setFormat(sampleFormat({ fontSize: 32 }));
     while (page().pagesLeft.count > 0) await session.turn(1);
     const { to, block } = page().lines.at(-1);
@@ -74,18 +77,18 @@ describe('the position', () => {
 
   test('is not written by opening a book or by following a synced position', async () => {
     const account = createAccount({ atSentence: 20 });
-    const { shows, closeBook } = await open(account);
+    const { showsSentence, closeBook } = await openSampleBook(account);
     account.syncPosition(200);
-    await expect.poll(() => shows(200)).toBe(true);
+    await expect.poll(() => showsSentence(200)).toBe(true);
     closeBook();
     expect(account.positions.save).not.toHaveBeenCalled();
   });
 
   test("follows another phone's until a page is turned", async () => {
     const reader = createAccount({ atSentence: 20 });
-    const { session, page, shows } = await open(reader);
+    const { session, page, showsSentence } = await openSampleBook(reader);
     reader.syncPosition(200);
-    await expect.poll(() => shows(200)).toBe(true);
+    await expect.poll(() => showsSentence(200)).toBe(true);
 
     await session.turn(1);
     const { end } = page();
@@ -97,14 +100,14 @@ describe('the position', () => {
   test('starts after the front matter', async () => {
     const reader = createAccount({ mode: 'guest' });
     reader.books.outline.mockResolvedValue({ ...BOOK.outline, storyStart: SECOND_CHAPTER });
-    expect((await open(reader)).page().start).toBe(SECOND_CHAPTER);
+    expect((await openSampleBook(reader)).page().start).toBe(SECOND_CHAPTER);
   });
 });
 
 describe('jumping', () => {
   test('several times still leads back to the page that was being read', async () => {
     const reader = createAccount({ atSentence: 50 });
-    const { session, page } = await open(reader);
+    const { session, page } = await openSampleBook(reader);
     const { start } = page();
     await session.jumpTo(placeOfSentence(200));
     await session.jumpTo(SECOND_CHAPTER);
@@ -117,7 +120,7 @@ describe('jumping', () => {
   });
 
   test('is forgotten after a few pages', async () => {
-    const { session } = await open(createAccount());
+    const { session } = await openSampleBook(createAccount());
     await session.jumpTo(SECOND_CHAPTER);
     await session.turn(1);
     expect(session.returnPlace.get()).toBe(0);
@@ -127,15 +130,17 @@ describe('jumping', () => {
 
   test('in by a link writes nothing, and offers the stored position', async () => {
     const reader = createAccount({ atSentence: 200 });
-    const { session, shows, closeBook } = await open(reader, { place: placeOfSentence(40) });
-    expect([shows(40), session.returnPlace.get()]).toEqual([true, placeOfSentence(200)]);
+    const { session, showsSentence, closeBook } = await openSampleBook(reader, {
+      place: placeOfSentence(40),
+    });
+    expect([showsSentence(40), session.returnPlace.get()]).toEqual([true, placeOfSentence(200)]);
     closeBook();
     expect(reader.positions.save).not.toHaveBeenCalled();
   });
 
   test('somewhere slow is overtaken by a later move', async () => {
     const reader = createAccount();
-    const { session, page } = await open(reader);
+    const { session, page } = await openSampleBook(reader);
     let arrive;
     reader.books.chunk.mockReturnValueOnce(new Promise((resolve) => (arrive = resolve)));
     const jump = session.jumpTo(SECOND_CHAPTER);
@@ -153,7 +158,7 @@ describe('jumping', () => {
 describe('a guest', () => {
   test('stops after the first chapter, and brings the book and place to the account', async () => {
     const guest = createAccount({ mode: 'guest' });
-    const { session, account, page } = await open(guest);
+    const { session, account, page } = await openSampleBook(guest);
     expect([await readOn(session), page().end]).toEqual(['needs-account', SECOND_CHAPTER]);
 
     const reader = createAccount();
@@ -164,7 +169,7 @@ describe('a guest', () => {
   });
 
   test('who signs in can return to where the account had read to', async () => {
-    const { session, account } = await open(createAccount({ mode: 'guest' }));
+    const { session, account } = await openSampleBook(createAccount({ mode: 'guest' }));
     const reader = createAccount();
     reader.sync.now.mockImplementation(async () => reader.syncPosition(200));
     account.set(reader);
@@ -175,7 +180,7 @@ describe('a guest', () => {
 describe('loading', () => {
   test('fetches the neighbouring chunks ahead of need', async () => {
     const reader = createAccount({ atSentence: 40 });
-    await open(reader);
+    await openSampleBook(reader);
     const fetched = () => reader.books.chunk.mock.calls.map(([, index]) => index);
     await expect.poll(fetched).toEqual([1, 2, 0]);
   });
@@ -183,7 +188,7 @@ describe('loading', () => {
   test('says why a book cannot open, and opens it when the network returns', async () => {
     const reader = createAccount();
     reader.books.outline.mockRejectedValueOnce(OFFLINE);
-    const { session, online } = await open(reader);
+    const { session, online } = await openSampleBook(reader);
     expect(session.state.get()).toMatchObject({ view: null, problem: 'offline' });
     [false, true].forEach(online.set);
     await expect.poll(session.state.get).toMatchObject({ view: { place: 0 }, problem: null });
@@ -196,14 +201,14 @@ describe('loading', () => {
   ])('names the problem "%s", and reports only faults', async (problem, error, reports) => {
     const reader = createAccount();
     reader.books.chunk.mockRejectedValue(error);
-    const { session, device } = await open(reader);
+    const { session, device } = await openSampleBook(reader);
     expect(session.state.get().problem).toBe(problem);
     expect(device.reportError).toHaveBeenCalledTimes(reports);
   });
 
   test('keeps the page and the position when the next text is out of reach', async () => {
     const reader = createAccount();
-    const { session, page } = await open(reader);
+    const { session, page } = await openSampleBook(reader);
     reader.books.chunk.mockRejectedValueOnce(OFFLINE);
     expect([await session.jumpTo(SECOND_CHAPTER), page().start]).toEqual(['offline', 0]);
     expect(session.lastMove.get()).toBeNull();
@@ -212,7 +217,7 @@ describe('loading', () => {
 
   test('changes to a new version of the book unnoticed', async () => {
     const reader = createAccount();
-    const { session } = await open(reader);
+    const { session } = await openSampleBook(reader);
     reader.books.chunk.mockRejectedValueOnce(new ApiError(409, 'stale-version', ''));
     reader.books.outline.mockResolvedValue({ ...BOOK.outline, contentVersion: 2 });
     expect(await session.jumpTo(SECOND_CHAPTER)).toBe('shown');
@@ -222,7 +227,7 @@ describe('loading', () => {
 
 test('a late answer never lands on another word, and a turn closes the bubble', async () => {
   const reader = createAccount();
-  const { session, taps, page } = await open(reader);
+  const { session, taps, page } = await openSampleBook(reader);
   const [slow, cached] = wordsOn(page().lines[0]);
   reader.translations.gloss.mockResolvedValue({ kind: 'offline' });
   const slowTap = taps.tap(slow);

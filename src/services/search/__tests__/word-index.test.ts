@@ -6,7 +6,7 @@ import { createWordIndex } from '../word-index';
 const TEXT =
   'Fue a casa, y se casó. Iba a ir al río. Se fué a las casas. Sí, si abre la ven\u00adtana.';
 
-function search(query) {
+function findMatches(query) {
   const index = createWordIndex();
   index.addChunk(0, sampleBook([[TEXT]]).chunks[0]);
   return index.search(query);
@@ -30,10 +30,10 @@ test.each([
   ['pattern syntax is plain text', '.* (', []],
   ['a blank query finds nothing', '  ', []],
 ])('%s', (_, query, expectedTexts) => {
-  expect(search(query).map(getText)).toEqual(expectedTexts);
+  expect(findMatches(query).map(getText)).toEqual(expectedTexts);
 });
 
 test('marks the matches that are spelled like the query as exact', () => {
-  const exactMatches = search('fue').filter((match) => match.exact);
+  const exactMatches = findMatches('fue').filter((match) => match.exact);
   expect(exactMatches.map(getText)).toEqual(['Fue', 'fué']);
 });
