@@ -40,9 +40,7 @@ test('the sheet translates the sentence, glosses its words and saves the picked 
 }) => {
   await startReading(page, backend, await backend.signUp());
   const sheet = await openSentenceSheet(page, 'invierno');
-  await expect(sheet).toContainText(
-    'One winter night a traveller came to his door, freezing cold.',
-  );
+  await expect(sheet).toContainText('One winter night a traveler came to his door, freezing cold.');
   await expect(sheet).toContainText('9 of 10 free translations left today');
   await expect(sheet.getByRole('radio', { checked: true })).toHaveAccessibleName('winter invierno');
 

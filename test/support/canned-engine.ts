@@ -5,7 +5,7 @@ const TRANSLATIONS = new Map([
   ['El río baja hacia el mar.', 'The river runs down to the sea.'],
   [
     'Una noche de invierno vino a su puerta un viajero, muerto de frío.',
-    'One winter night a traveller came to his door, freezing cold.',
+    'One winter night a traveler came to his door, freezing cold.',
   ],
 ]);
 

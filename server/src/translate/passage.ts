@@ -17,11 +17,11 @@ export async function translatePassage(
   passage: Passage,
 ): Promise<string> {
   const clipped = clipSentence(passage.text);
-  const prepare = (text: string) => spanish.modernize(clean(text));
+  const prepareText = (text: string) => spanish.modernize(clean(text));
   const paragraphsBefore = passage.before?.split('\n') ?? [];
   const english = await engine.translate(
-    prepare(clipped),
-    paragraphsBefore.map(prepare).join('\n'),
+    prepareText(clipped),
+    paragraphsBefore.map(prepareText).join('\n'),
   );
   return clipped === passage.text ? english : english.replace(/[\s.,;:…]*$/, '…');
 }

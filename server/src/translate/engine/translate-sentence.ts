@@ -30,7 +30,7 @@ import { convertTokens } from './parse/tokens';
 import { groupVerbs } from './parse/verb-groups';
 import type { Phrase } from './phrase';
 import { PhraseList } from './phrase-list';
-import { placeAdjuncts } from './transfer/adjuncts';
+import { reorderAdjuncts } from './transfer/adjuncts';
 import { convertArticles } from './transfer/articles';
 import { markPerfects, markProgressives } from './transfer/aspect';
 import { translateConjunctions } from './transfer/conjunctions';
@@ -40,13 +40,13 @@ import { expandInfinitives } from './transfer/infinitive-clauses';
 import { convertInfinitives } from './transfer/infinitives';
 import { convertNaming } from './transfer/naming';
 import { convertNegation } from './transfer/negation';
-import { placeObjects } from './transfer/objects';
+import { insertObjects } from './transfer/objects';
 import { resolvePossessives } from './transfer/possessives';
 import { adjustObjectPrepositions, translatePrepositions } from './transfer/prepositions';
 import { invertQuestions, markProposals, strandPrepositions } from './transfer/questions';
 import { convertReflexives } from './transfer/reflexives';
 import { translateRelatives } from './transfer/relatives';
-import { placeSubjects } from './transfer/subjects';
+import { insertSubjects } from './transfer/subjects';
 import { convertSubjunctives } from './transfer/subjunctives';
 import { convertTimePhrases } from './transfer/time';
 
@@ -90,13 +90,13 @@ const TRANSFER_PASSES: Pass[] = [
   markPerfects,
   markProgressives,
   convertNaming,
-  placeSubjects,
-  placeObjects,
+  insertSubjects,
+  insertObjects,
   convertTimePhrases,
   convertInfinitives,
   strandPrepositions,
   translatePrepositions,
-  placeAdjuncts,
+  reorderAdjuncts,
   adjustObjectPrepositions,
   convertNegation,
   convertArticles,

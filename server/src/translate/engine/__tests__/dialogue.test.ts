@@ -11,33 +11,23 @@ test.each([
   expect(await translate(text)).toBe(expected);
 });
 
-test.each([['Ven conmigo —dijo el rey.', '“Come with me,” said the king.']])(
-  'opens the quotation when the speech began in an earlier sentence: %s',
-  async (text, expected) => {
-    expect(await translate(text)).toBe(expected);
-  },
-);
+test('opens the quotation when the speech began in an earlier sentence', async () => {
+  expect(await translate('Ven conmigo —dijo el rey.')).toBe('“Come with me,” said the king.');
+});
 
-test.each([['—Ven conmigo, dijo el rey.', '“Come with me,” said the king.']])(
-  'closes the quotation at a tag that a comma sets off: %s',
-  async (text, expected) => {
-    expect(await translate(text)).toBe(expected);
-  },
-);
+test('closes the quotation at a tag that a comma sets off', async () => {
+  expect(await translate('—Ven conmigo, dijo el rey.')).toBe('“Come with me,” said the king.');
+});
 
-test.each([['Compré un libro —muy viejo— en Madrid.', 'I bought a book —very old— in Madrid.']])(
-  'keeps the dashes of an aside: %s',
-  async (text, expected) => {
-    expect(await translate(text)).toBe(expected);
-  },
-);
+test('keeps the dashes of an aside', async () => {
+  expect(await translate('Compré un libro —muy viejo— en Madrid.')).toBe(
+    'I bought a book —very old— in Madrid.',
+  );
+});
 
-test.each([['«No puedo», pensó.', '“I cannot,” he thought.']])(
-  'changes angle quotes: %s',
-  async (text, expected) => {
-    expect(await translate(text)).toBe(expected);
-  },
-);
+test('changes angle quotes', async () => {
+  expect(await translate('«No puedo», pensó.')).toBe('“I cannot,” he thought.');
+});
 
 test.each([
   ['¿Qué bebes?', 'Wine.'],

@@ -10,12 +10,9 @@ test.each([
   expect(await translate(text)).toBe(expected);
 });
 
-test.each([['Tengo una jarra llena de leche.', 'I have a pitcher full of milk.']])(
-  'leaves an adjective with a complement after the noun: %s',
-  async (text, expected) => {
-    expect(await translate(text)).toBe(expected);
-  },
-);
+test('leaves an adjective with a complement after the noun', async () => {
+  expect(await translate('Tengo una jarra llena de leche.')).toBe('I have a pitcher full of milk.');
+});
 
 test.each([
   ['El hijo del molinero cantó.', "The miller's son sang."],

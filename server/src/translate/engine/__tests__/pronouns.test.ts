@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { translate } from './translate';
 
 test.each([
-  ['Cantamos.', 'We sing.'],
+  ['Comemos.', 'We eat.'],
   ['Está cansada.', 'She is tired.'],
   ['Es difícil escribir.', 'It is difficult to write.'],
 ])('supplies a subject from the verb and its attribute: %s', async (text, expected) => {
@@ -17,12 +17,9 @@ test.each([
   expect(await translate(text)).toBe(expected);
 });
 
-test.each([['Ana comió, bebió y cantó.', 'Ana ate, drank and sang.']])(
-  'omits a subject that coordinated verbs share: %s',
-  async (text, expected) => {
-    expect(await translate(text)).toBe(expected);
-  },
-);
+test('omits a subject that coordinated verbs share', async () => {
+  expect(await translate('Ana comió, bebió y cantó.')).toBe('Ana ate, drank and sang.');
+});
 
 test.each([
   ['Ana entró.', 'Abrió su libro.', 'She opened her book.'],
@@ -35,12 +32,9 @@ test.each([
   },
 );
 
-test.each([['Ana entró.\n—Compré pan.\n', 'Tenía un libro.', 'She had a book.']])(
-  'ignores the subjects of a speech when the narration resumes: %j, then %s',
-  async (before, text, expected) => {
-    expect(await translate(text, before)).toBe(expected);
-  },
-);
+test('ignores the subjects of a speech when the narration resumes', async () => {
+  expect(await translate('Tenía un libro.', 'Ana entró.\n—Compré pan.\n')).toBe('She had a book.');
+});
 
 test.each([
   ['—Señor, le traigo un libro.', '“Sir, I bring you a book.”'],
@@ -56,12 +50,9 @@ test.each([
   expect(await translate(text)).toBe(expected);
 });
 
-test.each([['Ayer compró el libro.', 'Yesterday he bought the book.']])(
-  'leaves an object after its verb: %s',
-  async (text, expected) => {
-    expect(await translate(text)).toBe(expected);
-  },
-);
+test('leaves an object after its verb', async () => {
+  expect(await translate('Ayer compró el libro.')).toBe('Yesterday he bought the book.');
+});
 
 test.each([
   ['Te vi.', 'I saw you.'],
@@ -72,12 +63,9 @@ test.each([
   expect(await translate(text)).toBe(expected);
 });
 
-test.each([['Le di el libro a Ana.', 'I gave the book to Ana.']])(
-  'translates a doubled object once: %s',
-  async (text, expected) => {
-    expect(await translate(text)).toBe(expected);
-  },
-);
+test('translates a doubled object once', async () => {
+  expect(await translate('Le di el libro a Ana.')).toBe('I gave the book to Ana.');
+});
 
 test.each([
   ['Tomé la carta y la miré.', 'I took the letter and looked at it.'],

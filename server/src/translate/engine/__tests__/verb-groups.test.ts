@@ -15,12 +15,9 @@ test.each([
   expect(await translate(text)).toBe(expected);
 });
 
-test.each([['Llovía.', 'It was raining.']])(
-  'uses the progressive for an action in progress: %s',
-  async (text, expected) => {
-    expect(await translate(text)).toBe(expected);
-  },
-);
+test('uses the progressive for an action in progress', async () => {
+  expect(await translate('Llovía.')).toBe('It was raining.');
+});
 
 test.each([
   ['Vine para cantar.', 'I came to sing.'],

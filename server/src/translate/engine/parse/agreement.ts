@@ -67,8 +67,8 @@ export function findSubjectCandidates(
     const allowsCompound = verb.person === '3p' || (verb.person === '1p' && noun.isAnimate);
     return agreesWithVerb(noun, verb) || (allowsCompound && headsPlural(list, noun, phrases));
   });
-  const timeless = candidates.filter((noun) => !isTimeNoun(noun));
-  return timeless.length > 0
-    ? timeless
+  const nonTemporal = candidates.filter((noun) => !isTimeNoun(noun));
+  return nonTemporal.length > 0
+    ? nonTemporal
     : candidates.filter((noun) => isTemporalSubject(list, verb, noun));
 }

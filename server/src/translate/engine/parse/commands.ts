@@ -4,7 +4,7 @@ import type { PhraseList } from '../phrase-list';
 import { isInQuestion, isPrepositional } from '../syntax';
 import { IMPERSONAL_VERBS, NON_COMMAND_VERBS } from '../tables/verbs';
 
-function rulesOutCommand(list: PhraseList, phrase: Phrase): boolean {
+function excludesCommand(list: PhraseList, phrase: Phrase): boolean {
   const isVocative = hasLemma(list.getNext(phrase), ',');
   const isSubject = isNoun(phrase) && !isPrepositional(list, phrase) && !isVocative;
   return isSubject || /^(?:quizás?|acaso|tal vez|puede que|ojalá|.*mente)$/.test(phrase.lemma);
@@ -24,7 +24,7 @@ function isFamiliarCommand(list: PhraseList, verb: VerbGroup): boolean {
 
 function isCommand(list: PhraseList, verb: VerbGroup): boolean {
   const { subordinator, coordinate, before } = verb.clause;
-  if (subordinator || before.some((phrase) => rulesOutCommand(list, phrase))) return false;
+  if (subordinator || before.some((phrase) => excludesCommand(list, phrase))) return false;
   if (
     coordinate?.tense === verb.tense &&
     coordinate.person === verb.person &&

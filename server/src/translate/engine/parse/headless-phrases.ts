@@ -12,7 +12,7 @@ import { STRESSED_POSSESSIVES } from '../tables/pronouns';
 import { absorbPremodifiers } from './noun-phrases';
 
 /** English adjectives that need no "one" or "thing" after them. */
-const SELF_SUFFICIENT =
+const NOMINAL_ADJECTIVE =
   /^(?:first|second|third|last|same|following|opposite|contrary|enough|.* thing|\p{Lu}.*)$/u;
 
 function replaceWithNoun(list: PhraseList, head: Phrase, english: string): NounPhrase {
@@ -45,7 +45,7 @@ function resolveNeuterArticle(list: PhraseList, article: Phrase, modifier: Term)
   } else if (modifier.kind === 'adverb') {
     list.remove(article);
   } else {
-    replaceWithNoun(list, modifier, SELF_SUFFICIENT.test(english) ? english : `${english} thing`);
+    replaceWithNoun(list, modifier, NOMINAL_ADJECTIVE.test(english) ? english : `${english} thing`);
   }
 }
 
@@ -55,7 +55,7 @@ function nominalizeAdjective(list: PhraseList, determiner: Phrase, adjective: Te
   if (STRESSED_POSSESSIVES.has(adjective.lemma)) {
     list.remove(determiner);
     replaceWithNoun(list, adjective, adjective.english);
-  } else if (superlative || SELF_SUFFICIENT.test(adjective.english)) {
+  } else if (superlative || NOMINAL_ADJECTIVE.test(adjective.english)) {
     replaceWithNoun(list, adjective, superlative ?? adjective.english);
   } else {
     const isSubject = hasKind(list.getPrevious(determiner), 'punctuation');

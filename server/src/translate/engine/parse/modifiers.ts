@@ -51,10 +51,11 @@ function absorbPrecedingConjunct(list: PhraseList, adjective: Term): void {
   if (!agreesWith(first, adjective) || hasLemma(first, 'mío', 'tuyo', 'suyo', 'mismo')) return;
   if (adjective.isParticiple && list.getNext(adjective)?.kind === 'preposition') return;
   if (adjective.lemma === 'lleno') return;
-  const join = (left: string, right: string) => `${left} ${conjunction?.english} ${right}`;
+  const joinConjuncts = (left: string, right: string) => `${left} ${conjunction?.english} ${right}`;
   adjective.superlative =
-    first.superlative && join(first.superlative, adjective.superlative ?? adjective.english);
-  adjective.english = join(first.english, adjective.english);
+    first.superlative &&
+    joinConjuncts(first.superlative, adjective.superlative ?? adjective.english);
+  adjective.english = joinConjuncts(first.english, adjective.english);
   adjective.isInterrogative = first.isInterrogative;
   list.remove(first, conjunction);
 }

@@ -10,18 +10,6 @@ function findAdjectiveReading(words: Word[], index: number, { candidates }: Word
   return candidates.find(({ role, entry }) => role === 'adjective' && entry.isOwn);
 }
 
-/** "llegamos" is present or preterite. It is preterite only beside another sign of the past. */
-function findTenseReading(words: Word[], { candidates, chosen }: Word) {
-  const otherTenses = words
-    .filter((word) => word.chosen.person !== '1p')
-    .map((word) => word.chosen.tense);
-  const hasPastAdverb = words.some(({ key }) => /^(?:ayer|anoche|aquel|aquella)$/.test(key));
-  const isPast = hasPastAdverb || otherTenses.includes('pret') || otherTenses.includes('impf');
-  return candidates.find(
-    ({ lemma, tense }) => lemma === chosen.lemma && tense === (isPast ? 'pret' : 'pres'),
-  );
-}
-
 /** "Miembros de la Asamblea" is capitalized, but is no name. */
 function findCommonNounReading(words: Word[], index: number, word: Word) {
   const previous = wordBefore(words, index)?.chosen.role;
@@ -34,10 +22,8 @@ function findCommonNounReading(words: Word[], index: number, word: Word) {
 }
 
 function findBetterReading(words: Word[], index: number, word: Word): Candidate | undefined {
-  const { tense, person, role } = word.chosen;
+  const { tense, role } = word.chosen;
   if (tense === 'part') return findAdjectiveReading(words, index, word);
-  if (person === '1p' && (tense === 'pres' || tense === 'pret'))
-    return findTenseReading(words, word);
   if (role === 'name') return findCommonNounReading(words, index, word);
   const previous = wordBefore(words, index)?.chosen;
   const noun = previous?.role === 'adjective' ? wordBefore(words, index - 1)?.chosen : previous;

@@ -84,11 +84,11 @@ function mergeVerbs(verb: VerbGroup, main: VerbGroup, periphrasis: Periphrasis):
   verb.referent ??= referent;
 }
 
-/** Merges the next verb into `verb` if the two form a periphrasis, and returns whether they do. */
-function absorbMainVerb(list: PhraseList, verb: VerbGroup): boolean {
+/** Merges the following verbs into `verb`, for as long as they form a periphrasis. */
+function absorbMainVerb(list: PhraseList, verb: VerbGroup): void {
   const [first, second] = list.getFollowing(verb).filter((next) => !canInterruptGroup(next));
   const [link, main] = isVerb(first) ? [undefined, first] : [first, second];
-  if (!isVerb(main) || main.isNegated || (link && list.getNext(link) !== main)) return false;
+  if (!isVerb(main) || main.isNegated || (link && list.getNext(link) !== main)) return;
   const pattern = [verb.lemma, link?.lemma, main.tense].filter(Boolean).join(' ');
   const tense = verb.auxiliaries.length > 0 ? 'inf' : verb.tense;
   const periphrasis = PERIPHRASES.find(
@@ -97,7 +97,7 @@ function absorbMainVerb(list: PhraseList, verb: VerbGroup): boolean {
       (row.tenses?.includes(tense) ?? true) &&
       (row.persons?.includes(verb.person ?? '3s') ?? true),
   );
-  if (!periphrasis) return false;
+  if (!periphrasis) return;
 
   for (const phrase of list.getRange(verb, main)) {
     if (!isMedialAdverb(phrase) && !isMovableAdverb(phrase)) continue;
@@ -109,7 +109,7 @@ function absorbMainVerb(list: PhraseList, verb: VerbGroup): boolean {
     list.insertAfter(main, createTerm('adverb', 'again', 'de nuevo'));
   }
   list.remove(link, main);
-  return true;
+  absorbMainVerb(list, verb);
 }
 
 /** In "ha comido y bebido", the second participle shares the auxiliary. */
@@ -137,7 +137,7 @@ export function groupVerbs(list: PhraseList): void {
       convertParticiple(list, verb);
       continue;
     }
-    while (absorbMainVerb(list, verb));
+    absorbMainVerb(list, verb);
     absorbFollowingWord(list, verb);
   }
 }

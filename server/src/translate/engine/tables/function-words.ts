@@ -34,6 +34,8 @@ export const MEDIAL_ADVERBS = new Set([
 export const FOCUS_ADVERBS = new Set([
   ...wordSet('apenas aun casi hasta incluso más menos no solo'),
   'al menos',
+  'alrededor de',
+  'cerca de',
   'por lo menos',
 ]);
 
@@ -80,24 +82,5 @@ export const NEGATIVE_CONCORD = new Map(
     'en ninguna parte': 'anywhere',
     'por ninguna parte': 'anywhere',
     'otra cosa': 'anything else',
-  }),
-);
-
-/** Adverbs that form a preposition with "de": "detrás de" is "behind". */
-export const ADVERBIAL_PREPOSITIONS = new Map(
-  Object.entries({
-    antes: 'before',
-    después: 'after',
-    luego: 'after',
-    'poco después': 'shortly after',
-    cerca: 'near',
-    lejos: 'far from',
-    dentro: 'within',
-    delante: 'in front of',
-    detrás: 'behind',
-    debajo: 'under',
-    encima: 'on top of',
-    enfrente: 'opposite',
-    alrededor: 'around',
   }),
 );

@@ -14,7 +14,7 @@ function getAdjunct(list: PhraseList, verb: VerbGroup): Phrase[] {
 }
 
 /** Moves an adjunct from between a verb and its object: "filled the jug with milk". */
-export function placeAdjuncts(list: PhraseList): void {
+export function reorderAdjuncts(list: PhraseList): void {
   for (const verb of list.getVerbs()) {
     const adjunct = getAdjunct(list, verb);
     const object = list.getNext(adjunct.at(-1));

@@ -75,9 +75,9 @@ function relocateNegation(list: PhraseList, verb: VerbGroup): void {
   ) {
     verb.isNegated = false;
   } else if (hasLemma(verb, 'haber', 'tener') && verb.auxiliaries.length === 0 && isNoun(object)) {
-    const isNegative = hasLemma(object, 'nada', 'nadie') || hasDeterminer(object, 'ninguno');
+    const isNegativeObject = hasLemma(object, 'nada', 'nadie') || hasDeterminer(object, 'ninguno');
     if (isBareNoun(object)) object.determiners.push(createTerm('determiner', 'no'));
-    else if (!isNegative) return;
+    else if (!isNegativeObject) return;
     verb.isNegated = false;
   }
 }

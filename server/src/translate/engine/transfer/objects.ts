@@ -86,7 +86,7 @@ function chooseDativePreposition(verb: VerbGroup): string {
   return verb.objects.length > 0 || includesObject || TAKES_TO.has(verb.english) ? 'to' : '';
 }
 
-function placeIndirectObject(list: PhraseList, verb: VerbGroup, pronoun: string): void {
+function insertIndirectObject(list: PhraseList, verb: VerbGroup, pronoun: string): void {
   const baseVerb = getBaseVerb(verb);
   if (verb.english === 'ask for')
     verb.english = findDirectObject(list, verb) ? 'ask someone for' : 'ask';
@@ -135,12 +135,12 @@ function convertClitics(list: PhraseList, verb: VerbGroup): void {
     if (verb.english.includes("someone's"))
       verb.english = verb.english.replace("someone's", PRONOUNS[referent].possessive);
     else if (isAccusative(clitic)) verb.objects.push(PRONOUNS[referent].object);
-    else placeIndirectObject(list, verb, PRONOUNS[referent].object);
+    else insertIndirectObject(list, verb, PRONOUNS[referent].object);
   }
 }
 
 /** Turns clitics into pronouns after the verb, and gives the other pronouns their case. */
-export function placeObjects(list: PhraseList): void {
+export function insertObjects(list: PhraseList): void {
   for (const verb of list.getVerbs()) {
     chooseSayOrTell(list, verb);
     convertClitics(list, verb);

@@ -20,7 +20,7 @@ import {
 import { PERSONAL_PRONOUNS, PRONOUNS } from '../tables/pronouns';
 
 /** The subject with its complements and its restrictive relative clause. */
-function getSubjectPhrases(list: PhraseList, verb: VerbGroup, subject: NounPhrase): Phrase[] {
+function getSubjectPhrases(list: PhraseList, subject: NounPhrase): Phrase[] {
   const end = findNounPhraseEnd(list, subject);
   const following = list.getFollowing(end);
   if (following[0]?.kind !== 'relative') return list.getRange(subject, end);
@@ -61,7 +61,7 @@ function frontSubject(list: PhraseList, verb: VerbGroup, subject: NounPhrase): v
     !list.getFollowing(verb).includes(subject)
   )
     return;
-  list.insertBefore(verb, ...getSubjectPhrases(list, verb, subject));
+  list.insertBefore(verb, ...getSubjectPhrases(list, subject));
 }
 
 /** English too omits a subject that is shared: "he sat down, drank and left". */
@@ -82,7 +82,7 @@ function canOmitSubject(list: PhraseList, verb: VerbGroup): boolean {
 }
 
 /** Puts each written subject before its verb, and supplies a pronoun for each missing one. */
-export function placeSubjects(list: PhraseList): void {
+export function insertSubjects(list: PhraseList): void {
   const verbs = getConjugatedVerbs(list);
   const subjectless = verbs.filter(
     (verb) => !verb.subject && verb.form === 'finite' && !canOmitSubject(list, verb),

@@ -8,7 +8,8 @@ import {
   type NounPhrase,
 } from '../phrase';
 import type { PhraseList } from '../phrase-list';
-import { findGovernor, findPredicate, isTimeNoun } from '../syntax';
+import { findGovernor, findPredicate, isTimeNoun, takeUntil } from '../syntax';
+import { FOCUS_ADVERBS } from '../tables/function-words';
 import { WEEKDAYS } from '../tables/nouns';
 import { TIME_OBJECT_VERBS } from '../tables/verbs';
 
@@ -59,7 +60,11 @@ function convertTimeAdverbial(list: PhraseList, noun: NounPhrase): void {
   } else if (POINTS_IN_TIME.has(noun.lemma) && hasDeterminer(noun, 'un') && !noun.isPlural) {
     noun.determiners = [createTerm('determiner', 'one')];
   } else if (isDuration(noun) && (isVerb(governor) || isNoun(governor))) {
-    noun.determiners.unshift(createTerm('determiner', 'for'));
+    const approximators = takeUntil(
+      list.getPreceding(noun),
+      ({ lemma, english }) => !FOCUS_ADVERBS.has(lemma) && english !== 'than',
+    );
+    list.insertBefore(approximators.at(-1) ?? noun, createTerm('literal', 'for'));
   }
 }
 
