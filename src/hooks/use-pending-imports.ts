@@ -13,7 +13,8 @@ export function usePendingImports() {
   };
 }
 
+/** Excludes refused uploads, which never become books. */
 export function usePendingImportCount(): number {
   const { uploads, items } = usePendingImports();
-  return uploads.length + items.length;
+  return uploads.filter(({ status }) => status !== 'refused').length + items.length;
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { PendingImports } from '@/components/imports/pending-imports';
 import { Button } from '@/components/ui/button';
 import { ScreenBody } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
@@ -14,6 +15,7 @@ export function EmptyLibrary({ onImport }: { onImport(): void }) {
   const isGuest = useAccount().mode === 'guest';
   return (
     <ScreenBody>
+      <PendingImports />
       <EmptyState
         icon="bookshelf"
         title={t('empty.title')}
