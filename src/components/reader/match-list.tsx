@@ -33,7 +33,7 @@ function MatchRow({ outline, match, height, contextLength, onPress }: MatchRowPr
   const { position, text } = match.sentence;
   const span = { start: match.start - position, end: match.end - position };
   return (
-    <Touchable onPress={onPress} style={[styles.row, { height, borderColor: palette.border }]}>
+    <Touchable onPress={onPress} style={[styles.row, { height, borderColor: palette.handle }]}>
       <Row>
         <Fill>
           <AppText variant="caption" color="textSecondary" {...BAR_TEXT_PROPS}>
@@ -94,6 +94,6 @@ export function MatchList({ outline, matches, initialIndex, footer, onChoose }: 
 }
 
 const styles = StyleSheet.create({
-  row: { marginHorizontal: Space.lg, justifyContent: 'center', gap: Space.xs, borderTopWidth: 1 },
+  row: { marginHorizontal: Space.lg, paddingTop: Space.md, gap: Space.xs, borderTopWidth: 1 },
   footer: { padding: Space.lg },
 });
