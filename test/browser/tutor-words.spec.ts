@@ -29,6 +29,7 @@ async function expectTenWordsAndOneTap(page) {
 test.describe('progress', { tag: '@tutor' }, () => {
   test('charts offline reading, and syncs it', async ({ page, backend, newPhone }) => {
     await addTestBook(backend, { title: 'Diez palabras', chapters: [TEN_WORD_CHAPTER] });
+    await page.clock.install();
     const user = await openSignedIn(page, backend);
     await openBook(page, 'Diez palabras');
     await tapWord(page, 'gato');
