@@ -5,7 +5,7 @@ import { tableRows } from '@glosa/server/spanish/dictionary/learner-dictionary';
 const CONTENT_TAGS = ['NOUN', 'VERB', 'ADJ', 'ADV'];
 
 /** The treebank splits dárselo in three. Its first part stands for the written word. */
-function writtenWords(conllu) {
+function listWrittenWords(conllu) {
   const words = [];
   let coveredTo = 0;
   tableRows(conllu).forEach(([id, surface], index, rows) => {
@@ -40,7 +40,7 @@ export async function scoreLemmas(spanish, file) {
         ),
     );
     let end = 0;
-    return writtenWords(conllu).flatMap(({ surface, lemma, tag }) => {
+    return listWrittenWords(conllu).flatMap(({ surface, lemma, tag }) => {
       const start = text.indexOf(surface, end);
       end = start + surface.length;
       return CONTENT_TAGS.includes(tag)

@@ -9,7 +9,7 @@ const REAL_WORDS = [
   'descansar esquina ajeno odio bolsillo sacudir ahogar anoche milagro exigir mezclar emprender hogar rubio techo reñir amarillo sucio tropezar tapar',
   'manga gallina varón delgado testigo azotar ternura ejército vidrio espanto coser buque harto barro deslizar amargo queja pisar ronco muñeca',
   'gemido madrugada flaqueza padrino alhaja espuma paisaje angosto ráfaga recelo rastro huerto puchero cuna enderezar atropellar tarea moler muelle cuerdo',
-  'disfrazar hilar brinco estropear encina suegro estruendo letrero ladrido pellizco ceño postigo tieso lodo codicia martillo peine lápiz ruidoso préstamo',
+  'fregar hilar brinco estropear encina suegro estruendo letrero ladrido pellizco ceño postigo tieso lodo codicia martillo peine lápiz ruidoso préstamo',
   'tecla goloso gatillo derrumbar junco titubear hígado arado estribillo zarza higuera manteca rechinar sótano yeso césped cauce multa bullicio hojear',
   'fangoso andrajoso parejo boina surtir desmán ahijado enjaular timón pulla sandía ahuecar murciélago coscorrón bozal racha garita añejo nabo centeno',
   'grumete marrullero regordete mentón arrumaco zopenco lebrel cenicero gavilán yunque hollín sabandija hacinar juerga espliego zambullir derroche alacena urdir reacio',

@@ -3,6 +3,7 @@ import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { BookOutline } from '@glosa/core/book';
 import { packChunk } from '@glosa/core/chunk-codec';
 
+import { detectVariety, type Variety } from '../spanish/text/variety';
 import type { Spanish } from '../spanish/types';
 import { chunksOf, spanOf } from './chunking';
 import { gzipJson } from './gzip-json';
@@ -10,7 +11,7 @@ import type { SourceChapter } from './source';
 import { Tally, type Counts } from './tally';
 
 /** Neighbouring chapters that one thread analyses in one go. */
-export type Batch = (SourceChapter & { index: number; place: number })[];
+export type Batch = (SourceChapter & { index: number; place: number; variety: Variety })[];
 
 export type AnalyzedBatch = {
   chapters: BookOutline['chapters'];
@@ -23,12 +24,13 @@ export type BatchAnalyzer = (batch: Batch) => Promise<AnalyzedBatch>;
 const BATCH_CHARS = 40_000;
 
 export function batchesOf(chapters: SourceChapter[]): Batch[] {
+  const variety = detectVariety(chapters.flatMap(({ blocks }) => blocks.map(({ text }) => text)));
   const batches: Batch[] = [];
   let place = 0;
   for (const [index, chapter] of chapters.entries()) {
     const start = batches.at(-1)?.[0]?.place ?? -Infinity;
     if (place - start >= BATCH_CHARS) batches.push([]);
-    batches.at(-1)?.push({ ...chapter, index, place });
+    batches.at(-1)?.push({ ...chapter, index, place, variety });
     place += spanOf(chapter.blocks);
   }
   return batches;
@@ -38,9 +40,10 @@ export async function analyzeBatch(batch: Batch, spanish: Spanish): Promise<Anal
   const tally = new Tally();
   const chapters = [];
   const chunks = [];
-  for (const { index, title, ...chapter } of batch) {
+  for (const { index, title, variety, ...chapter } of batch) {
+    const analyzer = { analyze: (text: string) => spanish.analyze(text, variety) };
     const wordsBefore = tally.words;
-    for (const { place, blocks } of chunksOf(chapter.blocks, chapter.place, spanish)) {
+    for (const { place, blocks } of chunksOf(chapter.blocks, chapter.place, analyzer)) {
       tally.add(blocks);
       // Another thread compresses this chunk while the next is analysed.
       chunks.push(gzipJson(packChunk(blocks)).then((data) => ({ chapter: index, place, data })));

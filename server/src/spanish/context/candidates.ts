@@ -7,7 +7,7 @@ import { inflection } from '../morphology/inflection';
 import type { Parse, ParseWord } from '../morphology/word-parser';
 import { hasAccent, stripAccents } from '../text/accents';
 import { isCapitalized } from '../text/tokens';
-import { classNamesOf, roleAheadOf, roleOf, ROLES } from './roles';
+import { getClassNames, roleAheadOf, roleOf, ROLES } from './roles';
 import type { Candidate, Word } from './word';
 
 /** All that a word's spelling says before its sentence is looked at. */
@@ -54,7 +54,7 @@ export function toCandidate(parse: Parse): Candidate {
     needsCue: entry.isOwn && !hasBothGenders && !uncued,
     defaultSense: (uncued ?? senses[0])?.id ?? null,
     isVocabulary: pos !== 'name' && !isFigure(entry),
-    classNames: classNamesOf(role, parse),
+    classNames: getClassNames(role, parse),
     entry,
     share: parse.share,
     suffix: parse.suffix,

@@ -121,7 +121,7 @@ const CLASS_NAMES: Partial<Record<Role, string[]>> = {
   all: ['det'],
 };
 
-export function classNamesOf(role: Role, { person, tense, entry }: Inflection): string[] {
+export function getClassNames(role: Role, { person, tense, entry }: Inflection): string[] {
   // In salió él mismo, mismo describes no state.
   if (entry.lemma === 'mismo') return [];
   if (!person || !tense) return CLASS_NAMES[role] ?? [];

@@ -21,6 +21,7 @@ const VERBS = mergeVerbsData(
     ...irregulars,
     bear: [['bore', 'borne']],
     beget: [['begot', 'begotten']],
+    bet: [['bet', 'bet']],
     bid: [['bade', 'bidden']],
     shine: [['shone', 'shone']],
     spit: [['spat', 'spat']],

@@ -9,8 +9,8 @@ export type Variety = {
 };
 
 const MAX_SAMPLE_CHARS = 300_000;
-/** A property holds when the sample has at least one of its markers per this many characters. */
-const CHARS_PER_MARKER = 30_000;
+/** A property holds when the sample has more than one of its markers per this many characters. */
+const CHARS_PER_MARKER = 50_000;
 
 function compileMarkers(words: string): RegExp {
   const alternatives = [...wordSet(words)].join('|');
@@ -21,7 +21,7 @@ const MODERN_MARKERS = compileMarkers(`
   adrenalina aeropuerto aparcado aparcamiento aparcar aparcó autobús autopista bolígrafo cafetería
   camioneta champú chándal computadora cremallera discoteca email estacionamiento estrés euro foto
   furgoneta gasolinera hamburguesa helicóptero internet lavadora maletero microondas moto nevera
-  ordenador parabrisas pizza refrigerador retrovisor salpicadero semáforo sudadera supermercado
+  ordenador parabrisas pizza refrigerador retrovisor salpicadero sudadera supermercado
   taxi taxista tele televisión televisor video vídeo whatsapp wifi yogur`);
 const AMERICAN_MARKERS = compileMarkers(`
   ahorita ándale balacera boleto boludo boluda cajuela chamaco chamaca chamarra chévere chingada
