@@ -11,7 +11,7 @@ const REAL_WORDS = [
   'gemido madrugada flaqueza padrino alhaja espuma paisaje angosto ráfaga recelo rastro huerto puchero cuna enderezar atropellar tarea moler muelle cuerdo',
   'fregar hilar brinco estropear encina suegro estruendo letrero ladrido pellizco ceño postigo tieso lodo codicia martillo peine lápiz ruidoso préstamo',
   'tecla goloso gatillo derrumbar junco titubear hígado arado estribillo zarza higuera manteca rechinar sótano yeso césped cauce multa bullicio hojear',
-  'fangoso andrajoso parejo boina surtir desmán ahijado enjaular timón pulla sandía ahuecar murciélago coscorrón bozal racha garita añejo nabo centeno',
+  'fangoso andrajoso dintel boina surtir desmán ahijado enjaular timón pulla sandía ahuecar murciélago coscorrón bozal racha garita añejo nabo centeno',
   'grumete marrullero regordete mentón arrumaco zopenco lebrel cenicero gavilán yunque hollín sabandija hacinar juerga espliego zambullir derroche alacena urdir reacio',
 ];
 
