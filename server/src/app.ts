@@ -16,7 +16,7 @@ import { importRoutes } from './imports/routes';
 import { libraryRoutes } from './library/routes';
 import { premiumRoutes } from './premium/routes';
 import { syncRoutes } from './sync/routes';
-import { translateRoutes } from './translate/routes';
+import { createTranslateHandler, translateRoutes } from './translate/routes';
 import { wordRoutes } from './words/routes';
 
 const FEATURES = [
@@ -47,9 +47,11 @@ export function createApp(context: ApiContext): Express {
     }),
   );
   app.use(cors({ origin: settings.BROWSER_ORIGINS, maxAge: 7200 }));
-  app.use(compression());
   app.use(express.json({ limit: '1mb' }));
   app.use(identifyUser(context));
+  // Compression would cost more than all the rest of a word request.
+  app.post('/translate', createTranslateHandler(context));
+  app.use(compression());
 
   app.get('/live', (_request, response) => void response.status(204).end());
   app.get('/health', async (_request, response) => {
