@@ -68,9 +68,14 @@ function demoteTheme(list: PhraseList, verb: VerbGroup): void {
   if (isGeneric) theme.determiners = theme.determiners.filter(({ lemma }) => lemma !== 'el');
 }
 
+/** An idiom such as "caerse el alma a los pies". */
+function includesSubject({ lemma }: VerbGroup): boolean {
+  return /^\S+se (?:el|l[oa]s?|un) /.test(lemma);
+}
+
 function findExperiencerVerb(list: PhraseList, verb: VerbGroup): string | undefined {
   const { lemma, clitics, clause } = verb;
-  if (clitics.length > 1) return ACCIDENTAL_VERBS.get(lemma);
+  if (clitics.length > 1) return includesSubject(verb) ? verb.english : ACCIDENTAL_VERBS.get(lemma);
   if (lemma === 'importar' && (verb.isNegated || isInQuestion(list, verb)))
     return clause.after.some(isNoun) ? 'care about' : 'mind';
   if (lemma === 'parecer' && hasLemma(clause.subordinator, 'qué')) return 'think of';
@@ -90,7 +95,7 @@ export function convertExperiencerVerbs(list: PhraseList): void {
       list.remove(
         ...[...verb.clause.before, ...verb.clause.after].filter(({ lemma }) => lemma === 'tú'),
       );
-    } else demoteTheme(list, verb);
+    } else if (!includesSubject(verb)) demoteTheme(list, verb);
     promoteExperiencer(list, verb, clitic);
     verb.english = english;
     verb.clitics = [];
