@@ -3,7 +3,7 @@ import express, { type IRouter, type Request, type RequestHandler } from 'expres
 
 import type { ApiContext } from '../context';
 import { findAttempt, type Client } from './attempts';
-import { addressPage, BAD_LINK_PAGE, codePage, FAULT_PAGE } from './pages/forms';
+import { addressPage, BAD_LINK_PAGE, createCodePage, FAULT_PAGE } from './pages/forms';
 import { sendPage, type Page } from './pages/page';
 import { PROBLEMS } from './pages/problems';
 import { checkCode, sendCode } from './sign-in';
@@ -30,10 +30,10 @@ const askForCode: Step = async (context, { request, client, state, query }) => {
   const attempt = await findAttempt(context, client, key);
   if (!attempt) return addressPage({ query, email: '', problem: PROBLEMS.lostAttempt });
   if (request.method !== 'POST')
-    return codePage({ query, ...attempt, resent: 'resent' in request.query });
+    return createCodePage({ query, ...attempt, resent: 'resent' in request.query });
 
   const checked = await checkCode(context, { key, ...attempt }, textOf(request.body?.code));
-  if ('problem' in checked) return codePage({ query, ...attempt, ...checked });
+  if ('problem' in checked) return createCodePage({ query, ...attempt, ...checked });
   return {
     redirect: `${client.redirectUri}?${new URLSearchParams({ code: checked.grant, state })}`,
   };

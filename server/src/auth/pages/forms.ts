@@ -35,7 +35,7 @@ export function addressPage({ query, email, problem }: Form): Page {
 
 type CodeForm = Form & { codeLength: number; resent?: boolean };
 
-export function codePage({ query, email, codeLength, problem, resent }: CodeForm): Page {
+export function createCodePage({ query, email, codeLength, problem, resent }: CodeForm): Page {
   return {
     title: resent ? 'A new code is on its way' : 'Check your e-mail',
     status: problem?.status,
