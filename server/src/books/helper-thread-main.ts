@@ -9,6 +9,6 @@ import { analyzeBatch, type BatchAnalyzer } from './batches';
 const settings: ContentSettings = { ...Piscina.workerData, CONTENT_DOWNLOADS: false };
 const spanish = await loadSpanish({ settings, logger: createLogger({ LOG_LEVEL: 'error' }) });
 
-export const analysisVersion = () => spanish.version;
+export const getAnalysisVersion = () => spanish.version;
 
 export const analyze: BatchAnalyzer = (batch) => analyzeBatch(batch, spanish);

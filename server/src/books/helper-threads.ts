@@ -28,13 +28,15 @@ export function createHelperThreads({ settings, logger }: ContentContext, thread
   );
 
   async function getAnalyzer(thread: Piscina, version: string): Promise<BatchAnalyzer | null> {
-    const loaded: unknown = await thread.run(null, { name: 'analysisVersion' }).catch(logFailure);
+    const loaded: unknown = await thread
+      .run(null, { name: 'getAnalysisVersion' })
+      .catch(logFailure);
     return loaded === version ? (batch) => thread.run(batch, { name: 'analyze' }) : null;
   }
 
   return {
     /** A thread helps only when its dictionaries are those of `version`. */
-    enlist: (version: string) =>
+    getAnalyzers: (version: string) =>
       threads.flatMap((thread) => {
         const analyzer = getAnalyzer(thread, version);
         return Array.from({ length: BATCHES_PER_THREAD }, () => analyzer);

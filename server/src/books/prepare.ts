@@ -25,12 +25,12 @@ export type PreparedBook = {
 export async function prepareBook(
   source: BookSource,
   spanish: Spanish,
-  threads?: Pick<HelperThreads, 'enlist'>,
+  threads?: Pick<HelperThreads, 'getAnalyzers'>,
 ): Promise<PreparedBook> {
   const keptSource = gzipJson({ ...source, format: SOURCE_FORMAT });
   const batches = batchesOf(source.chapters);
   const helpers =
-    threads && batches.length >= BATCHES_WORTH_SHARING ? threads.enlist(spanish.version) : [];
+    threads && batches.length >= BATCHES_WORTH_SHARING ? threads.getAnalyzers(spanish.version) : [];
   const analyzed = await shareOut(batches, (batch) => analyzeBatch(batch, spanish), helpers);
 
   const chapters = analyzed.flatMap((batch) => batch.chapters);

@@ -23,7 +23,7 @@ async function startHelperThreads(context: WorkerContext): Promise<HelperThreads
   const { version } = await context.spanish;
   const threadCount = context.settings.ANALYSIS_THREADS;
   const threads = createHelperThreads(context, threadCount);
-  void Promise.all(threads.enlist(version)).then(() =>
+  void Promise.all(threads.getAnalyzers(version)).then(() =>
     context.logger.info({ threadCount }, 'The analysis threads have started'),
   );
   return threads;

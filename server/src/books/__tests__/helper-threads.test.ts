@@ -27,22 +27,26 @@ const comparable = ({ chunks, ...rest }) => ({
 });
 
 test('a book that a helper shares comes out the same', async () => {
-  const helper = vi.fn(await threads.enlist(spanish.version)[0]);
-  const shared = await prepareBook(novel, spanish, { enlist: () => [Promise.resolve(helper)] });
+  const helper = vi.fn(await threads.getAnalyzers(spanish.version)[0]);
+  const shared = await prepareBook(novel, spanish, {
+    getAnalyzers: () => [Promise.resolve(helper)],
+  });
   expect(helper).toHaveBeenCalled();
   expect(comparable(shared)).toEqual(comparable(await prepareBook(novel, spanish)));
 });
 
 test('a helper with other dictionaries stays out', async () => {
-  expect(await threads.enlist('another version')[0]).toBeNull();
+  expect(await threads.getAnalyzers('another version')[0]).toBeNull();
 });
 
 test('a helper that never gets ready delays nothing', async () => {
-  const { outline } = await prepareBook(novel, spanish, { enlist: () => [new Promise(() => {})] });
+  const { outline } = await prepareBook(novel, spanish, {
+    getAnalyzers: () => [new Promise(() => {})],
+  });
   expect(outline.chapters).toHaveLength(5);
 });
 
 test('a helper that fails gives an error, and no book with a gap', async () => {
-  const enlist = () => [Promise.resolve(() => Promise.reject(new Error('Out of memory')))];
-  await expect(prepareBook(novel, spanish, { enlist })).rejects.toThrow('Out of memory');
+  const getAnalyzers = () => [Promise.resolve(() => Promise.reject(new Error('Out of memory')))];
+  await expect(prepareBook(novel, spanish, { getAnalyzers })).rejects.toThrow('Out of memory');
 });
