@@ -46,8 +46,9 @@ test.describe('importing', { tag: '@premium' }, () => {
       page.getByText("This book is copy-protected and can't be imported."),
     ).toBeVisible();
     expect((await user.call('GET', '/library')).body.items).toEqual([]);
-    await button(page, 'Dismiss').click();
     await expect(page.getByText('No books yet')).toBeVisible();
+    await button(page, 'Dismiss').click();
+    await expect(page.getByRole('alert')).toBeHidden();
   });
 
   test('a free reader subscribes, and the import goes on', async ({ page, backend }) => {
