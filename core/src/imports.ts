@@ -29,10 +29,10 @@ export const importFailureSchema = z.enum([
 ]);
 export type ImportFailure = z.infer<typeof importFailureSchema>;
 
-export type FileFault = Exclude<ImportFailure, 'timeout' | 'lost'>;
+export type FileErrorCode = Exclude<ImportFailure, 'timeout' | 'lost'>;
 
 /** What can be told without opening the file. */
-export function checkImportFile(file: { name: string; size: number }): FileFault | null {
+export function checkImportFile(file: { name: string; size: number }): FileErrorCode | null {
   if (!EPUB_FILE_NAME.test(file.name)) return 'not-epub';
   if (file.size > MAX_EPUB_BYTES) return 'too-large';
   return file.size === 0 ? 'invalid' : null;

@@ -1,8 +1,8 @@
-import type { FileFault } from '@glosa/core/imports';
+import type { FileErrorCode } from '@glosa/core/imports';
 
 import { HttpError } from '../http/errors';
 
-const REFUSALS: Record<FileFault, [status: number, message: string]> = {
+const REFUSALS: Record<FileErrorCode, [status: number, message: string]> = {
   'not-epub': [415, 'The name of the file must end in .epub.'],
   'too-large': [413, 'The file is larger than 50 MB.'],
   'too-complex': [413, 'The book is past the limits on unpacked size, entries or nesting.'],
@@ -11,7 +11,7 @@ const REFUSALS: Record<FileFault, [status: number, message: string]> = {
   'no-text': [422, 'The book has only pictures.'],
 };
 
-export function refusal(reason: FileFault): HttpError {
+export function refusal(reason: FileErrorCode): HttpError {
   const [status, message] = REFUSALS[reason];
   return new HttpError(status, reason, message);
 }

@@ -1,4 +1,4 @@
-import { checkImportFile, titleFromFileName, type FileFault } from '@glosa/core/imports';
+import { checkImportFile, titleFromFileName, type FileErrorCode } from '@glosa/core/imports';
 import { collapseSpaces } from '@glosa/core/text';
 
 import type { Spanish } from '../../spanish/types';
@@ -10,7 +10,7 @@ import { readEpub } from './read';
 
 type Inspection = {
   outcome: 'ready' | 'copy-protected' | 'no-text' | 'invalid';
-  reason?: FileFault;
+  reason?: FileErrorCode;
   title: string | null;
   author: string | null;
   chapters: { title: string; sentences: string[] }[];
