@@ -6,6 +6,7 @@ import {
   type SentenceAnswer,
   type SentenceRequest,
 } from '@glosa/core/translate-api';
+import PQueue from 'p-queue';
 
 import type { ApiContext } from '../context';
 import type { UserColumns } from '../db/models/accounts';
@@ -13,6 +14,11 @@ import { HttpError } from '../http/errors';
 import { requireSentenceLeft, spendSentence } from './allowance';
 import { translatePassage } from './passage';
 import { cachedTranslation } from './sentence-cache';
+
+export const MAX_QUEUED_SENTENCES = 256;
+
+/** With one translation at a time per process, a word request waits for at most one engine pass. */
+const translationQueue = new PQueue({ concurrency: 1 });
 
 const unavailable = () =>
   new HttpError(
@@ -22,8 +28,12 @@ const unavailable = () =>
   );
 
 async function translateOrRefuse(context: ApiContext, passage: Passage): Promise<string> {
+  const spanish = await context.spanish;
+  if (translationQueue.size >= MAX_QUEUED_SENTENCES) throw unavailable();
   try {
-    return await translatePassage(context.sentenceEngine, await context.spanish, passage);
+    return await translationQueue.add(() =>
+      translatePassage(context.sentenceEngine, spanish, passage),
+    );
   } catch (error) {
     context.logger.warn({ err: error }, 'The sentence engine failed');
     throw unavailable();

@@ -15,6 +15,7 @@ import { addTestBook } from '../../../../test/support/books';
 import { createCaller, startTestApi } from '../../../../test/support/test-api';
 import { startApi } from '../../api';
 import { openDatabase } from '../../db/database';
+import { MAX_QUEUED_SENTENCES } from '../sentences';
 
 let api;
 let engine;
@@ -53,6 +54,19 @@ describe('a sentence', () => {
       allowance: { left: 9 },
     });
     expect((await translate({ call: api.guest })).status).toBe(401);
+  });
+
+  test('is refused with 503 only past MAX_QUEUED_SENTENCES', async () => {
+    const releaseEngine = stallEngine();
+    onTestFinished(releaseEngine);
+    const premiumUser = await api.signUp({ premium: true });
+    const acceptedCount = MAX_QUEUED_SENTENCES + 1;
+    const responses = Array.from({ length: acceptedCount + 1 }, (_, index) =>
+      translate(premiumUser, { text: `Frase ${index}.` }),
+    );
+    expect((await Promise.race(responses)).status).toBe(503);
+    releaseEngine();
+    expect(countOf(await Promise.all(responses), 200)).toBe(acceptedCount);
   });
 
   test('is modernised first', async () => {
