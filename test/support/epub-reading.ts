@@ -1,4 +1,4 @@
-import { reasonOf } from '@glosa/server/books/epub/fault';
+import { getFileErrorCode } from '@glosa/server/books/epub/fault';
 import { openEpub } from '@glosa/server/books/epub/open';
 import { readEpub } from '@glosa/server/books/epub/read';
 
@@ -11,7 +11,7 @@ export async function readTestEpub(book, words = []) {
   return readEpub(epub, { title: epub.title ?? 'Untitled', spanish });
 }
 
-export const outcomeOf = (book) => readTestEpub(book).then(() => 'ready', reasonOf);
+export const outcomeOf = (book) => readTestEpub(book).then(() => 'ready', getFileErrorCode);
 
 export const titlesOf = ({ chapters }) => chapters.map((chapter) => chapter.title);
 

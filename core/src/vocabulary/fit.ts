@@ -7,7 +7,7 @@ export type TextProfile = { bandCounts: ByBand; level?: Level };
 
 /** Few enough new words to follow the story, and enough to learn from. */
 const IDEAL_COVERAGE = 96;
-/** A next book up to this many times longer is no leap. Each doubling beyond costs a point. */
+/** A next book up to this many times longer has no penalty. Each further doubling costs a point. */
 const EASY_GROWTH = 4;
 /** Lemma counts miss long sentences and archaic forms: by them alone, Don Quijote is easy. */
 const C1_PENALTY_POINTS = 3;
@@ -76,10 +76,10 @@ export function chooseNextBook<Book extends TextProfile>(
 ): Book | undefined {
   const target = grounded ? IDEAL_COVERAGE : getEaseScore(known, finished);
   const easyLength = EASY_GROWTH * Math.max(1, getWordCount(finished));
-  const leap = (book: Book) => Math.max(0, Math.log2(getWordCount(book) / easyLength));
+  const getLengthPenalty = (book: Book) => Math.max(0, Math.log2(getWordCount(book) / easyLength));
   const getCost = (book: Book) =>
     misfit(getEaseScore(known, book), target) +
-    leap(book) +
+    getLengthPenalty(book) +
     LEVEL_DROP_POINTS * countLevelsDropped(finished, book);
   return lowestFirst(unread, getCost)[0];
 }

@@ -3,7 +3,7 @@ import type { LibraryItem } from '@glosa/core/library';
 import { IMPORT_TIMEOUT_MS } from '@glosa/core/limits';
 import { UniqueConstraintError } from 'sequelize';
 
-import { reasonOf } from '../books/epub/fault';
+import { getFileErrorCode } from '../books/epub/fault';
 import { openEpub } from '../books/epub/open';
 import { shorten } from '../books/epub/titles';
 import { cleanLine } from '../books/html/lines';
@@ -12,7 +12,7 @@ import { putImport, readLibraryItem } from '../library/items';
 import type { SyncContext } from '../sync/entries';
 import { enqueueImport } from './jobs';
 import { storeUpload } from './parts';
-import { refusal } from './refusal';
+import { createUploadError } from './refusal';
 
 type Upload = { id: string; userId: string; name: string; bytes: Buffer; isCancelled(): boolean };
 
@@ -20,9 +20,9 @@ const idTaken = () => new HttpError(409, 'id-taken', 'Choose the file and import
 
 async function checkedItem({ id, name, bytes }: Upload, now: number): Promise<LibraryItem> {
   const fault = checkImportFile({ name, size: bytes.length });
-  if (fault) throw refusal(fault);
+  if (fault) throw createUploadError(fault);
   const { title, author } = await openEpub(bytes).catch((error: unknown) => {
-    throw refusal(reasonOf(error));
+    throw createUploadError(getFileErrorCode(error));
   });
   return {
     id,

@@ -1,7 +1,7 @@
 import type { LibraryItem } from '@glosa/core/library';
 
 import { readCover } from '../books/epub/cover';
-import { reasonOf } from '../books/epub/fault';
+import { getFileErrorCode } from '../books/epub/fault';
 import { seemsSpanish } from '../books/epub/language';
 import { openEpub, type Epub } from '../books/epub/open';
 import { readEpub } from '../books/epub/read';
@@ -54,6 +54,6 @@ export async function processImport(context: ImportContext, id: string): Promise
   const item = pending?.deadline && (await readLibraryItem(context.db, pending.userId, id));
   if (!item) return;
   await makeBook(context, pending, item.title).catch((error: unknown) =>
-    failImport(context, pending, reasonOf(error)),
+    failImport(context, pending, getFileErrorCode(error)),
   );
 }

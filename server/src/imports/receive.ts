@@ -8,7 +8,7 @@ import multer from 'multer';
 import PQueue from 'p-queue';
 
 import { HttpError } from '../http/errors';
-import { refusal } from './refusal';
+import { createUploadError } from './refusal';
 
 const MULTIPART_OVERHEAD_BYTES = 64 * 1024;
 
@@ -38,10 +38,11 @@ export async function receiveFile<Result>(
   handleFile: (file: { name: string; bytes: Buffer }) => Promise<Result>,
 ): Promise<Result> {
   const declaredBytes = Number(request.headers['content-length']);
-  if (declaredBytes > MAX_EPUB_BYTES + MULTIPART_OVERHEAD_BYTES) throw refusal('too-large');
+  if (declaredBytes > MAX_EPUB_BYTES + MULTIPART_OVERHEAD_BYTES)
+    throw createUploadError('too-large');
 
   await readBody(request, response).catch((error: NodeJS.ErrnoException) => {
-    if (error.code === 'LIMIT_FILE_SIZE') throw refusal('too-large');
+    if (error.code === 'LIMIT_FILE_SIZE') throw createUploadError('too-large');
     throw error.syscall ? error : malformed();
   });
   if (!request.file) throw malformed();

@@ -11,7 +11,7 @@ const REFUSALS: Record<FileErrorCode, [status: number, message: string]> = {
   'no-text': [422, 'The book has only pictures.'],
 };
 
-export function refusal(reason: FileErrorCode): HttpError {
+export function createUploadError(reason: FileErrorCode): HttpError {
   const [status, message] = REFUSALS[reason];
   return new HttpError(status, reason, message);
 }

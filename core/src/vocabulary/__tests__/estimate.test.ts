@@ -29,7 +29,7 @@ function readingTappedFrom(first, at = 1) {
 
 const estimate = (history) =>
   estimateVocabulary({ checks: [], readings: [], knownWords: [], ...history });
-const percent = (history) => getCoverage(estimate(history).known, NOVEL);
+const estimateCoverage = (history) => getCoverage(estimate(history).known, NOVEL);
 const times = (count, make) => Array.from({ length: count }, make);
 
 describe('the estimate', () => {
@@ -54,24 +54,30 @@ describe('the estimate', () => {
   });
 
   test('falls with taps, and rises with pages read without one', () => {
-    expect(percent({ checks, readings: [readingTappedFrom(2)] })).toBeLessThan(
-      percent({ checks }) - 3,
+    expect(estimateCoverage({ checks, readings: [readingTappedFrom(2)] })).toBeLessThan(
+      estimateCoverage({ checks }) - 3,
     );
-    expect(percent({ checks, readings: [readingTappedFrom(99)] })).toBeGreaterThan(
-      percent({ checks }),
+    expect(estimateCoverage({ checks, readings: [readingTappedFrom(99)] })).toBeGreaterThan(
+      estimateCoverage({ checks }),
     );
   });
 
   test('rises with words learned after the check, and not with those that it covered', () => {
     const learnedAt = (at) => times(300, () => ({ band: 6, at }));
-    expect(percent({ checks, knownWords: learnedAt(5) })).toBeCloseTo(percent({ checks }) + 0.75);
-    expect(percent({ checks, knownWords: learnedAt(-5) })).toBe(percent({ checks }));
+    expect(estimateCoverage({ checks, knownWords: learnedAt(5) })).toBeCloseTo(
+      estimateCoverage({ checks }) + 0.75,
+    );
+    expect(estimateCoverage({ checks, knownWords: learnedAt(-5) })).toBe(
+      estimateCoverage({ checks }),
+    );
   });
 
   test('discounts the claims of someone who also claims invented words', () => {
     const honest = { ...checkUpTo(3), claimed: byBand((band) => (band <= 3 ? 8 : 3)) };
     const boastful = { ...honest, inventedClaimed: 6 };
-    expect(percent({ checks: [boastful] })).toBeLessThan(percent({ checks: [honest] }) - 2);
+    expect(estimateCoverage({ checks: [boastful] })).toBeLessThan(
+      estimateCoverage({ checks: [honest] }) - 2,
+    );
   });
 
   test('follows a new check rather than the last one or last year’s reading', () => {
@@ -80,7 +86,9 @@ describe('the estimate', () => {
       checks: [fresh, checkUpTo(2)],
       readings: times(10, () => readingTappedFrom(3)),
     };
-    expect(Math.abs(percent(history) - percent({ checks: [fresh] }))).toBeLessThan(2);
+    expect(
+      Math.abs(estimateCoverage(history) - estimateCoverage({ checks: [fresh] })),
+    ).toBeLessThan(2);
   });
 });
 

@@ -10,7 +10,7 @@ export class EpubFault extends Error {
 }
 
 /** Throws again any error that is ours and not the file's. */
-export function reasonOf(error: unknown): FileErrorCode {
+export function getFileErrorCode(error: unknown): FileErrorCode {
   if (error instanceof EpubFault) return error.reason;
   if (error instanceof NestingError) return 'too-complex';
   throw error;

@@ -3,7 +3,7 @@ import { collapseSpaces } from '@glosa/core/text';
 
 import type { Spanish } from '../../spanish/types';
 import { openArchive } from './archive';
-import { EpubFault, reasonOf } from './fault';
+import { EpubFault, getFileErrorCode } from './fault';
 import { openEpub } from './open';
 import { readPackage } from './package';
 import { readEpub } from './read';
@@ -35,7 +35,7 @@ export async function inspectEpub(
     }));
     return { outcome: 'ready', title: epub.title, author: epub.author, chapters };
   } catch (error) {
-    const reason = reasonOf(error);
+    const reason = getFileErrorCode(error);
     const outcome = reason === 'copy-protected' || reason === 'no-text' ? reason : 'invalid';
     const { title, author } = await openArchive(bytes)
       .then(readPackage)

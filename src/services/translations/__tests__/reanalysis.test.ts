@@ -32,12 +32,12 @@ async function startWithOutdatedBook() {
     const token = sentence.tokens.findIndex(({ start }) => placeOf(sentence) + start === offset);
     return { sentence, token };
   }
-  const reanalyze = () => reanalyzeBook(api.db, spanish, bookId);
-  return { ...client, bookId, fetchWordAt, reanalyze };
+  const reanalyzeTestBook = () => reanalyzeBook(api.db, spanish, bookId);
+  return { ...client, bookId, fetchWordAt, reanalyzeTestBook };
 }
 
 it('keeps a position on its word when re-analysis splits its sentence', async () => {
-  const { api, user, bookId, fetchWordAt, reanalyze } = await startWithOutdatedBook();
+  const { api, user, bookId, fetchWordAt, reanalyzeTestBook } = await startWithOutdatedBook();
   await user.call('PUT', '/position', {
     libraryItemId: bookId,
     chapterIndex: 0,
@@ -47,7 +47,7 @@ it('keeps a position on its word when re-analysis splits its sentence', async ()
     updatedAt: new Date(api.clock.now()).toISOString(),
   });
 
-  await reanalyze();
+  await reanalyzeTestBook();
 
   const [{ sentenceId, offset }] = (await user.call('GET', '/sync')).body.positions;
   const { sentence, token } = await fetchWordAt(Number(sentenceId) + offset, 2);
@@ -55,10 +55,11 @@ it('keeps a position on its word when re-analysis splits its sentence', async ()
 });
 
 it('gives the new reading from a word cached before re-analysis, offline', async () => {
-  const { translations, network, bookId, fetchWordAt, reanalyze } = await startWithOutdatedBook();
+  const { translations, network, bookId, fetchWordAt, reanalyzeTestBook } =
+    await startWithOutdatedBook();
   const before = await translations().gloss(bookId, await fetchWordAt(WORD_OFFSET, 1));
 
-  await reanalyze();
+  await reanalyzeTestBook();
   network.cut();
 
   const after = await translations().gloss(bookId, await fetchWordAt(WORD_OFFSET, 2));
@@ -66,12 +67,12 @@ it('gives the new reading from a word cached before re-analysis, offline', async
 });
 
 it('leaves a saved word and its schedule unchanged by re-analysis', async () => {
-  const { api, user, bookId, reanalyze } = await startWithOutdatedBook();
+  const { api, user, bookId, reanalyzeTestBook } = await startWithOutdatedBook();
   const word = testWord('vino', { libraryItemId: bookId, place: WORD_OFFSET, grades: ['good'] });
   await seedWords(api, user, [word]);
   const { words: expected } = (await user.call('GET', '/sync')).body;
 
-  await reanalyze();
+  await reanalyzeTestBook();
 
   expect(expected).toHaveLength(1);
   expect((await user.call('GET', '/sync')).body.words).toEqual(expected);

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 
 import { epubFiles, PNG, PROSE, zip } from '../../../../../test/support/epub';
 import { readTestEpub, textsOf } from '../../../../../test/support/epub-reading';
-import { reasonOf } from '../fault';
+import { getFileErrorCode } from '../fault';
 
 const SEEDED = { seed: 1605, numRuns: 300 };
 
@@ -100,7 +100,10 @@ function damage(bytes, { at, lost, added }) {
 }
 
 const expectBookOrRefusal = (bytes) =>
-  readTestEpub(bytes).then(expectWellFormed, (error) => void expect(reasonOf(error)).toBeTruthy());
+  readTestEpub(bytes).then(
+    expectWellFormed,
+    (error) => void expect(getFileErrorCode(error)).toBeTruthy(),
+  );
 
 test('a damaged zip gives a book or a refusal', async () => {
   const bytes = zip(SOUND);
