@@ -9,6 +9,7 @@ import { contentSettingsSchema, parseSettings } from '@glosa/server/settings';
 import { TEST_ENVIRONMENT } from './test-api';
 
 const NEVER = 9999;
+const TEST_BOOK_POSITION = -1;
 
 function toBlock(block) {
   return typeof block === 'string' ? { kind: 'paragraph', text: block } : block;
@@ -65,10 +66,15 @@ export async function addTestBook(
       kind: 'story',
       edition: 'original',
       firstPublished: 1900,
-      position: -1,
+      position: TEST_BOOK_POSITION,
       freeFrom: countries ? freeOnlyIn(countries) : ALWAYS_FREE,
       ...entry,
     });
   }
   return outline;
+}
+
+/** Removes the catalog entries that `addTestBook` created. */
+export async function unlistTestBooks({ db }) {
+  await db.CatalogEntry.destroy({ where: { position: TEST_BOOK_POSITION } });
 }

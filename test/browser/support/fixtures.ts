@@ -1,5 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 
+import { unlistTestBooks } from '../../support/books';
 import { startBrowserBackend } from './backend';
 
 export { expect };
@@ -28,6 +29,8 @@ export const test = base.extend({
       return context.newPage();
     });
     for (const context of contexts) await context.close();
+    // `backend` outlives the test, and its books would push others out of the Catalog's viewport.
+    await unlistTestBooks(backend);
     expect(errors).toEqual([]);
   },
 
