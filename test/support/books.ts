@@ -9,7 +9,6 @@ import { contentSettingsSchema, parseSettings } from '@glosa/server/settings';
 import { TEST_ENVIRONMENT } from './test-api';
 
 const NEVER = 9999;
-const TEST_BOOK_POSITION = -1;
 
 function toBlock(block) {
   return typeof block === 'string' ? { kind: 'paragraph', text: block } : block;
@@ -66,7 +65,7 @@ export async function addTestBook(
       kind: 'story',
       edition: 'original',
       firstPublished: 1900,
-      position: TEST_BOOK_POSITION,
+      position: -1,
       freeFrom: countries ? freeOnlyIn(countries) : ALWAYS_FREE,
       ...entry,
     });
@@ -74,7 +73,7 @@ export async function addTestBook(
   return outline;
 }
 
-/** Removes the catalog entries that `addTestBook` created. */
+/** Removes the catalog entries that `addTestBook` created: those with a negative `position`. */
 export async function unlistTestBooks({ db }) {
-  await db.CatalogEntry.destroy({ where: { position: TEST_BOOK_POSITION } });
+  await db.sequelize.query('DELETE FROM catalog_entries WHERE position < 0');
 }
