@@ -12,9 +12,14 @@ export function getLastActivatedControl(): HostInstance | null {
   return lastActivatedControl;
 }
 
+/** Without `preventScroll`, focusing a sheet that is still off screen scrolls the whole app. */
+function focusWebElement(element: { focus(options: { preventScroll: boolean }): void }): void {
+  element.focus({ preventScroll: true });
+}
+
 /** Moves the screen reader's focus to `view`, unless it has been unmounted. */
 export function moveAccessibilityFocus(view: HostInstance | null): void {
   if (!view?.isConnected) return;
-  if (Platform.OS === 'web') view.focus();
+  if (Platform.OS === 'web') focusWebElement(view);
   else AccessibilityInfo.sendAccessibilityEvent(view, 'focus');
 }

@@ -90,4 +90,19 @@ test.describe('reduced motion', { tag: '@a11y' }, () => {
     await openSheet(page, 'Appearance');
     await expect.poll(() => visiblePositions.evaluate(({ size }) => size)).toBe(1);
   });
+
+  test('a sheet rests at the bottom of the screen after taking the focus', async ({
+    newPhone,
+    backend,
+  }) => {
+    const page = await newPhone({ reducedMotion: 'reduce' });
+    await startReading(page, backend);
+    await button(page, 'Appearance').click();
+    const sheet = page.getByRole('dialog');
+    await expect(button(sheet, 'Close')).toBeFocused();
+
+    const getSheetBottom = () =>
+      sheet.evaluate((element) => element.getBoundingClientRect().bottom);
+    await expect.poll(getSheetBottom).toBeCloseTo(page.viewportSize().height, 0);
+  });
 });
