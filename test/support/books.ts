@@ -73,7 +73,7 @@ export async function addTestBook(
   return outline;
 }
 
-/** Removes the catalog entries that `addTestBook` created: those with a negative `position`. */
+/** Removes the catalog entries that `addTestBook` created. Only those have no `fingerprint`. */
 export async function unlistTestBooks({ db }) {
-  await db.sequelize.query('DELETE FROM catalog_entries WHERE position < 0');
+  await db.CatalogEntry.destroy({ where: { fingerprint: null } });
 }
