@@ -1,5 +1,4 @@
 import { ROLES, type Role } from './roles';
-import type { Candidate } from './word';
 
 /** How much likelier than chance each role is to come next, as a logarithm. */
 type Row = Partial<Record<Role, number>> & { otherwise: number };
@@ -267,11 +266,6 @@ const AFFINITIES: Partial<Record<Role, Row>> = {
   interjection: { opening: 1.5, comma: 1.8, otherwise: -2 },
 };
 
-const MODIFIERS = new Set<Role>(['article', 'al', 'determiner', 'quantifier', 'all', 'adjective']);
-const DISAGREEMENT = -5;
-/** An adjective after a noun may belong to an earlier one: ojos de mujer hermosos. */
-const LOOSE_DISAGREEMENT = -2.5;
-
 /** The same table by role number, which is several times quicker to read. */
 const MATRIX = Float64Array.from(
   ROLES.flatMap((before) => {
@@ -281,42 +275,6 @@ const MATRIX = Float64Array.from(
 );
 
 /** Takes indexes into `ROLES`. */
-export function affinity(before: number, after: number): number {
+export function getAffinity(before: number, after: number): number {
   return MATRIX[before * ROLES.length + after] ?? 0;
-}
-
-export function modifiesNoun({ roleAhead }: Candidate): boolean {
-  return MODIFIERS.has(roleAhead);
-}
-
-export function agree(first: Candidate, second: Candidate): boolean {
-  if (first.plural !== null && second.plural !== null && first.plural !== second.plural)
-    return false;
-  if (!first.gender || !second.gender || first.gender === second.gender) return true;
-  // El agua, un hacha.
-  return (
-    second.role === 'noun' &&
-    first.gender === 'm' &&
-    !first.plural &&
-    /^h?[aá]/.test(second.standard)
-  );
-}
-
-/** How well two readings sit side by side. */
-export function linkScore(before: Candidate, after: Candidate): number {
-  const score = affinity(before.roleAheadIndex, after.roleIndex);
-  const isAdjectival = after.role === 'adjective' || after.role === 'participle';
-  if (!isAdjectival && after.role !== 'noun') return score;
-  if (modifiesNoun(before)) return agree(before, after) ? score : score + DISAGREEMENT;
-  if (!isAdjectival) return score;
-  if (before.roleAhead === 'noun') return agree(before, after) ? score : score + LOOSE_DISAGREEMENT;
-  const needsBaseForm = before.roleAhead === 'haber' || before.roleAhead === 'neuter';
-  return needsBaseForm && (after.plural || after.gender === 'f') ? score + DISAGREEMENT : score;
-}
-
-/** The same for two readings with punctuation between them. */
-export function pauseScore(before: Candidate, pause: number, after: Candidate): number {
-  const score = affinity(before.roleAheadIndex, pause) + affinity(pause, after.roleIndex);
-  const hasNoAntecedent = after.role === 'relative' && (before.person || before.pos === 'adverb');
-  return hasNoAntecedent ? score + LOOSE_DISAGREEMENT : score;
 }

@@ -1,7 +1,7 @@
 import { isFigure } from '../morphology/figures';
 import { isCapitalized } from '../text/tokens';
 import { wordSet } from '../text/word-set';
-import { agree } from './affinities';
+import { agree } from './agreement';
 import { wordBefore, type Candidate, type Word } from './word';
 
 /** A capitalized word after one of these is somebody's name. */

@@ -1,5 +1,5 @@
 import { CONTRACTIONS } from '../text/contractions';
-import { agree } from './affinities';
+import { agree } from './agreement';
 import {
   isAside,
   wordAfter,

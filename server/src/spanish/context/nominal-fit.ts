@@ -1,5 +1,5 @@
 import { wordSet } from '../text/word-set';
-import { agree, modifiesNoun } from './affinities';
+import { agree, modifiesNoun } from './agreement';
 import { precedesNoun } from './neighbours';
 import { isPrenominalAdjective } from './noun-phrases';
 import type { Role } from './roles';

@@ -1,5 +1,5 @@
 import { wordSet } from '../text/word-set';
-import { agree } from './affinities';
+import { agree } from './agreement';
 import { wordAfter, wordBefore, type Candidate, type Word } from './word';
 
 const INTERROGATIVES = wordSet('qué cuánto cuanto');

@@ -1,6 +1,6 @@
 import { isContentWord } from '../dictionary/entry';
 import { wordSet } from '../text/word-set';
-import { agree } from './affinities';
+import { agree } from './agreement';
 import { followsCommand, scoreImperative } from './commands';
 import { cueStrength } from './cues';
 import { scoreAdjective, scoreNoun, scoreParticiple } from './nominal-fit';

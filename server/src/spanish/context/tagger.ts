@@ -1,19 +1,9 @@
-import { affinity, linkScore, pauseScore } from './affinities';
-import { ROLES } from './roles';
 import { scoreReading } from './sentence-fit';
+import { scoreSentenceEnd, scoreTransition } from './transitions';
 import type { Candidate, Word } from './word';
 
 /** The best run of readings that ends with `candidate`. */
 type Path = { candidate: Candidate; score: number; previous: Path | null };
-
-const OPENING = ROLES.indexOf('opening');
-const COMMA = ROLES.indexOf('comma');
-
-function scoreTransition(before: Candidate | undefined, word: Word, candidate: Candidate): number {
-  if (!before) return affinity(OPENING, candidate.roleIndex);
-  if (word.gap === 'space') return linkScore(before, candidate);
-  return pauseScore(before, word.gap === 'comma' ? COMMA : OPENING, candidate);
-}
 
 function findBestPath(paths: Path[], scoreNext: (last: Candidate) => number) {
   let previous: Path | null = null;
@@ -46,7 +36,7 @@ function resolveAmbiguousRun(words: Word[], start: number): number {
 
   const next = words[end];
   let path = findBestPath(paths, (last) =>
-    next ? scoreTransition(last, next, next.chosen) : affinity(last.roleAheadIndex, OPENING),
+    next ? scoreTransition(last, next, next.chosen) : scoreSentenceEnd(last),
   ).previous;
   for (let index = end - 1; path; index -= 1, path = path.previous) {
     const word = words[index];

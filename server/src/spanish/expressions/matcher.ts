@@ -1,5 +1,5 @@
 import type { EntrySense } from '../dictionary/entry';
-import { agree } from '../context/affinities';
+import { agree } from '../context/agreement';
 import { toCandidate } from '../context/candidates';
 import { fittingSense } from '../context/cues';
 import { isReflexive } from '../context/verb-pronouns';

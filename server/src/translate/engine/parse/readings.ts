@@ -1,4 +1,4 @@
-import { agree } from '../../../spanish/context/affinities';
+import { agree } from '../../../spanish/context/agreement';
 import { wordAfter, wordBefore, type Candidate, type Word } from '../../../spanish/context/word';
 
 /** A participle that is also a dictionary adjective has its own English: "querido" is "dear". */
