@@ -1,6 +1,7 @@
 import type { Block } from '@glosa/core/book';
 import { BAND_COUNT } from '@glosa/core/frequency';
-import { normalizeWord } from '@glosa/core/text';
+
+import { toLookupKey } from '../spanish/text/lookup-key';
 
 /** What is left of a tally that has crossed threads. */
 export type Counts = Pick<Tally, 'words' | 'sentences' | 'bandCounts' | 'surfaces'>;
@@ -37,6 +38,6 @@ export class Tally {
 
   /** The distinct keys that the words and expressions are looked up by. */
   lookupKeys(): string[] {
-    return [...new Set(Array.from(this.surfaces, normalizeWord))].filter(Boolean).sort();
+    return [...new Set(Array.from(this.surfaces, toLookupKey))].filter(Boolean).sort();
   }
 }

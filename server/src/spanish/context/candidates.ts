@@ -1,17 +1,23 @@
 import { bandOfRank } from '@glosa/core/frequency';
-import { normalizeWord } from '@glosa/core/text';
 
+import { toClassMask } from '../dictionary/cue-step';
 import { createEntry, hasCue } from '../dictionary/entry';
 import { isFigure } from '../morphology/figures';
 import { inflection } from '../morphology/inflection';
 import type { Parse, ParseWord } from '../morphology/word-parser';
 import { hasAccent, stripAccents } from '../text/accents';
+import { hashWord } from '../text/bloom-filter';
+import { CONTRACTIONS } from '../text/contractions';
+import { toLookupKey } from '../text/lookup-key';
 import { isCapitalized } from '../text/tokens';
 import { getClassNames, roleAheadOf, roleOf, ROLES } from './roles';
 import type { Candidate, Word } from './word';
 
 /** All that a word's spelling says before its sentence is looked at. */
-type Candidates = Pick<Word, 'key' | 'candidates' | 'chosen' | 'isKnownName'>;
+type Candidates = Pick<
+  Word,
+  'surface' | 'key' | 'keyHash' | 'candidates' | 'chosen' | 'isKnownName'
+>;
 
 export type FindCandidates = (surface: string) => Candidates;
 
@@ -27,7 +33,7 @@ const ROMAN_NUMERAL_WEIGHT = 8;
 
 /** Written out field by field: a spread gives objects of many shapes, which slows the tagger. */
 export function toCandidate(parse: Parse): Candidate {
-  const { entry } = parse;
+  const { entry, standard } = parse;
   const { lemma, pos, senses } = entry;
   // El cura and la cura are one entry, so either article agrees with it.
   const hasBothGenders =
@@ -36,11 +42,15 @@ export function toCandidate(parse: Parse): Candidate {
   const role = roleOf(parse);
   const roleAhead = roleAheadOf(parse) ?? role;
   return {
+    role,
+    lemmaHash: hashWord(lemma),
+    standardHash: hashWord(standard),
+    classMask: toClassMask(getClassNames(role, parse)),
+    contractionParts: CONTRACTIONS.get(standard) ?? null,
     lemma,
     pos,
     form: parse.form,
-    standard: parse.standard,
-    role,
+    standard,
     roleAhead,
     roleIndex: ROLES.indexOf(role),
     roleAheadIndex: ROLES.indexOf(roleAhead),
@@ -54,7 +64,7 @@ export function toCandidate(parse: Parse): Candidate {
     needsCue: entry.isOwn && !hasBothGenders && !uncued,
     defaultSense: (uncued ?? senses[0])?.id ?? null,
     isVocabulary: pos !== 'name' && !isFigure(entry),
-    classNames: getClassNames(role, parse),
+    inflectionMask: toClassMask([parse.tense, parse.person]),
     entry,
     share: parse.share,
     suffix: parse.suffix,
@@ -107,6 +117,11 @@ function lowerCaseParses(parses: Parse[]): Parse[] {
   return common.length > 0 ? common : parses;
 }
 
+/** A substring may keep its whole paragraph alive, and inherits its two bytes a character. */
+function copyString(text: string): string {
+  return Buffer.from(text).toString();
+}
+
 export function createCandidateFinder(
   parseWord: ParseWord,
   personalNames: Set<string>,
@@ -116,16 +131,16 @@ export function createCandidateFinder(
   const parsesByKey = new Map<string, Parse[]>();
 
   function find(surface: string): Candidates {
-    const key = normalizeWord(surface);
+    const key = toLookupKey(surface);
     const keyParses = parsesByKey.get(key) ?? parseWord(key);
     parsesByKey.set(key, keyParses);
     const parses = isCapitalized(surface)
       ? capitalizedParses(surface, key, keyParses, plainNames.has(stripAccents(key)))
       : lowerCaseParses(keyParses);
-    const [chosen = toCandidate(withoutEntry(key, 'unknown', key, 0)), ...others] =
-      parses.map(toCandidate);
+    const candidates = parses.map(toCandidate);
+    const chosen = (candidates[0] ??= toCandidate(withoutEntry(key, 'unknown', key, 0)));
     const isKnownName = parses.some(({ weight }) => weight === KNOWN_NAME_WEIGHT);
-    return { key, candidates: [chosen, ...others], chosen, isKnownName };
+    return { surface, key, keyHash: hashWord(key), candidates, chosen, isKnownName };
   }
 
   return (surface) => {
@@ -135,8 +150,8 @@ export function createCandidateFinder(
       cache.clear();
       parsesByKey.clear();
     }
-    found = find(surface);
-    cache.set(surface, found);
+    found = find(copyString(surface));
+    cache.set(found.surface, found);
     return found;
   };
 }

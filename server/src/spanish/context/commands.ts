@@ -1,5 +1,5 @@
 import { wordSet } from '../text/word-set';
-import { findEarlierVerb, wordAfter, wordBefore, type Candidate, type Word } from './word';
+import { findEarlierVerb, getWord, wordAfter, wordBefore, type Candidate, type Word } from './word';
 
 /** At the start of a spoken clause, these are commands more often than statements. */
 const COMMAND_VERBS = wordSet(`
@@ -17,7 +17,7 @@ const EVIDENCE_REACH = 8;
 
 /** An imperative, or a subjunctive that opens its clause: no llores, venga usted. */
 function isCommand(words: Word[], index: number): boolean {
-  const tense = words[index]?.chosen.tense;
+  const tense = getWord(words, index)?.chosen.tense;
   if (tense !== 'subj') return tense === 'imp';
   let start = index;
   if (wordBefore(words, start)?.chosen.role === 'clitic') start -= 1;

@@ -1,3 +1,4 @@
+import { CueStep } from '../dictionary/cue-step';
 import type { Cue, EntrySense } from '../dictionary/entry';
 import { followsCommand } from './commands';
 import {
@@ -39,7 +40,7 @@ const STRENGTHS: Record<Cue['kind'], number> = {
   modern: 0.3,
 };
 const NEGATED_STRENGTH = 0.1;
-const NO_NAMES = new Set<string>();
+const EMPTY_STEP = new CueStep([]);
 /** A verb's subject and objects are near it, while a noun's topic may be anywhere around. */
 const NOUN_REACH = 12;
 const OTHER_REACH = 5;
@@ -56,9 +57,14 @@ function hasObject({ words, first, last, reading }: Site): boolean {
   );
 }
 
-function holds({ kind, steps }: Cue, site: Site): boolean | number {
+function isInflectedAs(reading: Candidate, step: CueStep): boolean {
+  return (
+    step.hasAnyClass(reading.inflectionMask) || step.hasWord(reading.standard, reading.standardHash)
+  );
+}
+
+function holds(kind: Exclude<Cue['kind'], '~'>, steps: CueStep[], site: Site): boolean {
   const { words, first, last, reading } = site;
-  const names = steps[0] ?? NO_NAMES;
   switch (kind) {
     case 'modern':
       return words[first]?.variety.isModern === true;
@@ -90,35 +96,30 @@ function holds({ kind, steps }: Cue, site: Site): boolean | number {
     case 'ask':
       return words[first]?.tone === 'question';
     case ':':
-      return (
-        names.has(reading.tense ?? '') ||
-        names.has(reading.person ?? '') ||
-        names.has(reading.standard)
-      );
+      return isInflectedAs(reading, steps[0] ?? EMPTY_STEP);
     case '+':
       return adjoins(words, last, steps, 1);
     case '-':
       return adjoins(words, first, steps, -1);
     case '>':
-      return isInClause(words, last, names, 1);
+      return isInClause(words, last, steps[0] ?? EMPTY_STEP, 1);
     case '<':
-      return isInClause(words, first, names, -1);
-    case '~':
-      return nearness(
-        words,
-        first,
-        last,
-        names,
-        reading.role === 'noun' ? NOUN_REACH : OTHER_REACH,
-      );
+      return isInClause(words, first, steps[0] ?? EMPTY_STEP, -1);
   }
+}
+
+/** 0 when the cue does not hold. Otherwise 1, or less for a distant word. */
+function getDegree({ kind, steps }: Cue, site: Site): number {
+  if (kind !== '~') return holds(kind, steps, site) ? 1 : 0;
+  const reach = site.reading.role === 'noun' ? NOUN_REACH : OTHER_REACH;
+  return nearness(site.words, site.first, site.last, steps[0] ?? EMPTY_STEP, reach);
 }
 
 /** 0 unless the sense has cues and all of them hold. */
 export function cueStrength({ cues }: EntrySense, site: Site): number {
   let total = 0;
   for (const cue of cues) {
-    const degree = Number(holds(cue, site));
+    const degree = getDegree(cue, site);
     if (cue.negated === degree > 0) return 0;
     total += cue.negated
       ? NEGATED_STRENGTH

@@ -1,3 +1,4 @@
+import type { CueStep } from '../dictionary/cue-step';
 import { CONTRACTIONS } from '../text/contractions';
 import { agree } from './agreement';
 import {
@@ -10,23 +11,27 @@ import {
   type Word,
 } from './word';
 
-/** The forms, lemmas or classes that one step of a cue accepts. */
-type Names = ReadonlySet<string>;
-
 const MAX_ASIDES = 2;
 const CLOSE_REACH = 3;
 const CLAUSE_REACH = 6;
 
-function isNamed({ chosen }: Word, names: Names): boolean {
-  return names.has(chosen.lemma) || (chosen.form !== '' && names.has(chosen.standard));
+function isNamed({ chosen }: Word, step: CueStep): boolean {
+  return (
+    step.hasWord(chosen.lemma, chosen.lemmaHash) ||
+    (step.hasWord(chosen.standard, chosen.standardHash) && chosen.form !== '')
+  );
 }
 
 /** Al is a to the word before it and el to the word after. */
-function matches(word: Word, names: Names, direction: Direction): boolean {
-  const { standard, classNames } = word.chosen;
-  if (isNamed(word, names) || names.has(standard)) return true;
-  const contracted = CONTRACTIONS.get(standard)?.[direction === 1 ? 0 : 1];
-  return contracted ? names.has(contracted) : classNames.some((name) => names.has(name));
+function matches({ chosen }: Word, step: CueStep, direction: Direction): boolean {
+  if (step.hasWord(chosen.lemma, chosen.lemmaHash)) return true;
+  if (step.hasWord(chosen.standard, chosen.standardHash)) return true;
+  const contracted = chosen.contractionParts?.[direction === 1 ? 0 : 1];
+  return contracted ? step.hasWord(contracted) : step.hasAnyClass(chosen.classMask);
+}
+
+function mayBeVerb(word: Word | undefined): boolean {
+  return word?.candidates.some(({ tense }) => tense) ?? false;
 }
 
 export function isDeterminer(word: Word | undefined): boolean {
@@ -40,22 +45,22 @@ export function precedesNoun(words: Word[], index: number, adjective: Candidate)
 }
 
 /** Finds a word next to `from`, passing over asides, and over determiners on the way to a noun. */
-function findAdjoining(words: Word[], from: number, names: Names, direction: Direction): number {
-  const isAfterVerb = direction === 1 && words[from]?.candidates.some(({ tense }) => tense);
+function findAdjoining(words: Word[], from: number, step: CueStep, direction: Direction): number {
   let wantsNoun = false;
   for (let at = from; Math.abs(at - from) <= MAX_ASIDES; at += direction) {
     const word = wordBeside(words, at, direction);
     if (!word) break;
     const { role } = word.chosen;
     // In andar largo trecho, the adjective belongs to the noun and says nothing of the verb.
-    if (isAfterVerb && role === 'adjective' && precedesNoun(words, at + 1, word.chosen)) {
-      if (!wantsNoun && isNamed(word, names)) return at + 1;
+    const isAdjectiveAfterVerb = role === 'adjective' && direction === 1 && mayBeVerb(words[from]);
+    if (isAdjectiveAfterVerb && precedesNoun(words, at + 1, word.chosen)) {
+      if (!wantsNoun && isNamed(word, step)) return at + 1;
       wantsNoun = true;
       continue;
     }
     const isFound = wantsNoun
-      ? role === 'noun' && isNamed(word, names)
-      : matches(word, names, direction);
+      ? role === 'noun' && isNamed(word, step)
+      : matches(word, step, direction);
     if (isFound) return at + direction;
     // The que of más que opens no clause.
     if (direction === 1 && role === 'degree' && words[at + 2]?.key === 'que') break;
@@ -68,12 +73,12 @@ function findAdjoining(words: Word[], from: number, names: Names, direction: Dir
 export function adjoins(
   words: Word[],
   from: number,
-  steps: Names[],
+  steps: CueStep[],
   direction: Direction,
 ): boolean {
   let at = from;
-  for (const names of steps) {
-    at = findAdjoining(words, at, names, direction);
+  for (const step of steps) {
+    at = findAdjoining(words, at, step, direction);
     if (at === -1) return false;
   }
   return true;
@@ -82,13 +87,13 @@ export function adjoins(
 export function isInClause(
   words: Word[],
   from: number,
-  names: Names,
+  step: CueStep,
   direction: Direction,
 ): boolean {
   for (let at = from; Math.abs(at - from) < CLAUSE_REACH; at += direction) {
     const word = wordBeside(words, at, direction);
     if (!word || word.key === 'que') break;
-    if (matches(word, names, direction)) return true;
+    if (matches(word, step, direction)) return true;
   }
   return false;
 }
@@ -98,13 +103,13 @@ export function nearness(
   words: Word[],
   first: number,
   last: number,
-  names: Names,
+  step: CueStep,
   reach: number,
 ): number {
   for (let distance = 1; distance <= reach; distance += 1) {
     const before = distance <= first ? words[first - distance] : undefined;
     const after = words[last + distance];
-    if ((before && isNamed(before, names)) || (after && isNamed(after, names))) {
+    if ((before && isNamed(before, step)) || (after && isNamed(after, step))) {
       return (distance <= CLOSE_REACH ? 1 : 0.5) - distance / 100;
     }
   }

@@ -1,3 +1,4 @@
+import { toClassMask } from '../dictionary/cue-step';
 import { wordSet } from '../text/word-set';
 import { agree, modifiesNoun } from './agreement';
 import { precedesNoun } from './neighbours';
@@ -5,6 +6,7 @@ import { isPrenominalAdjective } from './noun-phrases';
 import type { Role } from './roles';
 import { wordAfter, wordBefore, type Candidate, type Word } from './word';
 
+const ADJECTIVE_MASK = toClassMask(['adj']);
 const AUXILIARY_REACH = 3;
 const TAKES_PARTICIPLE = wordSet(
   'tener llevar dejar traer ir venir andar ver hallar sentir seguir',
@@ -28,7 +30,8 @@ export function scoreAdjective(words: Word[], index: number, adjective: Candidat
   if (wordBefore(words, index)?.chosen.role === 'degree') return 1;
   // Two adjectives may share a noun: aquel desconocido o supuesto abismo.
   const partner = next[0]?.role === 'and' ? wordAfter(words, index + 1)?.chosen : undefined;
-  if (partner?.classNames.includes('adj') && precedesNoun(words, index + 2, partner)) return 1;
+  const isAdjective = partner !== undefined && (partner.classMask & ADJECTIVE_MASK) !== 0;
+  if (isAdjective && precedesNoun(words, index + 2, partner)) return 1;
   if (!before) return next.length === 0 ? -1.5 : -0.5;
   return before === 'determiner' || before === 'preposition' || before === 'numeral' ? -2.5 : 0;
 }

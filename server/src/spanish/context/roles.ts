@@ -1,5 +1,6 @@
 import type { PartOfSpeech } from '@glosa/core/translation';
 
+import type { ClassName } from '../dictionary/cue-step';
 import { hasCue } from '../dictionary/entry';
 import type { Inflection } from '../morphology/inflection';
 import { wordSet } from '../text/word-set';
@@ -103,7 +104,7 @@ export function roleAheadOf(form: Inflection): Role | null {
   return ENDS_IN_DETERMINER.has(lemma) ? 'article' : null;
 }
 
-const CLASS_NAMES: Partial<Record<Role, string[]>> = {
+const CLASS_NAMES: Partial<Record<Role, ClassName[]>> = {
   infinitive: ['inf'],
   gerund: ['ger'],
   participle: ['part', 'adj'],
@@ -121,13 +122,13 @@ const CLASS_NAMES: Partial<Record<Role, string[]>> = {
   all: ['det'],
 };
 
-export function getClassNames(role: Role, { person, tense, entry }: Inflection): string[] {
+export function getClassNames(role: Role, { person, tense, entry }: Inflection): ClassName[] {
   // In salió él mismo, mismo describes no state.
   if (entry.lemma === 'mismo') return [];
   if (!person || !tense) return CLASS_NAMES[role] ?? [];
   const hasPronominalSense = entry.senses.some(
     (sense) => sense.cues.length === 1 && hasCue(sense, 'se'),
   );
-  const names = ['verb', person, tense];
+  const names: ClassName[] = ['verb', person, tense];
   return entry.isPronominal || hasPronominalSense ? [...names, 'vr'] : names;
 }

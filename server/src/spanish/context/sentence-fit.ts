@@ -7,7 +7,7 @@ import { scoreAdjective, scoreNoun, scoreParticiple } from './nominal-fit';
 import { isNounExpected } from './noun-phrases';
 import { scoreFiniteVerb } from './verb-fit';
 import { isReflexive } from './verb-pronouns';
-import { wordBefore, type Candidate, type Word } from './word';
+import { getWord, wordBefore, type Candidate, type Word } from './word';
 
 const MAX_CUE_SCORE = 6;
 const NEVER_AFTER_ARTICLE = wordSet('este ese nada');
@@ -16,7 +16,7 @@ const NEVER_AFTER_ARTICLE = wordSet('este ese nada');
 function scoreCoordination(words: Word[], index: number, candidate: Candidate): number {
   const isListed = words[index]?.gap === 'comma';
   const isJoined = wordBefore(words, index)?.chosen.role === 'and';
-  const partner = isJoined || isListed ? words[index - (isJoined ? 2 : 1)] : undefined;
+  const partner = isJoined || isListed ? getWord(words, index - (isJoined ? 2 : 1)) : undefined;
   if (candidate.tense === 'imp' && partner?.gap === 'opening') {
     return partner.candidates.some(({ tense }) => tense === 'imp') ? 2.5 : 0;
   }

@@ -12,23 +12,25 @@ export function tagSentence(
   isSpeech = opensWithSpeech(text),
   variety = detectVariety([text]),
 ): Word[] {
-  const words = splitWords(text, isSpeech).map(
-    ({ surface, start, gap, followsSpeech, tone }): Word => {
-      const { key, candidates, chosen, isKnownName } = findCandidates(surface);
-      return {
-        surface,
-        start,
-        gap,
-        followsSpeech,
-        tone,
-        key,
-        candidates,
-        chosen,
-        isKnownName,
-        variety,
-      };
-    },
-  );
+  const words = splitWords(text, isSpeech).map((written): Word => {
+    const { start, gap, followsSpeech, tone } = written;
+    const { surface, key, keyHash, candidates, chosen, isKnownName } = findCandidates(
+      written.surface,
+    );
+    return {
+      surface,
+      start,
+      gap,
+      followsSpeech,
+      tone,
+      key,
+      keyHash,
+      candidates,
+      chosen,
+      isKnownName,
+      variety,
+    };
+  });
   settleNames(words);
   chooseReadings(words);
   return words;

@@ -4,6 +4,7 @@ import { REFLEXIVE_PRONOUNS, sharesFirstAndThird } from '../verbs/tenses';
 import {
   findEarlierVerb,
   findOtherVerb,
+  getWord,
   isAside,
   wordBefore,
   type Candidate,
@@ -46,13 +47,13 @@ function isClitic(word: Word | undefined): word is Word {
 /** A verb's pronouns wherever they stand, and the verb that shows who its subject is. */
 function pronounGroup(words: Word[], index: number, verb: Candidate, depth = 0): PronounGroup {
   if (verb.person) {
-    if (verb.pronouns.length > 0) return { pronouns: verb.pronouns, host: verb };
     const last = wordBefore(words, index);
-    const clitics = isClitic(last) ? [wordBefore(words, index - 1), last].filter(isClitic) : [];
+    if (verb.pronouns.length > 0 || !isClitic(last)) return { pronouns: verb.pronouns, host: verb };
+    const clitics = [wordBefore(words, index - 1), last].filter(isClitic);
     return { pronouns: clitics.map(({ chosen }) => chosen.standard), host: verb };
   }
   const at = depth < 2 ? auxiliaryIndex(words, index) : -1;
-  const auxiliary = words[at]?.chosen;
+  const auxiliary = getWord(words, at)?.chosen;
   if (!auxiliary) return { pronouns: verb.pronouns, host: verb };
   const group = pronounGroup(words, at, auxiliary, depth + 1);
   return verb.pronouns.length > 0 ? { ...group, pronouns: verb.pronouns } : group;
@@ -86,13 +87,11 @@ function hasThirdPersonSubject(words: Word[], index: number): boolean {
 }
 
 export function isReflexive(words: Word[], index: number, verb: Candidate): boolean {
-  const {
-    pronouns: [first, second = ''],
-    host,
-  } = pronounGroup(words, index, verb);
+  const { pronouns, host } = pronounGroup(words, index, verb);
+  const first = pronouns[0];
   if (first === undefined || first.startsWith('l')) return false;
   if (first === 'se') {
-    if (!/^l[oa]/.test(second)) return true;
+    if (!/^l[oa]/.test(pronouns[1] ?? '')) return true;
     const keepsPronoun = verb.entry.isPronominal || REFLEXIVE_WITH_OBJECT.has(verb.lemma);
     return keepsPronoun && !/^[12]/.test(host.person ?? '');
   }

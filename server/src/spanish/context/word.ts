@@ -11,8 +11,14 @@ export type Candidate = Parse &
     roleAhead: Role;
     roleIndex: number;
     roleAheadIndex: number;
-    /** What a cue may call it, besides its form and its lemma. */
-    classNames: readonly string[];
+    lemmaHash: number;
+    standardHash: number;
+    /** The classes that a neighbour's cue may call it by. */
+    classMask: number;
+    /** Its tense and person, as a class mask. */
+    inflectionMask: number;
+    /** The two words of al or del. */
+    contractionParts: readonly string[] | null;
     hasCues: boolean;
     /** Its sense when no cue holds. */
     defaultSense: string | null;
@@ -26,6 +32,7 @@ export type Candidate = Parse &
 export type Word = WrittenWord & {
   /** What the word is looked up by. */
   key: string;
+  keyHash: number;
   candidates: readonly Candidate[];
   /** The likeliest candidate out of context, until the tagger has chosen. */
   chosen: Candidate;
@@ -35,6 +42,11 @@ export type Word = WrittenWord & {
   variety: Variety;
 };
 
+/** Takes any index. V8 reads a negative one as a named property, which is far slower. */
+export function getWord(words: Word[], index: number): Word | undefined {
+  return index >= 0 ? words[index] : undefined;
+}
+
 /** The word after `index`, unless punctuation comes between. */
 export function wordAfter(words: Word[], index: number): Word | undefined {
   const next = words[index + 1];
@@ -43,7 +55,7 @@ export function wordAfter(words: Word[], index: number): Word | undefined {
 
 /** The word before `index`, unless punctuation comes between. */
 export function wordBefore(words: Word[], index: number): Word | undefined {
-  return words[index]?.gap === 'space' ? words[index - 1] : undefined;
+  return getWord(words, index)?.gap === 'space' ? words[index - 1] : undefined;
 }
 
 const VERB_REACH = 14;
@@ -59,7 +71,7 @@ export function findEarlierVerb(words: Word[], index: number): number {
 /** The nearest finite verb before `index`, or else after it. */
 export function findOtherVerb(words: Word[], index: number): Candidate | undefined {
   const word =
-    words[findEarlierVerb(words, index)] ??
+    getWord(words, findEarlierVerb(words, index)) ??
     words.slice(index + 1, index + VERB_REACH).find(({ chosen }) => chosen.person);
   return word?.chosen;
 }

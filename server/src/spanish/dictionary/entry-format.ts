@@ -1,5 +1,6 @@
 import type { PartOfSpeech } from '@glosa/core/translation';
 
+import { CueStep } from './cue-step';
 import {
   createEntry,
   FLAG_CUES,
@@ -49,7 +50,9 @@ function parseCue(written: string, groups: Groups): Cue {
   const steps = text.slice(1).split(kind);
   return {
     kind,
-    steps: steps.map((step) => new Set(step.split('/').flatMap((name) => expand(name, groups)))),
+    steps: steps.map(
+      (step) => new CueStep(step.split('/').flatMap((name) => expand(name, groups))),
+    ),
     negated,
   };
 }

@@ -1,5 +1,7 @@
 import type { PartOfSpeech, Reading } from '@glosa/core/translation';
 
+import type { CueStep } from './cue-step';
+
 export const FLAG_CUES = [
   'modern',
   'american',
@@ -25,7 +27,7 @@ export const WORD_CUES = [':', '+', '-', '>', '<', '~'] as const;
 export type Cue = {
   kind: (typeof FLAG_CUES | typeof WORD_CUES)[number];
   /** The words that the cue looks for, nearest first, each with its alternatives. */
-  steps: ReadonlySet<string>[];
+  steps: CueStep[];
   negated: boolean;
 };
 

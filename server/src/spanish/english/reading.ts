@@ -17,7 +17,7 @@ const GOVERNED_WORDS = wordSet('a de en con por para sin sobre contra que');
 function construction({ lemma, isPronominal }: Entry, sense: EntrySense): string {
   if (lemma.includes(' ')) return '';
   const [next = ''] =
-    sense.cues.find(({ kind, negated }) => kind === '+' && !negated)?.steps[0] ?? [];
+    sense.cues.find(({ kind, negated }) => kind === '+' && !negated)?.steps[0]?.names ?? [];
   const verb = isPronominal || hasCue(sense, 'se') ? `${lemma}se` : lemma;
   const whole = GOVERNED_WORDS.has(next) ? `${verb} ${next}` : verb;
   return whole === lemma ? '' : whole;

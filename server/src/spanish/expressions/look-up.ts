@@ -14,7 +14,7 @@ export function parseExpression(key: string, index: PatternIndex, parseWord: Par
 
   const patternsFrom = (first: string, isVerb: boolean) =>
     [...(spellings[1] ?? [])]
-      .flatMap((second) => index.get(first)?.get(second) ?? [])
+      .flatMap((second) => index.find(first, second))
       .filter(
         ({ entry, parts }) => (entry.pos === 'verb') === isVerb && parts.length === keys.length,
       )

@@ -4,13 +4,14 @@ import { toCandidate } from '../context/candidates';
 import { fittingSense } from '../context/cues';
 import { isReflexive } from '../context/verb-pronouns';
 import { isAside, wordAfter, type Candidate, type Word } from '../context/word';
-import type { Multimap } from '../text/multimap';
 import type { Parse } from '../morphology/word-parser';
+import { combineHashes } from '../text/bloom-filter';
 import { parseOf, type Pattern, type PatternIndex } from './patterns';
 
 export type FoundExpression = { tokens: number[]; parse: Parse; sense: EntrySense };
 
 const MAX_ASIDES = 2;
+const NO_PATTERNS: readonly Pattern[] = [];
 
 /** Tener mucho miedo, darse perfecta cuenta, echó ella de menos. */
 function mayInterrupt(word: Word): boolean {
@@ -62,28 +63,43 @@ function match(
   return sense ? { tokens, parse: reading, sense } : null;
 }
 
-function matchesFrom(
+/** The patterns that start with `head`, by its lemma if `isVerb`, and continue with `second`. */
+function findPatterns(
+  { find, prefixFilter }: PatternIndex,
+  head: Candidate,
+  second: Word,
+  isVerb: boolean,
+): readonly Pattern[] {
+  const headHash = isVerb ? head.lemmaHash : head.standardHash;
+  const mayMatch =
+    prefixFilter.mayContain(combineHashes(headHash, second.keyHash)) ||
+    prefixFilter.mayContain(combineHashes(headHash, second.chosen.standardHash));
+  if (!mayMatch) return NO_PATTERNS;
+
+  const firstPart = isVerb ? head.lemma : head.standard;
+  const asWritten = find(firstPart, second.key);
+  const patterns = asWritten.length > 0 ? asWritten : find(firstPart, second.chosen.standard);
+  return patterns.filter(({ entry }) => (entry.pos === 'verb') === isVerb);
+}
+
+/** Appends to `found` the verbal or else the fixed expressions that start at `first`. */
+function collectMatches(
+  found: FoundExpression[],
   words: Word[],
+  index: PatternIndex,
   first: number,
   head: Candidate,
-  bySecond: Multimap<Pattern>,
   isVerb: boolean,
-): FoundExpression[] {
-  const found: FoundExpression[] = [];
+): void {
   for (let second = first + 1; second <= first + 1 + MAX_ASIDES; second += 1) {
     const word = wordAfter(words, second - 1);
-    if (!word) break;
-    const { key, chosen } = word;
-    const asWritten = bySecond.get(key);
-    const isRespelled = asWritten.length === 0 && chosen.standard !== key;
-    for (const pattern of isRespelled ? bySecond.get(chosen.standard) : asWritten) {
-      if ((pattern.entry.pos === 'verb') !== isVerb) continue;
+    if (!word) return;
+    for (const pattern of findPatterns(index, head, word, isVerb)) {
       const expression = match(words, pattern, head, first, second);
       if (expression) found.push(expression);
     }
-    if (!isVerb || !mayInterrupt(word)) break;
+    if (!isVerb || !mayInterrupt(word)) return;
   }
-  return found;
 }
 
 const rank = ({ tokens, parse }: FoundExpression) =>
@@ -92,11 +108,9 @@ const rank = ({ tokens, parse }: FoundExpression) =>
 /** The fixed expressions of a tagged sentence. Where two overlap, the longer one stays. */
 export function findExpressions(words: Word[], index: PatternIndex): FoundExpression[] {
   const found: FoundExpression[] = [];
-  words.forEach(({ key, chosen }, first) => {
-    const fixed = index.get(chosen.standard);
-    if (fixed) found.push(...matchesFrom(words, first, chosen, fixed, false));
-    const conjugated = chosen.tense && index.get(chosen.lemma);
-    if (conjugated) found.push(...matchesFrom(words, first, chosen, conjugated, true));
+  words.forEach(({ chosen }, first) => {
+    collectMatches(found, words, index, first, chosen, false);
+    if (chosen.tense) collectMatches(found, words, index, first, chosen, true);
   });
   if (found.length < 2) return found;
 

@@ -4,6 +4,7 @@ import { Multimap } from '../text/multimap';
 import { formCode, inflection, type Inflection } from '../morphology/inflection';
 import { pluralsOf } from '../morphology/nominal-forms';
 import type { Parse } from '../morphology/word-parser';
+import { BloomFilter, combineHashes, hashWord } from '../text/bloom-filter';
 import { CONTRACTIONS } from '../text/contractions';
 
 /** One way to write an expression. A verb among its `parts` comes first, as a bare infinitive. */
@@ -14,8 +15,12 @@ export type Pattern = {
   band: number;
 };
 
-/** Patterns by their first part, then by their second. */
-export type PatternIndex = Map<string, Multimap<Pattern>>;
+export type PatternIndex = {
+  /** The patterns that start with these two parts. */
+  find(first: string, second: string): readonly Pattern[];
+  /** Holds the `combineHashes` of each pattern's first two parts. */
+  prefixFilter: BloomFilter;
+};
 
 const PREPOSITION = /^(?:a|al|de|del|en|con|sin|por|para)$/;
 
@@ -46,16 +51,19 @@ function patternsOf(listed: Entry, band: number): Pattern[] {
 }
 
 export function indexPatterns(expressions: Entry[], lexicon: Pick<Lexicon, 'band'>): PatternIndex {
-  const index: PatternIndex = new Map();
-  for (const pattern of expressions.flatMap((entry) =>
-    patternsOf(entry, lexicon.band(entry.lemma)),
-  )) {
-    const [first = '', second = ''] = pattern.parts;
-    const bySecond = index.get(first) ?? new Multimap<Pattern>();
-    bySecond.add(second, pattern);
-    index.set(first, bySecond);
+  const byPrefix = new Multimap<Pattern>();
+  const prefixHashes: number[] = [];
+  for (const entry of expressions) {
+    for (const pattern of patternsOf(entry, lexicon.band(entry.lemma))) {
+      const [first = '', second = ''] = pattern.parts;
+      byPrefix.add(`${first} ${second}`, pattern);
+      prefixHashes.push(combineHashes(hashWord(first), hashWord(second)));
+    }
   }
-  return index;
+  return {
+    find: (first, second) => byPrefix.get(`${first} ${second}`),
+    prefixFilter: new BloomFilter(prefixHashes),
+  };
 }
 
 /** The expression in the form that its verb has. */

@@ -16,8 +16,11 @@ export type WrittenWord = {
 };
 
 /** Soft hyphens, joiners and apostrophes stay inside a word, and separators inside a figure. */
-const WORD =
-  /\p{L}[\p{L}\p{M}]*(?:(?:[\u00ad\u200b-\u200d\u2060]+|['’])[\p{L}\p{M}]+)*|\p{Nd}+(?:[.,:]\p{Nd}+)*(?:\.?[ºª])?/gu;
+const ANY_WORD =
+  /\p{L}[\p{L}\p{M}]*(?:(?:[\u00ad\u200b-\u200d\u2060]+|['’])[\p{L}\p{M}]+)*|\p{Nd}+(?:[.,:]\p{Nd}+)*(?:\.?[ºª])?/u;
+/** The usual case of `ANY_WORD`, tried first because Unicode classes are slow to test. */
+const SPANISH_WORD = /[a-zA-Záéíóúñ]+(?=[ ,.;:])/;
+const WORD = new RegExp(`(?![ ,.;:])(?:${SPANISH_WORD.source}|${ANY_WORD.source})`, 'gu');
 const OPENING = /[.:!?¡¿…—―–\-\n]/;
 const COMMA = /[,;()[\]]/;
 const OPENING_QUOTE = /[«“"‘']$/;
@@ -51,7 +54,8 @@ export function splitWords(sentence: string, isSpeech: boolean): WrittenWord[] {
   const words: WrittenWord[] = [];
   let tone: Tone = isSpeech ? 'speech' : 'narration';
   let end = 0;
-  for (const { 0: surface, index: start } of sentence.matchAll(WORD)) {
+  for (const surface of sentence.match(WORD) ?? []) {
+    const start = sentence.indexOf(surface, end);
     const between = sentence.slice(end, start);
     if (between !== ' ') tone = readTone(between, tone);
     const word: WrittenWord = { surface, start, gap: 'space', followsSpeech: false, tone };
