@@ -4,7 +4,7 @@ import { toClassMask } from '../dictionary/cue-step';
 import { createEntry, hasCue } from '../dictionary/entry';
 import { isFigure } from '../morphology/figures';
 import { inflection } from '../morphology/inflection';
-import type { Parse, ParseWord } from '../morphology/word-parser';
+import { createParse, type Parse, type ParseWord } from '../morphology/word-parser';
 import { hasAccent, stripAccents } from '../text/accents';
 import { hashWord } from '../text/bloom-filter';
 import { CONTRACTIONS } from '../text/contractions';
@@ -73,7 +73,7 @@ export function toCandidate(parse: Parse): Candidate {
 }
 
 function withoutEntry(lemma: string, pos: 'name' | 'unknown', key: string, weight: number): Parse {
-  return { ...inflection(createEntry(lemma, pos), key), form: '', band: bandOfRank(null), weight };
+  return createParse(inflection(createEntry(lemma, pos), key), bandOfRank(null), weight);
 }
 
 /** However rare its form, a word that is plainly Spanish (Dímelo) is likelier than a new name. */
@@ -128,12 +128,10 @@ export function createCandidateFinder(
 ): FindCandidates {
   const plainNames = new Set([...personalNames].map((name) => stripAccents(name.toLowerCase())));
   const cache = new Map<string, Candidates>();
-  const parsesByKey = new Map<string, Parse[]>();
 
   function find(surface: string): Candidates {
     const key = toLookupKey(surface);
-    const keyParses = parsesByKey.get(key) ?? parseWord(key);
-    parsesByKey.set(key, keyParses);
+    const keyParses = parseWord(key);
     const parses = isCapitalized(surface)
       ? capitalizedParses(surface, key, keyParses, plainNames.has(stripAccents(key)))
       : lowerCaseParses(keyParses);
@@ -146,10 +144,7 @@ export function createCandidateFinder(
   return (surface) => {
     let found = cache.get(surface);
     if (found) return found;
-    if (cache.size >= CACHED_WORDS) {
-      cache.clear();
-      parsesByKey.clear();
-    }
+    if (cache.size >= CACHED_WORDS) cache.clear();
     found = find(copyString(surface));
     cache.set(found.surface, found);
     return found;

@@ -2,6 +2,7 @@ import { bandOfRank } from '@glosa/core/frequency';
 import type { PartOfSpeech } from '@glosa/core/translation';
 
 import { stripAccents } from '../text/accents';
+import { BloomFilter, hashWord } from '../text/bloom-filter';
 import { stemsOf } from '../verbs/conjugator';
 import { isContentWord, type Entry, type EntrySense } from './entry';
 import type { LearnerDictionary } from './learner-dictionary';
@@ -39,6 +40,16 @@ function baseFrequency(entry: Entry): number {
   return isContentWord(entry) || entry.pos === 'interjection' ? 5 : 100;
 }
 
+/** The catalog's counts by part of speech, then by lemma. */
+function indexCounts(frequencies: string[][]): Map<string, Map<string, number>> {
+  const counts = new Map<string, Map<string, number>>();
+  for (const [lemma = '', pos = '', count] of frequencies) {
+    const byLemma = counts.get(pos) ?? new Map<string, number>();
+    counts.set(pos, byLemma.set(lemma, Number(count)));
+  }
+  return counts;
+}
+
 function rankLemmas(frequencies: string[][], modernRanking: string[]): Map<string, number> {
   const ranks = new Map<string, number>();
   let rank = 0;
@@ -52,11 +63,13 @@ function rankLemmas(frequencies: string[][], modernRanking: string[]): Map<strin
   return ranks;
 }
 
-/** Most look-ups are guesses that miss, so a miss costs one probe. The keys bound the memory. */
+/** Most look-ups are guesses that miss, which the filter answers. The keys bound the memory. */
 function lazyIndex(keys: Iterable<string>, read: FindEntries): FindEntries {
   const index = new Map<string, readonly Entry[] | null>();
   for (const key of keys) index.set(key, null);
+  const filter = new BloomFilter(Array.from(index.keys(), hashWord));
   return (key) => {
+    if (!filter.mayContain(hashWord(key))) return NO_ENTRIES;
     let entries = index.get(key);
     if (entries === null) index.set(key, (entries = read(key)));
     return entries ?? NO_ENTRIES;
@@ -81,9 +94,7 @@ function indexEntries(lemmas: string[], read: FindEntries): EntryIndex {
 export function createLexicon(dictionary: LearnerDictionary, reference: Reference | null): Lexicon {
   const own = new Multimap<Entry>();
   for (const entry of dictionary.words) own.add(stripAccents(entry.lemma.toLowerCase()), entry);
-  const counts = new Map(
-    dictionary.frequencies.map(([lemma, pos, count]) => [`${lemma} ${pos}`, Number(count)]),
-  );
+  const counts = indexCounts(dictionary.frequencies);
   const ranks = rankLemmas(dictionary.frequencies, reference?.modernRanking ?? []);
 
   const ownEntry = (lemma: string, pos: PartOfSpeech) =>
@@ -104,7 +115,7 @@ export function createLexicon(dictionary: LearnerDictionary, reference: Referenc
         (lemma, pos) => lemma === entry.lemma && pos === entry.pos,
         ownMeaning,
       )[0]?.senses ?? [],
-    frequency: (entry) => (counts.get(`${entry.lemma} ${entry.pos}`) ?? 0) + baseFrequency(entry),
+    frequency: (entry) => (counts.get(entry.pos)?.get(entry.lemma) ?? 0) + baseFrequency(entry),
     band: (lemma) => bandOfRank(ranks.get(lemma) ?? null),
   };
 }

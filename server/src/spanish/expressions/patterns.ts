@@ -1,9 +1,9 @@
 import type { Entry } from '../dictionary/entry';
 import type { Lexicon } from '../dictionary/lexicon';
 import { Multimap } from '../text/multimap';
-import { formCode, inflection, type Inflection } from '../morphology/inflection';
+import { inflection, type Inflection } from '../morphology/inflection';
 import { pluralsOf } from '../morphology/nominal-forms';
-import type { Parse } from '../morphology/word-parser';
+import { createParse, type Parse } from '../morphology/word-parser';
 import { BloomFilter, combineHashes, hashWord } from '../text/bloom-filter';
 import { CONTRACTIONS } from '../text/contractions';
 
@@ -68,6 +68,5 @@ export function indexPatterns(expressions: Entry[], lexicon: Pick<Lexicon, 'band
 
 /** The expression in the form that its verb has. */
 export function parseOf({ entry, plural, band }: Pattern, verb: Inflection | null): Parse {
-  const form = inflection(entry, '', verb ?? { plural });
-  return Object.assign({ form: formCode(form), band, weight: 0 }, form);
+  return createParse(inflection(entry, '', verb ?? { plural }), band, 0);
 }

@@ -11,6 +11,9 @@ const PRONOUN_ORDER = [
   ['me', 'nos'],
   ['lo', 'la', 'los', 'las', 'le', 'les'],
 ];
+const PRONOUNS = PRONOUN_ORDER.flatMap((group, groupIndex) =>
+  group.map((pronoun) => ({ pronoun, groupIndex })),
+);
 
 /** How often a tense carries its pronouns. Outside the first three it is a literary habit. */
 const ATTACHING_SHARES: Partial<Record<Tense, number>> = {
@@ -29,15 +32,20 @@ const ATTACHING_SHARES: Partial<Record<Tense, number>> = {
 
 type Split = { verb: string; pronouns: string[] };
 
-function splits(word: string, groups = PRONOUN_ORDER, after: string[] = []): Split[] {
-  return groups.flatMap((group, index) =>
-    group
-      .filter((pronoun) => word.endsWith(pronoun))
-      .flatMap((pronoun) => {
-        const split = { verb: word.slice(0, -pronoun.length), pronouns: [pronoun, ...after] };
-        return [split, ...splits(split.verb, groups.slice(0, index), split.pronouns)];
-      }),
-  );
+/** Every way to cut pronouns of the first `groupCount` groups off the end of `word`. */
+function listSplits(
+  word: string,
+  groupCount = PRONOUN_ORDER.length,
+  after: string[] = [],
+): Split[] {
+  const splits: Split[] = [];
+  for (const { pronoun, groupIndex } of PRONOUNS) {
+    if (groupIndex >= groupCount) break;
+    if (!word.endsWith(pronoun)) continue;
+    const split = { verb: word.slice(0, -pronoun.length), pronouns: [pronoun, ...after] };
+    splits.push(split, ...listSplits(split.verb, groupIndex, split.pronouns));
+  }
+  return splits;
 }
 
 /** Vamos loses its s before nos, and sentad its d before os. */
@@ -66,13 +74,15 @@ function canCarry({ tense, person, standard }: Inflection, [first, second]: stri
 /** Reads dárselo, vámonos and díjole. Takes a word without accents. */
 export function formsWithPronouns(plain: string, findVerbs: FindEntries): Inflection[] {
   if (!/(?:[mts]e|os|l[aeo]s?)$/.test(plain)) return [];
-  return splits(plain).flatMap((split) =>
-    [...verbForms(split.verb, findVerbs), ...clippedForms(split, findVerbs)].flatMap((form) => {
-      const { pronouns } = split;
+  const forms: Inflection[] = [];
+  for (const split of listSplits(plain)) {
+    const { verb, pronouns } = split;
+    for (const form of verbForms(verb, findVerbs).concat(clippedForms(split, findVerbs))) {
       const share = form.tense && ATTACHING_SHARES[form.tense];
-      if (!share || !canCarry(form, pronouns)) return [];
+      if (!share || !canCarry(form, pronouns)) continue;
       const standard = addSyllables(form.standard, pronouns.join(''));
-      return { ...form, standard, share: form.share * share, pronouns };
-    }),
-  );
+      forms.push({ ...form, standard, share: form.share * share, pronouns });
+    }
+  }
+  return forms;
 }

@@ -1,7 +1,7 @@
 import type { Entry } from '../dictionary/entry';
 import type { FindEntries } from '../dictionary/lexicon';
 import { Multimap } from '../text/multimap';
-import { addSyllables, isMonosyllable, stripAccents } from '../text/accents';
+import { addSyllables, equalsWithoutAccents, isMonosyllable, stripAccents } from '../text/accents';
 import { inflection, rarer, type FindForms, type Inflection } from './inflection';
 
 const PLURAL_SHARE = 0.3;
@@ -76,12 +76,14 @@ function listedForms(entry: Entry, row: string): Inflection[] {
   );
 }
 
-function possibleLemmas(plain: string): Set<string> {
-  const lemmas = new Set([plain]);
-  if (plain.endsWith('s')) lemmas.add(plain.slice(0, -1));
-  if (plain.endsWith('es')) lemmas.add(plain.slice(0, -2)).add(plain.replace(/ces$/, 'z'));
-  const stem = /^(.+)as?$/.exec(plain)?.[1];
-  if (stem) for (const ending of ['o', 'e', 'os', '']) lemmas.add(stem + ending);
+function possibleLemmas(plain: string): string[] {
+  const lemmas = [plain];
+  const singular = plain.endsWith('s') ? plain.slice(0, -1) : plain;
+  if (singular !== plain) lemmas.push(singular);
+  if (plain.endsWith('es')) lemmas.push(plain.slice(0, -2));
+  if (plain.endsWith('ces')) lemmas.push(`${plain.slice(0, -3)}z`);
+  const stem = singular.endsWith('a') ? singular.slice(0, -1) : '';
+  if (stem) lemmas.push(`${stem}o`, `${stem}e`, `${stem}os`, stem);
   return lemmas;
 }
 
@@ -103,7 +105,9 @@ export function createNominalForms(find: FindEntries, irregularForms: string[][]
     for (const lemma of possibleLemmas(plain)) {
       for (const entry of find(lemma)) {
         if (irregular.has(entry)) continue;
-        forms.push(...regularForms(entry).filter((form) => stripAccents(form.standard) === plain));
+        forms.push(
+          ...regularForms(entry).filter((form) => equalsWithoutAccents(form.standard, plain)),
+        );
       }
     }
     // La política is seldom a woman in politics.

@@ -60,11 +60,12 @@ export function suffixedForms(word: string, baseForms: FindForms): Inflection[] 
   const plural = plain.endsWith('s');
   const gender = /as?$/.test(plain) ? 'f' : 'm';
 
-  return SUFFIX_RULES.flatMap(({ suffix, pattern, share }) => {
-    const stem = plain.slice(0, Math.max(0, plain.search(pattern)));
-    if (!stem) return [];
+  const matchingRules = SUFFIX_RULES.filter(({ pattern }) => pattern.test(plain));
+  return matchingRules.flatMap(({ suffix, pattern, share }) => {
+    const stem = plain.slice(0, plain.search(pattern));
+    const originals = [...originalStems(stem)];
     const bases = baseEndings(plain.slice(stem.length), gender).map((endings) =>
-      [...originalStems(stem)]
+      originals
         .flatMap((original) => endings.flatMap((ending) => baseForms(original + ending)))
         .filter((form) => takesSuffix(form, suffix)),
     );

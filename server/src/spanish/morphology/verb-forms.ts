@@ -1,6 +1,6 @@
 import type { Entry } from '../dictionary/entry';
 import type { FindEntries } from '../dictionary/lexicon';
-import { stripAccents } from '../text/accents';
+import { equalsWithoutAccents, stripAccents } from '../text/accents';
 import { conjugateTense } from '../verbs/conjugator';
 import { IRREGULAR_ROOTS } from '../verbs/irregular-verbs';
 import {
@@ -51,19 +51,29 @@ const AGREEING_PARTICIPLE_SHARE = 0.02;
 type Ending = { tense: Tense; verbClass: string; rootStem: string | null };
 
 /** Endings spelled backwards, a letter a level, so that a search stops at the first misfit. */
-type EndingTree = { endings: Ending[]; longer: Map<string, EndingTree> };
+type EndingTree = {
+  endings: Ending[];
+  hasIrregularEnding: boolean;
+  longer: Map<string, EndingTree>;
+};
+
+function createEndingTree(): EndingTree {
+  return { endings: [], hasIrregularEnding: false, longer: new Map() };
+}
 
 function branchFor(tree: EndingTree, letter: string): EndingTree {
-  const branch = tree.longer.get(letter) ?? { endings: [], longer: new Map() };
+  const branch = tree.longer.get(letter) ?? createEndingTree();
   tree.longer.set(letter, branch);
   return branch;
 }
 
 function indexEndings(): EndingTree {
-  const tree: EndingTree = { endings: [], longer: new Map() };
+  const tree = createEndingTree();
   function add(forms: string[], ending: Ending) {
     for (const form of new Set(forms.map(stripAccents))) {
-      [...form].reduceRight(branchFor, tree).endings.push(ending);
+      const branch = [...form].reduceRight(branchFor, tree);
+      branch.endings.push(ending);
+      branch.hasIrregularEnding ||= ending.rootStem !== null;
     }
   }
   for (const tense of TENSES) {
@@ -99,7 +109,7 @@ function formsInTense(entry: Entry, tense: Tense, plain: string): Inflection[] {
   const found: Inflection[] = [];
   conjugateTense(entry.lemma, tense).forEach((form, index, forms) => {
     const person = PERSONS[index];
-    if (!person || form.length !== plain.length || stripAccents(form) !== plain) return;
+    if (!person || !equalsWithoutAccents(form, plain)) return;
     if (person === '1s' && sharesFirstAndThird(tense)) return;
     if (person !== 'vos' || forms.indexOf(form) === index)
       found.push(verbForm(entry, form, tense, person));
@@ -118,6 +128,7 @@ function conjugatedForms(plain: string, findVerbs: FindEntries): Inflection[] {
     if (endings.length === 0) continue;
     const stem = plain.slice(0, cut);
     const regular = findVerbs(stem);
+    if (regular.length === 0 && !branch.hasIrregularEnding) continue;
     for (const { tense, verbClass, rootStem } of endings) {
       for (const entry of rootStem === null ? regular : findVerbs(stem + rootStem)) {
         if (!entry.lemma.endsWith(verbClass)) continue;
@@ -147,5 +158,5 @@ function agreeingParticiples(plain: string, findVerbs: FindEntries): Inflection[
 export function verbForms(plain: string, findVerbs: FindEntries): Inflection[] {
   if (plain === 'hay')
     return conjugatedForms('ha', findVerbs).map((form) => ({ ...form, standard: plain }));
-  return [...conjugatedForms(plain, findVerbs), ...agreeingParticiples(plain, findVerbs)];
+  return conjugatedForms(plain, findVerbs).concat(agreeingParticiples(plain, findVerbs));
 }

@@ -24,6 +24,26 @@ const RESPELLED_SHARE = 0.01;
 const NOISE_MARGIN = 7.5;
 const ELISION = /^(?:qu|[dlmst])([haeiouáéíóú].+)/;
 
+/** Written out field by field, so that every parse has one shape. */
+export function createParse(inflected: Inflection, band: number, weight: number): Parse {
+  const { entry, standard, share, tense, person, gender, plural, suffix, pronouns } = inflected;
+  const form = formCode(inflected);
+  return {
+    entry,
+    standard,
+    share,
+    tense,
+    person,
+    gender,
+    plural,
+    suffix,
+    pronouns,
+    form,
+    band,
+    weight,
+  };
+}
+
 export function createWordParser(dictionary: LearnerDictionary, lexicon: Lexicon): ParseWord {
   const { standardForms, baseForms } = createStandardForms(lexicon, dictionary.irregularForms);
 
@@ -70,10 +90,7 @@ export function createWordParser(dictionary: LearnerDictionary, lexicon: Lexicon
 
   function toParse(form: Inflection): Parse {
     const weight = Math.log(lexicon.frequency(form.entry) * form.share);
-    return Object.assign(
-      { form: formCode(form), band: lexicon.band(form.entry.lemma), weight },
-      form,
-    );
+    return createParse(form, lexicon.band(form.entry.lemma), weight);
   }
 
   return (key) => {

@@ -1,6 +1,7 @@
 const MARKED = 'áéíóúàèìòùâêîôûäëïöü';
 const VOWELS = 'aeiou';
-const ANY_MARK = new RegExp(`[${MARKED}]`, 'g');
+const ANY_MARK = new RegExp(`[${MARKED}]`);
+const ALL_MARKS = new RegExp(ANY_MARK, 'g');
 const ACUTE = /[áéíóú]/;
 const SYLLABLE_CORE = /[iuü]*[aeo][iu]?|[iuü]+/g;
 const HIATUS = /[aeo]h?[íú]|[íú]h?[aeo]/;
@@ -9,7 +10,17 @@ const plainVowel = (vowel: string) => VOWELS.charAt(MARKED.indexOf(vowel) % VOWE
 
 /** Keeps ñ, which is a letter of its own. */
 export function stripAccents(word: string): string {
-  return word.search(ANY_MARK) === -1 ? word : word.replace(ANY_MARK, plainVowel);
+  return ANY_MARK.test(word) ? word.replace(ALL_MARKS, plainVowel) : word;
+}
+
+/** `stripAccents(word) === plain`, without building a string. */
+export function equalsWithoutAccents(word: string, plain: string): boolean {
+  if (word.length !== plain.length) return false;
+  for (let index = word.length - 1; index >= 0; index -= 1) {
+    const letter = word.charAt(index);
+    if (letter !== plain[index] && plainVowel(letter) !== plain[index]) return false;
+  }
+  return true;
 }
 
 export function hasAccent(word: string): boolean {

@@ -39,6 +39,10 @@ function regular(verb: string, tense: Tense, stemOf: (person: number) => string)
   });
 }
 
+function addEndings(verb: string, tense: Tense, stem: string): string[] {
+  return endingsOf(verb, tense).map((ending) => stem + ending);
+}
+
 function present(verb: string, tense: Tense, unstressedStem: string): string[] {
   const stressed = stressedStem(verb);
   return regular(verb, tense, (person) =>
@@ -69,7 +73,6 @@ function conjugateRoot(verb: string, tense: Tense): string[] {
   const { rows, yo, preterite, future, command } = IRREGULAR_ROOTS.get(verb) ?? {};
   if (rows?.[tense]) return rows[tense].split(' ');
   const stem = verb.slice(0, -2);
-  const onStem = (fixed: string) => endingsOf(verb, tense).map((ending) => fixed + ending);
   switch (tense) {
     case 'inf':
       return [verb];
@@ -81,13 +84,13 @@ function conjugateRoot(verb: string, tense: Tense): string[] {
     case 'pres':
       return yo ? present(verb, tense, stem).with(0, `${yo}o`) : present(verb, tense, stem);
     case 'subj':
-      return yo ? onStem(yo) : present(verb, tense, raisedStem(verb));
+      return yo ? addEndings(verb, tense, yo) : present(verb, tense, raisedStem(verb));
     case 'pret':
       if (preterite) return strongPreterite(preterite);
       return regular(verb, tense, (person) => (person % 3 === 2 ? raisedStem(verb) : stem));
     case 'fut':
     case 'cond':
-      return onStem(future ?? stem + stripAccents(verb.slice(-2)));
+      return addEndings(verb, tense, future ?? stem + stripAccents(verb.slice(-2)));
     case 'subjra':
     case 'subjse':
     case 'subjre':
