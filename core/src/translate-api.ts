@@ -22,7 +22,7 @@ const wordRequestSchema = requestSchema.extend({
   text: requestSchema.shape.text.max(MAX_WORD_CHARS),
 });
 
-const sentenceRequestSchema = requestSchema.extend({
+export const sentenceRequestSchema = requestSchema.extend({
   kind: z.literal('sentence'),
   /** The IANA zone whose midnight starts a free reader's day. */
   timeZone: z

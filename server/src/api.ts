@@ -2,10 +2,10 @@ import { createServer } from 'node:http';
 
 import { IMPORT_TIMEOUT_MS } from '@glosa/core/limits';
 
-import { createApp } from './app';
 import type { ApiContext } from './context';
 import { drain } from './http/drain';
 import { listen } from './http/listen';
+import { createRequestListener } from './http/request-listener';
 import { startImportUpkeep } from './imports/upkeep';
 import type { Running } from './lifecycle';
 
@@ -18,7 +18,7 @@ const TIMEOUTS = {
 
 export async function startApi(context: ApiContext): Promise<Running & { port: number }> {
   const { settings, logger } = context;
-  const server = createServer(TIMEOUTS, createApp(context));
+  const server = createServer(TIMEOUTS, createRequestListener(context));
   const port = await listen(server, { host: settings.HOST, port: settings.PORT, setting: 'PORT' });
   const upkeep = startImportUpkeep(context);
   logger.info(`The API is listening on port ${port}`);

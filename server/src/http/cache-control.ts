@@ -1,4 +1,4 @@
-import type { RequestHandler } from 'express';
+import type { RequestHandler } from 'router';
 
 /**
  * A phone's HTTP cache stores bodies and request headers on disk, and the app cannot clear it when

@@ -1,8 +1,10 @@
 import type { ApiErrorBody } from '@glosa/core/api-error';
-import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
+import type { ErrorRequestHandler } from 'router';
 import { ConnectionError } from 'sequelize';
 import { z } from 'zod';
+
+import { sendJson } from './send-json';
 
 /** A refusal that a route means to give. */
 export class HttpError extends Error {
@@ -39,10 +41,10 @@ function toHttpError(error: unknown): HttpError {
 
 export function answerErrors(logger: Logger): ErrorRequestHandler {
   return (error: unknown, _request, response, next) => {
-    if (response.headersSent) return next(error);
     const { status, code, message } = toHttpError(error);
     if (status >= 500 && !(error instanceof HttpError))
       logger.error({ err: error }, 'A request failed');
-    response.status(status).json({ code, message } satisfies ApiErrorBody);
+    if (response.headersSent) return next(error);
+    sendJson(response, status, JSON.stringify({ code, message } satisfies ApiErrorBody));
   };
 }
