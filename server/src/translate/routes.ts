@@ -1,6 +1,6 @@
 import { normalizeWord } from '@glosa/core/text';
-import { sentenceRequestSchema } from '@glosa/core/translate-api';
-import type { IRouter } from 'express';
+import { SENTENCE_TIMEOUT_MS, sentenceRequestSchema } from '@glosa/core/translate-api';
+import type { IRouter, Response } from 'express';
 
 import { requireUser } from '../auth/identity';
 import type { ApiContext } from '../context';
@@ -8,14 +8,24 @@ import { notFound, parseInput } from '../http/errors';
 import { glossaryRoutes } from './glossary-routes';
 import { answerSentence } from './sentences';
 
+/** Aborts when the client disconnects, or after its timeout, since a disconnect can go undetected. */
+function createClientAbortSignal(response: Response): AbortSignal {
+  const controller = new AbortController();
+  const timer = setTimeout(() => controller.abort(), SENTENCE_TIMEOUT_MS);
+  response.once('close', () => {
+    clearTimeout(timer);
+    controller.abort();
+  });
+  return controller.signal;
+}
+
 export function translateRoutes(router: IRouter, context: ApiContext): void {
   // Word requests do not reach this route: see `createWordHandler`.
   router.post('/translate', async (request, response) => {
     const input = parseInput(sentenceRequestSchema, request.body);
-    const connection = new AbortController();
-    response.once('close', () => connection.abort());
+    const signal = createClientAbortSignal(response);
     const user = await requireUser(request);
-    response.json(await answerSentence(context, user, input, connection.signal));
+    response.json(await answerSentence(context, user, input, signal));
   });
 
   router.get('/conjugations/:lemma', async (request, response) => {

@@ -1,12 +1,10 @@
 import { hasPremium, MAX_SENTENCE_CHARS } from '@glosa/core/limits';
 import {
   normalizePassage,
-  SENTENCE_TIMEOUT_MS,
   type Passage,
   type SentenceAnswer,
   type SentenceRequest,
 } from '@glosa/core/translate-api';
-import PQueue from 'p-queue';
 
 import type { ApiContext } from '../context';
 import type { UserColumns } from '../db/models/accounts';
@@ -14,11 +12,9 @@ import { HttpError } from '../http/errors';
 import { requireSentenceLeft, spendSentence } from './allowance';
 import { translatePassage } from './passage';
 import { cachedTranslation } from './sentence-cache';
+import { countQueuedSentences, enqueueSentence } from './sentence-queue';
 
 export const MAX_QUEUED_SENTENCES = 256;
-
-/** With one translation at a time per process, a word request waits for at most one engine pass. */
-const translationQueue = new PQueue({ concurrency: 1 });
 
 const unavailable = () =>
   new HttpError(
@@ -27,27 +23,32 @@ const unavailable = () =>
     'This sentence could not be translated just now. Try again.',
   );
 
-async function translateOrRefuse(context: ApiContext, passage: Passage): Promise<string> {
+async function translateOrRefuse(
+  context: ApiContext,
+  passage: Passage,
+  signal: AbortSignal,
+): Promise<string> {
   const spanish = await context.spanish;
-  if (translationQueue.size >= MAX_QUEUED_SENTENCES) throw unavailable();
+  if (countQueuedSentences() >= MAX_QUEUED_SENTENCES) throw unavailable();
   try {
-    return await translationQueue.add(() =>
-      translatePassage(context.sentenceEngine, spanish, passage),
-    );
+    const translate = () => translatePassage(context.sentenceEngine, spanish, passage);
+    return await enqueueSentence(translate, signal);
   } catch (error) {
-    context.logger.warn({ err: error }, 'The sentence engine failed');
+    if (error !== signal.reason) context.logger.warn({ err: error }, 'The sentence engine failed');
     throw unavailable();
   }
 }
 
-/** A sentence is counted last of all, so that one that fails or is abandoned costs nothing. */
+/**
+ * `signal` aborts when the client stops waiting. A sentence is counted last of all, so that one
+ * that fails or is aborted costs nothing.
+ */
 export async function answerSentence(
   context: ApiContext,
   user: UserColumns,
   request: SentenceRequest,
-  disconnected: AbortSignal,
+  signal: AbortSignal,
 ): Promise<SentenceAnswer> {
-  const deadline = AbortSignal.timeout(SENTENCE_TIMEOUT_MS);
   const isCounted = !hasPremium(user, context.clock.now());
   if (isCounted) await requireSentenceLeft(context, user.id);
   const engine = context.sentenceEngine.ready();
@@ -57,9 +58,9 @@ export async function answerSentence(
   const passage = normalizePassage(request);
   const lookup = { userId: user.id, engine, passage, source: request.source };
   const translated = await cachedTranslation(context, lookup, () =>
-    translateOrRefuse(context, passage),
+    translateOrRefuse(context, passage, signal),
   );
-  if (deadline.aborted || disconnected.aborted) throw unavailable();
+  if (signal.aborted) throw unavailable();
   return {
     translated,
     lemma: null,

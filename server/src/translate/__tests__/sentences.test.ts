@@ -15,6 +15,7 @@ import { addTestBook } from '../../../../test/support/books';
 import { createCaller, startTestApi } from '../../../../test/support/test-api';
 import { startApi } from '../../api';
 import { openDatabase } from '../../db/database';
+import { countQueuedSentences } from '../sentence-queue';
 import { MAX_QUEUED_SENTENCES } from '../sentences';
 
 let api;
@@ -43,6 +44,23 @@ function stallEngine() {
   const released = new Promise((resolve) => (release = resolve));
   vi.spyOn(engine, 'translate').mockImplementation((text) => released.then(() => text));
   return release;
+}
+
+/** Sends a sentence request, and returns a function that closes its connection. */
+function startAbortableRequest({ call, token }, fields = {}) {
+  const controller = new AbortController();
+  const response = fetch(`${api.url}/translate`, {
+    method: 'POST',
+    headers: { authorization: `Bearer ${token}`, 'content-type': 'application/json' },
+    body: JSON.stringify({ ...HOUSE, ...fields }),
+    signal: controller.signal,
+  });
+  return async () => {
+    controller.abort();
+    await expect(response).rejects.toThrow();
+    // By the end of a later request, the server has seen the connection close.
+    await call('GET', '/account');
+  };
 }
 
 describe('a sentence', () => {
@@ -97,6 +115,63 @@ describe('a sentence', () => {
   });
 });
 
+describe('the queue', () => {
+  const RUNNING_TEXT = 'El gato duerme.';
+  const WAIT_TIMEOUT_MS = 10_000;
+  let releaseEngine;
+  let disconnectRunningRequest;
+
+  const getEngineInputs = () => engine.translate.mock.calls.map(([text]) => text);
+  const waitForQueueSize = (expectedSize) =>
+    vi.waitFor(() => expect(countQueuedSentences()).toBe(expectedSize), WAIT_TIMEOUT_MS);
+
+  beforeEach(async () => {
+    releaseEngine = stallEngine();
+    disconnectRunningRequest = startAbortableRequest(user, { text: RUNNING_TEXT });
+    await vi.waitFor(() => expect(engine.translate).toHaveBeenCalledOnce(), WAIT_TIMEOUT_MS);
+  });
+  afterEach(() => releaseEngine());
+
+  test('drops a sentence whose client disconnects', async () => {
+    const disconnect = startAbortableRequest(user, { text: 'Nadie espera.' });
+    await waitForQueueSize(1);
+    await disconnect();
+    await waitForQueueSize(0);
+    releaseEngine();
+    await translate(user);
+    expect(getEngineInputs()).toEqual([RUNNING_TEXT, HOUSE.text]);
+  });
+
+  test('logs no engine failure for a dropped sentence', async () => {
+    const logWarning = vi.spyOn(api.logger, 'warn');
+    const disconnect = startAbortableRequest(user);
+    await waitForQueueSize(1);
+    await disconnect();
+    await waitForQueueSize(0);
+    expect(logWarning).not.toHaveBeenCalled();
+  });
+
+  test('answers a client when another that sent the same sentence disconnects', async () => {
+    const source = { bookId: (await addTestBook(api)).id, place: 0 };
+    const disconnect = startAbortableRequest(user, { source });
+    await waitForQueueSize(1);
+    const response = translate(await api.signUp(), { source });
+    await waitForQueueSize(2);
+    await disconnect();
+    releaseEngine();
+    expect(await response).toMatchObject({ status: 200, body: { translated: HOUSE.text } });
+  });
+
+  test('keeps its concurrency at 1 when the client of the running sentence disconnects', async () => {
+    const response = translate(user);
+    await waitForQueueSize(1);
+    await disconnectRunningRequest();
+    expect(getEngineInputs()).toEqual([RUNNING_TEXT]);
+    releaseEngine();
+    await response;
+  });
+});
+
 describe('the daily limit', () => {
   const advanceTo = (time) => api.clock.advance(Date.parse(time) - api.clock.now());
 
@@ -127,19 +202,9 @@ describe('the daily limit', () => {
 
   test('does not count a request whose connection was lost', async () => {
     const release = stallEngine();
-    const connection = new AbortController();
-    const lost = fetch(`${api.url}/translate`, {
-      method: 'POST',
-      headers: { authorization: `Bearer ${user.token}`, 'content-type': 'application/json' },
-      body: JSON.stringify(HOUSE),
-      signal: connection.signal,
-    });
+    const disconnect = startAbortableRequest(user);
     await vi.waitFor(() => expect(engine.translate).toHaveBeenCalledOnce(), 10_000);
-    connection.abort();
-    await expect(lost).rejects.toThrow();
-
-    // By the end of a later request, the server has seen the connection close.
-    await user.call('GET', '/account');
+    await disconnect();
     release();
     expect((await translate(user)).body.allowance.left).toBe(9);
   });
