@@ -65,6 +65,41 @@ test('swipes, edge taps and arrow keys turn the same pages', async ({ page }) =>
   }
 });
 
+test.describe('a drag', () => {
+  const DRAG_START = { x: 330, y: 400 };
+
+  async function startDrag(page, distance) {
+    await page.mouse.move(DRAG_START.x, DRAG_START.y);
+    // Sent together, because on a busy machine a round trip between them lasts as long as a hold.
+    await Promise.all([page.mouse.down(), page.mouse.move(DRAG_START.x - 20, DRAG_START.y)]);
+    await page.mouse.move(DRAG_START.x - distance, DRAG_START.y, { steps: 4 });
+  }
+
+  test.beforeEach(async ({ page }) => {
+    await openAsGuest(page);
+    await openBook(page, STORY);
+    await expect(page.getByTestId('page-slot')).toHaveCount(2);
+  });
+
+  test('shows the next page before it is released', async ({ page }) => {
+    const nextPageLine = page.getByTestId('page-slot').last().getByTestId('page-line').first();
+    await expect(nextPageLine).not.toBeInViewport();
+    await startDrag(page, 200);
+    await expect(nextPageLine).toBeInViewport();
+    const expectedText = await nextPageLine.textContent();
+    await page.mouse.up();
+    await expect(pageLines(page).first()).toHaveText(expectedText);
+  });
+
+  test('that is moved back keeps the page', async ({ page }) => {
+    const expectedText = await pageText(page);
+    await startDrag(page, 200);
+    await page.mouse.move(DRAG_START.x - 30, DRAG_START.y, { steps: 4 });
+    await page.mouse.up();
+    expect(await pageText(page)).toBe(expectedText);
+  });
+});
+
 test('contents and the slider jump, one tap returns, and the book has an end', async ({
   page,
   backend,

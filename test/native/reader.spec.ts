@@ -50,7 +50,15 @@ test('the handle closes the Word card', async () => {
   expect(await findButton('Appearance')).toBeOnTheScreen();
 });
 
-test('a swipe turns the page', async () => {
+test('a swipe moves the next page on screen', async () => {
+  const getFirstLineText = async () => (await findPageLines())[0].props.children;
+  const textBeforeSwipe = await getFirstLineText();
+  await waitFor(() => expect(screen.getAllByTestId('page-slot')).toHaveLength(2));
+  await swipeLeft();
+  await waitFor(async () => expect(await getFirstLineText()).not.toBe(textBeforeSwipe));
+});
+
+test('a swipe updates the progress', async () => {
   await swipeLeft();
   await waitFor(() => expect(screen.getByTestId('percent-read')).not.toHaveTextContent('0%'));
 });

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Radius, Space, type ColorName } from '@/constants/theme';
@@ -32,8 +32,10 @@ export function BubbleBody({ text, muted }: BubbleProps) {
   );
 }
 
-export function BubbleTail({ muted }: Pick<BubbleProps, 'muted'>) {
-  return <View style={[styles.tail, { borderTopColor: usePalette()[fillOf(muted)] }]} />;
+type BubbleTailProps = Pick<BubbleProps, 'muted'> & { style?: StyleProp<ViewStyle> };
+
+export function BubbleTail({ muted, style }: BubbleTailProps) {
+  return <View style={[styles.tail, { borderTopColor: usePalette()[fillOf(muted)] }, style]} />;
 }
 
 /** A gloss that points down at whatever is centred under it. */

@@ -1,49 +1,60 @@
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
-import Animated from 'react-native-reanimated';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import { useAppearance } from '@/hooks/reader/use-appearance';
-import { usePageGesture } from '@/hooks/reader/use-page-gesture';
 import { usePageLift } from '@/hooks/reader/use-page-lift';
+import { usePagePresses } from '@/hooks/reader/use-page-presses';
+import { usePageSwipe } from '@/hooks/reader/use-page-swipe';
 import type { Panel, ReaderActions } from '@/hooks/reader/use-reader-actions';
-import { useStoreSelector } from '@/hooks/use-store';
+import { useStore } from '@/hooks/use-store';
+import type { IndexedPage } from '@/services/reading/page-window';
 import type { Reading } from '@/services/reading/reading';
 
 import { Marks } from './marks';
 import { PageLines } from './page-lines';
 import { Underlines } from './underlines';
 
-type PageContentProps = { reading: Reading; panel: Panel | null };
+type PageSlotsProps = { reading: Reading; panel: Panel | null; scrollIndex: SharedValue<number> };
 
-function PageContent({ reading, panel }: PageContentProps) {
-  const page = useStoreSelector(reading.session.state, ({ view }) => view?.page);
+function PageSlot({ page, index, reading, panel, scrollIndex }: PageSlotsProps & IndexedPage) {
   const { underlineSavedWords } = useAppearance().settings;
-  if (!page) return null;
+  const pageWidth = page.format.width;
+  const offsetStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: (index - scrollIndex.get()) * pageWidth }],
+  }));
   return (
-    <>
+    <Animated.View testID="page-slot" style={[styles.slot, offsetStyle]}>
       <Marks page={page} reading={reading} panel={panel} />
       {underlineSavedWords && <Underlines page={page} />}
       <PageLines page={page} />
-    </>
+    </Animated.View>
   );
 }
 
-type PageSurfaceProps = PageContentProps & { actions: ReaderActions };
+function PageSlots(props: PageSlotsProps) {
+  const slots = useStore(props.reading.pageWindow.slots);
+  return slots.map((slot, slotIndex) => slot && <PageSlot key={slotIndex} {...slot} {...props} />);
+}
+
+type PageSurfaceProps = { reading: Reading; panel: Panel | null; actions: ReaderActions };
 
 export function PageSurface({ reading, panel, actions }: PageSurfaceProps) {
-  const { gesture, slide } = usePageGesture(reading, actions);
-  const lift = usePageLift(reading.session, panel);
+  const { swipeGesture, scrollIndex } = usePageSwipe(reading, actions);
+  const pressGestures = usePagePresses(reading, actions);
+  const liftStyle = usePageLift(reading.session, panel);
   return (
-    <GestureDetector gesture={gesture}>
+    <GestureDetector gesture={Gesture.Race(swipeGesture, ...pressGestures)}>
       <View testID="page" collapsable={false} style={styles.surface}>
-        <Animated.View style={[StyleSheet.absoluteFill, slide]}>
-          <Animated.View style={[StyleSheet.absoluteFill, lift]}>
-            <PageContent reading={reading} panel={panel} />
-          </Animated.View>
+        <Animated.View style={[StyleSheet.absoluteFill, liftStyle]}>
+          <PageSlots reading={reading} panel={panel} scrollIndex={scrollIndex} />
         </Animated.View>
       </View>
     </GestureDetector>
   );
 }
 
-const styles = StyleSheet.create({ surface: { flex: 1, overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  surface: { flex: 1, overflow: 'hidden' },
+  slot: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+});

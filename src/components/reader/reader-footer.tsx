@@ -9,6 +9,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { Space } from '@/constants/theme';
 import { useChapterOffer } from '@/hooks/reader/use-chapter-offer';
 import type { ReaderActions } from '@/hooks/reader/use-reader-actions';
+import { useSettledState } from '@/hooks/reader/use-settled-state';
 import { usePalette } from '@/hooks/use-palette';
 import { useStore } from '@/hooks/use-store';
 import type { Reading } from '@/services/reading/reading';
@@ -80,7 +81,7 @@ type ReaderFooterProps = { reading: Reading; actions: ReaderActions };
 
 /** It keeps its height when it is empty, so that the page above never changes size. */
 export function ReaderFooter({ reading: { session, narrator }, actions }: ReaderFooterProps) {
-  const { view, finished, waiting } = useStore(session.state);
+  const { view, finished, waiting } = useSettledState(session);
   const returnPosition = useStore(session.returnPlace);
   const isListening = useStore(narrator.active);
   if (isListening) return <ListenPanel narrator={narrator} actions={actions} />;

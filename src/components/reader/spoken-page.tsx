@@ -4,18 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { Platform, Pressable, StyleSheet, View } from 'react-native';
 
 import { Space } from '@/constants/theme';
-import { useDebouncedValue } from '@/hooks/reader/use-debounced-value';
 import type { ReaderActions } from '@/hooks/reader/use-reader-actions';
-import { useStoreSelector } from '@/hooks/use-store';
+import { useSettledState } from '@/hooks/reader/use-settled-state';
 import { sentenceBoxes } from '@/services/layout/geometry';
 import { sentencesOn, type Page } from '@/services/layout/page';
 import type { Reading } from '@/services/reading/reading';
 import { moveAccessibilityFocus, recordActivatedControl } from '@/utils/accessibility-focus';
 
 import { IN_SPANISH } from './sentence-menu';
-
-/** This layer is invisible, so it is updated after the new page has been painted. */
-const UPDATE_DELAY_MS = 100;
 
 /** From the sentence's first word to the foot of its last line, so that frames sort as they read. */
 function frameOf(page: Page, sentence: Sentence) {
@@ -65,8 +61,7 @@ type SpokenPageProps = { reading: Reading; actions: ReaderActions };
 /** The page as a screen reader or a keyboard meets it: sentences, between two page-turn buttons. */
 export function SpokenPage({ reading: { session, narrator }, actions }: SpokenPageProps) {
   const { t } = useTranslation('reader', { keyPrefix: 'spoken' });
-  const visiblePage = useStoreSelector(session.state, ({ view }) => view?.page);
-  const page = useDebouncedValue(visiblePage, UPDATE_DELAY_MS);
+  const page = useSettledState(session).view?.page;
   const translateLabel = t('translate');
   const opening = useRef<View>(null);
 

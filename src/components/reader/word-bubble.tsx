@@ -36,6 +36,7 @@ export function WordBubble({ reading: { session, taps }, onPress }: WordBubblePr
   const gloss = useStore(taps.gloss);
   const savedWords = useStore(useAccount().words.all);
   const width = useStoreSelector(session.state, ({ view }) => view?.page.format.width);
+  const accessibilityHint = t('opens');
   if (!tapped || !width) return null;
 
   const savedTranslation = findSavedTranslation(tapped.word, gloss, savedWords);
@@ -52,15 +53,16 @@ export function WordBubble({ reading: { session, taps }, onPress }: WordBubblePr
           testID="bubble"
           aria-label={text}
           aria-busy={!gloss}
-          accessibilityHint={t('opens')}
+          accessibilityHint={accessibilityHint}
           onPress={() => onPress(tapped.word)}
           style={styles.target}>
           <BubbleBody text={text} muted={muted} />
         </Touchable>
       </View>
-      <View style={[styles.tail, { left: middle - BUBBLE_TAIL, top: bottom }]}>
-        <BubbleTail muted={muted} />
-      </View>
+      <BubbleTail
+        muted={muted}
+        style={[styles.tail, { left: middle - BUBBLE_TAIL, top: bottom }]}
+      />
     </>
   );
 }

@@ -1,23 +1,31 @@
 import { indexAtPlace, type Block, type BookOutline } from '@glosa/core/book';
+import QuickLRU from 'quick-lru';
 
 import { countPages, fillBackwards, fillForwards, heightOf, pageOpener } from './fill';
 import { linesOfChunk, type Line } from './lines';
 import { placeLines, type Page } from './page';
 import type { PageFormat } from './page-format';
 
+const PAGE_CACHE_SIZE = 4;
+
 type Span = { start: number; end: number };
+type PageSpan = Span & { sunk: boolean };
 
 /** Pages of one chapter that follow one another. Keeping them makes paging repeatable. */
 type Run = Span & {
-  pages: (Span & { sunk: boolean })[];
+  chapter: Span;
+  pages: PageSpan[];
   /** Turns the length of text that is not laid out into pages. */
   heightPerPlace: number;
 };
 
 export type Pager = {
   format: PageFormat;
-  /** The next page is the one at a page's `end`, and the one before is at its `start - 1`. */
-  pageAt(place: number): Promise<Page>;
+  /**
+   * The next page is the one at a page's `end`, and the one before is at its `start - 1`.
+   * A recent page is returned as the same object, so it is not rendered again.
+   */
+  pageAt(position: number): Promise<Page>;
   /** Lays a chunk out, once. */
   linesOf(chunk: number): Promise<Line[]>;
 };
@@ -31,7 +39,9 @@ export function createPager(
   const { chapters, chunks } = outline;
   const { height } = format.column;
   const laidOut = new WeakMap<Block[], Line[]>();
-  const runs = new Map<number, Run>();
+  /** From the least recently used to the most. */
+  const runs = new Set<Run>();
+  const pageCache = new QuickLRU<PageSpan, Page>({ maxSize: PAGE_CACHE_SIZE });
 
   const inOneChapter = (a: number, b: number) => chunks[a]?.chapter === chunks[b]?.chapter;
   const spanOf = (parts: { place: number }[], index: number): Span => ({
@@ -69,21 +79,39 @@ export function createPager(
     const opener = fromChunk ? undefined : pageOpener(lines, indexAtPlace(lines, place));
     const start = Math.min(opener?.place ?? span.start, place);
     const heightPerPlace = heightOf(lines) / (span.end - span.start);
-    return { start, end: start, pages: [], heightPerPlace };
+    return { start, end: start, chapter, pages: [], heightPerPlace };
   }
 
-  async function withNextPage(run: Run, chapter: Span): Promise<Run> {
-    const lines = await linesIn({ start: run.end, end: chapter.end }, 1);
-    const end = lines[fillForwards(lines, height)]?.place ?? chapter.end;
-    return { ...run, end, pages: [...run.pages, { start: run.end, end, sunk: false }] };
+  /** Returns the most recently used run that contains or adjoins `position`, or else a new run. */
+  async function getRun(position: number): Promise<Run> {
+    const chapter = spanOf(chapters, indexAtPlace(chapters, position));
+    const existingRun = [...runs]
+      .filter((run) => run.chapter.start === chapter.start)
+      .findLast((run) => position >= run.start - 1 && position <= run.end);
+    const run = existingRun ?? (await startRun(position, chapter));
+    runs.delete(run);
+    runs.add(run);
+    return run;
   }
 
-  async function withPreviousPage(run: Run, chapter: Span): Promise<Run> {
-    const lines = await linesIn({ start: chapter.start, end: run.start }, -1);
-    const first = lines.length - fillBackwards(lines, height);
-    const opener = first > 0 ? lines[first] : undefined;
-    const start = opener?.place ?? chapter.start;
-    return { ...run, start, pages: [{ start, end: run.start, sunk: !opener }, ...run.pages] };
+  /** Does nothing if a concurrent call adds the page while its chunk loads. */
+  async function appendPage(run: Run): Promise<void> {
+    const start = run.end;
+    const lines = await linesIn({ start, end: run.chapter.end }, 1);
+    if (run.end !== start) return;
+    run.end = lines[fillForwards(lines, height)]?.place ?? run.chapter.end;
+    run.pages.push({ start, end: run.end, sunk: false });
+  }
+
+  /** Does nothing if a concurrent call adds the page while its chunk loads. */
+  async function prependPage(run: Run): Promise<void> {
+    const end = run.start;
+    const lines = await linesIn({ start: run.chapter.start, end }, -1);
+    if (run.start !== end) return;
+    const firstIndex = lines.length - fillBackwards(lines, height);
+    const firstLine = firstIndex > 0 ? lines[firstIndex] : undefined;
+    run.start = firstLine?.place ?? run.chapter.start;
+    run.pages.unshift({ start: run.start, end, sunk: !firstLine });
   }
 
   async function pagesIn(rest: Span, run: Run): Promise<Page['pagesLeft']> {
@@ -94,25 +122,27 @@ export function createPager(
     return { count: countPages(lines, height) + estimate, exact: beyond === 0 };
   }
 
-  async function pageAt(wanted: number): Promise<Page> {
-    const place = Math.max(0, Math.min(wanted, outline.length));
-    const index = indexAtPlace(chapters, place);
-    const chapter = spanOf(chapters, index);
-    const holdsPlace = ({ start, end }: Span) => place >= start && place < end;
+  async function buildPage(span: PageSpan, run: Run): Promise<Page> {
+    const { start, end, sunk } = span;
+    const lines = placeLines(await linesIn(span, 1), format, sunk);
+    const pagesLeft = await pagesIn({ start: end, end: run.chapter.end }, run);
+    return { format, chapter: indexAtPlace(chapters, start), start, end, lines, pagesLeft };
+  }
 
-    let run = runs.get(index);
-    if (!run || place < run.start - 1 || place > run.end) run = await startRun(place, chapter);
-    let page = run.pages.find(holdsPlace);
-    while (!page) {
-      run = await (place < run.start ? withPreviousPage : withNextPage)(run, chapter);
-      page = run.pages.find(holdsPlace);
+  async function pageAt(requestedPosition: number): Promise<Page> {
+    const position = Math.max(0, Math.min(requestedPosition, outline.length));
+    const containsPosition = ({ start, end }: Span) => position >= start && position < end;
+
+    const run = await getRun(position);
+    let span = run.pages.find(containsPosition);
+    while (!span) {
+      await (position < run.start ? prependPage(run) : appendPage(run));
+      span = run.pages.find(containsPosition);
     }
-    runs.set(index, run);
 
-    const { start, end, sunk } = page;
-    const lines = placeLines(await linesIn(page, 1), format, sunk);
-    const pagesLeft = await pagesIn({ start: end, end: chapter.end }, run);
-    return { format, chapter: index, start, end, lines, pagesLeft };
+    const page = pageCache.get(span) ?? (await buildPage(span, run));
+    pageCache.set(span, page);
+    return page;
   }
 
   return { format, pageAt, linesOf };

@@ -52,6 +52,7 @@ export function createNarrator({ session, speech, settings }: NarratorOptions) {
   }
 
   function pause(): void {
+    if (!active.get()) return;
     cancelTask();
     speaking.set(false);
   }

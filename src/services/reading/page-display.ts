@@ -1,5 +1,3 @@
-import { indexAtPlace } from '@glosa/core/book';
-
 import { createStore, type Store } from '@/stores/store';
 
 import type { Account } from '../compose';
@@ -8,8 +6,6 @@ import { openBook, type OpenBook } from './open-book';
 import { isStale, problemOf, type Problem } from './problem';
 import { requiresAccount, type PageView } from './view';
 
-/** Long enough for the page to be drawn before any other work is done. */
-const PREFETCH_DELAY_MS = 200;
 const WAITING_DELAY_MS = 200;
 
 /** `ignored` is for a move to nowhere, and for one that a later move overtook. */
@@ -52,26 +48,8 @@ export function createPageDisplay({ bookId, account, openAt, reportError }: Disp
   let format: PageFormat | undefined;
   let requests = 0;
 
-  function prefetchAdjacentChunks(): void {
-    const { view } = state.get();
-    if (!view) return;
-    const { book, page } = view;
-    const { chunks } = book.outline;
-    const currentIndex = indexAtPlace(chunks, page.start);
-    for (const index of [currentIndex + 1, currentIndex - 1]) {
-      const chunk = chunks[index];
-      if (!chunk || requiresAccount(account.get().mode, book.outline, chunk.place)) continue;
-      // A failure is met again, and reported, if the reader gets there.
-      book
-        .pagerFor(page.format)
-        .linesOf(index)
-        .catch(() => {});
-    }
-  }
-
   function present(view: PageView, changes?: Partial<ReadingState>): void {
     update({ view, ...changes });
-    setTimeout(prefetchAdjacentChunks, PREFETCH_DELAY_MS);
     void reflow(view);
   }
 

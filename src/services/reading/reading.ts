@@ -6,6 +6,7 @@ import { createNarrator } from '../listen/narrator';
 import { createBookSearch } from '../search/book-search';
 import { recordReading } from '../tutor/record-reading';
 import { keepPosition, storedPlace } from './keep-position';
+import { createPageWindow } from './page-window';
 import { createReadingSession } from './session';
 import { createWordTaps } from './word-taps';
 
@@ -26,6 +27,7 @@ export function createReading(
     openAt,
     reportError: device.reportError,
   });
+  const pageWindow = createPageWindow(session.state, account);
   const taps = createWordTaps(bookId, account);
   const narrator = createNarrator({
     session,
@@ -46,6 +48,7 @@ export function createReading(
     void account.get().translations.warm(bookId);
     const stops = [
       keepPosition(session, account, { atChosenPlace: place !== undefined }),
+      pageWindow.start(),
       closeBubbleWithItsPage(),
       narrator.start(),
       search.cancelIndexing,
@@ -57,7 +60,7 @@ export function createReading(
     return () => stops.forEach((stop) => stop());
   }
 
-  return { session, taps, narrator, search, linkedPosition: place, start };
+  return { session, pageWindow, taps, narrator, search, linkedPosition: place, start };
 }
 
 export type Reading = ReturnType<typeof createReading>;

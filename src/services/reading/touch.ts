@@ -1,6 +1,9 @@
 import type { PageFormat } from '../layout/page-format';
 import type { Direction } from './session';
 
+/** In points: how far a finger moves before its touch is a swipe rather than a press. */
+export const DRAG_THRESHOLD = 12;
+
 const EDGE_SHARE = 0.22;
 const SWIPE_DISTANCE = 32;
 /** In points a second. */

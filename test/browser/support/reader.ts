@@ -1,6 +1,10 @@
 import { button, closeSheet, expect, waitForSheetsClosed } from './fixtures';
 
-export const pageLines = (page) => page.getByTestId('page-line');
+/** Matches no line of the adjacent pages, which are mounted off screen, or of a sliding page. */
+export const PAGE_LINE_SELECTOR =
+  '[data-testid="page-slot"][style*="translateX(0px)"] [data-testid="page-line"]';
+
+export const pageLines = (page) => page.locator(PAGE_LINE_SELECTOR);
 
 export const bubble = (page) => page.getByTestId('bubble');
 
@@ -10,19 +14,19 @@ export async function pageText(page) {
   return (await pageLines(page).allTextContents()).join(' ');
 }
 
-/** Where Chromium draws each word of the page, once the page has stopped sliding in. */
-export function drawnWords(page) {
-  return page.evaluate(() =>
-    [...document.querySelectorAll('[data-testid="page-line"]')].flatMap((line) =>
+/** Where Chromium draws each word of the page, without any lift above a sheet. */
+export async function drawnWords(page) {
+  await pageLines(page).first().waitFor();
+  return pageLines(page).evaluateAll((lines) =>
+    lines.flatMap((line) =>
       [...line.textContent.matchAll(/[\p{L}\p{M}\p{N}]+/gu)].map(({ 0: word, index }) => {
         const range = new Range();
         range.setStart(line.firstChild, index);
         range.setEnd(line.firstChild, index + word.length);
         const { x, y, width, height } = range.getBoundingClientRect();
         const resting = line.closest('[data-testid="page"]').getBoundingClientRect();
-        const animated = line.parentElement.getBoundingClientRect();
-        const [offsetX, offsetY] = [animated.x - resting.x, animated.y - resting.y];
-        return { word, x: x - offsetX, y: y - offsetY, width, height };
+        const lifted = line.parentElement.getBoundingClientRect();
+        return { word, x, y: y - (lifted.y - resting.y), width, height };
       }),
     ),
   );
@@ -71,6 +75,8 @@ export async function turnPage(page, direction = 1) {
   await pageLines(page).first().waitFor();
   const before = await pageLines(page).allTextContents();
   await swipePage(page, direction);
+  const slidingPage = page.getByTestId('page').filter({ hasNot: pageLines(page) });
+  await slidingPage.waitFor({ state: 'detached' });
   await expect.poll(() => pageLines(page).allTextContents()).not.toEqual(before);
 }
 

@@ -1,14 +1,22 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import { GestureDetector, State } from 'react-native-gesture-handler';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
+import { getAnimatedStyle } from 'react-native-reanimated';
 
 import { findButton, findByRole, openTab, pressButton, waitForSheetToOpen } from './app';
 
 const STORY_TITLE = 'La lechera';
+const INCLUDE_HIDDEN = { includeHiddenElements: true };
 
+const isOnScreen = (slot) => getAnimatedStyle(slot).transform[0].translateX === 0;
+
+/** Resolves to the lines of the page on screen, once it has stopped sliding. */
 export const findPageLines = () =>
-  screen.findAllByTestId('page-line', { includeHiddenElements: true });
+  waitFor(() => {
+    const slot = screen.getAllByTestId('page-slot', INCLUDE_HIDDEN).find(isOnScreen);
+    return within(slot).getAllByTestId('page-line', INCLUDE_HIDDEN);
+  });
 
 async function openStoryFromCatalog(buttonName) {
   fireEvent.changeText(await findByRole('searchbox'), STORY_TITLE);

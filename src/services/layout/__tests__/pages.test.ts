@@ -99,6 +99,38 @@ describe('pages', () => {
     expect(new Set(blocksOf.mock.calls.flat())).toEqual(new Set([55]));
   });
 
+  test('are returned as the same object while they are recent', async () => {
+    const pager = pagerOf(sampleBook([paragraphs(60)]));
+    const first = await pager.pageAt(0);
+    await pager.pageAt(first.end);
+    expect(await pager.pageAt(0)).toBe(first);
+  });
+
+  test('keep their breaks after a jump elsewhere in the chapter', async () => {
+    const book = sampleBook([paragraphs(600)], 100);
+    const pager = pagerOf(book);
+    const current = await pager.pageAt(book.chunks[2][50].place);
+    await pager.pageAt(book.chunks[4][50].place);
+    expect((await pager.pageAt(current.start - 1)).end).toBe(current.start);
+  });
+
+  test.each([
+    ['next', (page) => page.end],
+    ['previous', (page) => page.start - 1],
+  ])('keep their breaks when the %s page is requested twice at once', async (_, getPosition) => {
+    const book = sampleBook([paragraphs(300)], 100);
+    async function listPageStarts(requestCount) {
+      const pager = pagerOf(book);
+      const pages = [await pager.pageAt(book.chunks[1][50].place)];
+      while (pages.length < 12) {
+        const positions = Array(requestCount).fill(getPosition(pages.at(-1)));
+        pages.push((await Promise.all(positions.map(pager.pageAt))).at(-1));
+      }
+      return pages.map(({ start }) => start);
+    }
+    expect(await listPageStarts(2)).toEqual(await listPageStarts(1));
+  });
+
   test('both hold a sentence that the break between them cuts', async () => {
     const book = sampleBook([[`Era ${'muy '.repeat(200)}largo. Fin.`]]);
     const [first, second] = await allPages(book);
