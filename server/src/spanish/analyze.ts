@@ -1,7 +1,7 @@
 import type { Expression, Token } from '@glosa/core/book';
 
 import type { FindCandidates } from './context/candidates';
-import { fittingSense } from './context/cues';
+import { findCuedSense } from './context/cues';
 import { tagSentence } from './context/tag-sentence';
 import type { Word } from './context/word';
 import { findExpressions, type FoundExpression } from './expressions/matcher';
@@ -13,8 +13,10 @@ import type { AnalyzedSentence } from './types';
 
 function toToken({ surface, start, chosen: reading }: Word, index: number, words: Word[]): Token {
   const { lemma, pos, form } = reading;
-  const cued = reading.hasCues ? fittingSense({ words, first: index, last: index, reading }) : null;
-  const sense = cued?.id ?? reading.defaultSense;
+  const cued = reading.hasCues
+    ? findCuedSense({ words, first: index, last: index, reading })
+    : null;
+  const sense = cued?.sense.id ?? reading.defaultSense;
   const band = reading.isVocabulary ? reading.band : null;
   return { surface, start, end: start + surface.length, lemma, pos, form, sense, band };
 }

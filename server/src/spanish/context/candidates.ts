@@ -60,7 +60,7 @@ export function toCandidate(parse: Parse): Candidate {
     gender: hasBothGenders ? null : parse.gender,
     plural: parse.plural,
     band: parse.band,
-    hasCues: senses.some(({ cues }) => cues.length > 0),
+    hasCues: entry.senseGroups.length > 0,
     needsCue: entry.isOwn && !hasBothGenders && !uncued,
     defaultSense: (uncued ?? senses[0])?.id ?? null,
     isVocabulary: pos !== 'name' && !isFigure(entry),

@@ -128,16 +128,30 @@ export function cueStrength({ cues }: EntrySense, site: Site): number {
   return total;
 }
 
-/** The sense whose cues fit best, or else the first that has none. */
-export function fittingSense(site: Site): EntrySense | undefined {
+type CuedSense = { sense: EntrySense; strength: number };
+
+/** The sense whose cues fit best, and the earlier of two that fit equally. Null when none fits. */
+export function findCuedSense(site: Site): CuedSense | null {
+  const { senses, senseGroups } = site.reading.entry;
   let best: EntrySense | undefined;
   let bestStrength = 0;
-  for (const sense of site.reading.entry.senses) {
-    const strength = cueStrength(sense, site);
-    if (strength > bestStrength || (!best && sense.cues.length === 0)) {
+  for (const group of senseGroups) {
+    if (group.precondition && getDegree(group.precondition, site) === 0) continue;
+    for (const sense of group.senses) {
+      const strength = cueStrength(sense, site);
+      if (strength === 0 || strength < bestStrength) continue;
+      if (best && strength === bestStrength && senses.indexOf(sense) > senses.indexOf(best))
+        continue;
       best = sense;
       bestStrength = strength;
     }
   }
-  return best;
+  return best ? { sense: best, strength: bestStrength } : null;
+}
+
+/** The sense whose cues fit best, or else the first that has none. */
+export function fittingSense(site: Site): EntrySense | undefined {
+  return (
+    findCuedSense(site)?.sense ?? site.reading.entry.senses.find(({ cues }) => cues.length === 0)
+  );
 }

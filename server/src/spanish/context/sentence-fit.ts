@@ -2,7 +2,7 @@ import { isContentWord } from '../dictionary/entry';
 import { wordSet } from '../text/word-set';
 import { agree } from './agreement';
 import { followsCommand, scoreImperative } from './commands';
-import { cueStrength } from './cues';
+import { findCuedSense } from './cues';
 import { scoreAdjective, scoreNoun, scoreParticiple } from './nominal-fit';
 import { isNounExpected } from './noun-phrases';
 import { scoreFiniteVerb } from './verb-fit';
@@ -49,9 +49,7 @@ function scoreRole(words: Word[], index: number, candidate: Candidate): number {
 
 /** A reading gains when its cues hold (fue a is ir), and loses when it has no sense without them. */
 function scoreCues(words: Word[], index: number, reading: Candidate): number {
-  const site = { words, first: index, last: index, reading };
-  let best = 0;
-  for (const sense of reading.entry.senses) best = Math.max(best, cueStrength(sense, site));
+  const best = findCuedSense({ words, first: index, last: index, reading })?.strength ?? 0;
   if (best === 0 && reading.needsCue) return -6;
   if (reading.entry.isPronominal && reading.person)
     return isReflexive(words, index, reading) ? 3 : -2;

@@ -18,7 +18,7 @@ export function toClassMask(names: readonly (string | null)[]): number {
 /** The forms, lemmas and classes that one step of a cue accepts. */
 export class CueStep {
   readonly names: ReadonlySet<string>;
-  private readonly classMask: number;
+  readonly classMask: number;
   private readonly filter: BloomFilter;
 
   constructor(names: string[]) {

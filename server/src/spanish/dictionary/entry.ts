@@ -1,6 +1,7 @@
 import type { PartOfSpeech, Reading } from '@glosa/core/translation';
 
 import type { CueStep } from './cue-step';
+import { groupCuedSenses, type SenseGroup } from './sense-groups';
 
 export const FLAG_CUES = [
   'modern',
@@ -50,6 +51,8 @@ export type Entry = {
   /** A verb that nearly always has its reflexive pronoun. */
   isPronominal: boolean;
   senses: EntrySense[];
+  /** Those of `senses` that have cues. */
+  senseGroups: SenseGroup[];
   /** From the learner's dictionary rather than from Wiktionary. */
   isOwn: boolean;
 };
@@ -65,7 +68,8 @@ export function createEntry(
     isOwn = false,
   }: Partial<Entry> = {},
 ): Entry {
-  return { lemma, pos, gender, hasFeminine, isPronominal, senses, isOwn };
+  const senseGroups = groupCuedSenses(senses);
+  return { lemma, pos, gender, hasFeminine, isPronominal, senses, senseGroups, isOwn };
 }
 
 export function createSense(id: string, english: string, cues: Cue[] = []): EntrySense {
