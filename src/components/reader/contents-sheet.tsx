@@ -15,9 +15,9 @@ import { useAccount } from '@/hooks/use-services';
 import type { PageView } from '@/services/reading/view';
 
 import { ChapterLink } from './chapter-link';
+import { MAX_ROW_FONT_SCALE } from './dimensions';
 
 const ROW_HEIGHT = 58;
-const MAX_FONT_SCALE = 1.6;
 /** Up to this many chapters, the sheet is only as tall as they are. */
 const SHORT_LIST = 8;
 const ROWS_ABOVE_CURRENT = 3;
@@ -47,12 +47,12 @@ function ChapterRow({ title, wordCount, height, current, locked, onPress }: Chap
           color={current ? 'accent' : 'text'}
           numberOfLines={2}
           style={styles.title}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}>
           {title}
         </AppText>
       </Fill>
       {locked && <Icon name="lock-outline" size={18} color="textSecondary" />}
-      <AppText variant="small" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <AppText variant="small" color="textSecondary" maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}>
         {minutes}
       </AppText>
     </Touchable>
@@ -66,7 +66,7 @@ export function ContentsSheet({ view: { book, page }, actions }: ContentsSheetPr
   const { chapters } = book.outline;
   const open = useAccount().mode === 'guest' ? guestChapterCount(book.outline) : chapters.length;
   const { fontScale } = useWindowDimensions();
-  const height = ROW_HEIGHT * Math.min(Math.max(1, fontScale), MAX_FONT_SCALE);
+  const height = ROW_HEIGHT * Math.min(Math.max(1, fontScale), MAX_ROW_FONT_SCALE);
   const isLong = chapters.length > SHORT_LIST;
 
   function openChapter(position: number) {

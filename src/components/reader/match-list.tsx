@@ -12,10 +12,9 @@ import { usePalette } from '@/hooks/use-palette';
 import { percentAt } from '@/services/reading/view';
 import type { SearchMatch } from '@/services/search/word-index';
 
-import { BAR_TEXT_PROPS } from './dimensions';
+import { BAR_TEXT_PROPS, MAX_ROW_FONT_SCALE } from './dimensions';
 
 const ROW_HEIGHT = 92;
-const MAX_FONT_SCALE = 1.6;
 /** In points. It is above the average, so that a match always starts within the row's two lines. */
 const CHARACTER_WIDTH = 12;
 
@@ -48,7 +47,7 @@ function MatchRow({ outline, match, height, contextLength, onPress }: MatchRowPr
         word={{ contextSentence: text.replaceAll('\n', ' '), contextSpans: [span] }}
         reach={contextLength}
         numberOfLines={2}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}
       />
     </Touchable>
   );
@@ -65,7 +64,7 @@ type MatchListProps = {
 /** Rows have a fixed height, so the list opens at `initialIndex` without measuring earlier rows. */
 export function MatchList({ outline, matches, initialIndex, footer, onChoose }: MatchListProps) {
   const { width, fontScale } = useWindowDimensions();
-  const textScale = Math.min(Math.max(1, fontScale), MAX_FONT_SCALE);
+  const textScale = Math.min(Math.max(1, fontScale), MAX_ROW_FONT_SCALE);
   const rowHeight = ROW_HEIGHT * textScale;
   const contextLength = Math.floor(Math.min(width, COLUMN_WIDTH) / (CHARACTER_WIDTH * textScale));
   return (
