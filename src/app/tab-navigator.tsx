@@ -7,6 +7,7 @@ import { Icon } from '@/components/ui/icon';
 import { Space, TextStyles } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 import { useAccount } from '@/hooks/use-services';
+import { useWordPreload } from '@/hooks/use-word-preload';
 import type { TabParams } from '@/types/navigation';
 
 import { CatalogScreen } from './screens/catalog-screen';
@@ -23,6 +24,7 @@ export function TabNavigator() {
   const palette = usePalette();
   const { bottom } = useSafeAreaInsets();
   const { mode } = useAccount();
+  useWordPreload();
   return (
     <Tabs.Navigator
       initialRouteName={mode === 'guest' ? 'Catalog' : 'Library'}

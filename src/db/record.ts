@@ -22,7 +22,7 @@ export function decodeRecord<T>(schema: z.ZodType<T>, text: string | null): T | 
 }
 
 /** Null for a missing row, and for one that the storage engine fails to read. */
-export function readRow(storage: KeyValueStorage, key: string): Promise<string | null> {
+function readRow(storage: KeyValueStorage, key: string): Promise<string | null> {
   return storage.getItem(key).catch(() => null);
 }
 

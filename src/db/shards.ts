@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { KeyValueStorage } from '@/types/device';
 
-import { decodeRecord, encodeRecord, readRow } from './record';
+import { decodeRecord, encodeRecord, readRows } from './record';
 
 type Contents<Entry> = { name: string; schema: z.ZodType<Entry>; keyOf(entry: Entry): string };
 
@@ -39,8 +39,7 @@ export function openShards<Entry>(
     const unread = Array.from({ length: count }, (_, index) => prefix + index);
     let whole = true;
     while (unread.length > 0) {
-      const reads = unread.splice(0, ROWS_PER_READ).map((key) => readRow(storage, key));
-      for (const text of await Promise.all(reads)) {
+      for (const [, text] of await readRows(storage, unread.splice(0, ROWS_PER_READ))) {
         const entries = decodeRecord(rowSchema, text);
         // A row that was unreadable for a while can return with entries that have a new home.
         const own = (entries ?? []).filter((entry) => !homes.has(keyOf(entry)));

@@ -10,7 +10,7 @@ import { createWordLimit } from './word-limit';
 export type Words = {
   /** By lemma. Each change gives a new view of one map, so an old view is no snapshot. */
   all: Store<ReadonlyMap<string, SavedWord>>;
-  /** Words are read from storage when they are first looked at, and not at launch. */
+  /** Launch does not wait for the words. They are read on `load`, or on the first access. */
   loaded: Store<boolean>;
   load(): Promise<void>;
   /** Past the free limit: they can be seen and deleted, but not edited or reviewed. */

@@ -108,14 +108,15 @@ describe('with 10,000 words', { timeout: 180_000 }, () => {
     expect(rowSizes.reduce((sum, size) => sum + size)).toBeLessThan((STORAGE_MB / 3) * KB * KB);
   });
 
-  test('launching, syncing and saving read no word rows', async () => {
+  test('starting the services, syncing and saving read no word rows', async () => {
     const phone = await startLargePhone();
-    const getItem = vi.spyOn(phone.device.storage, 'getItem');
+    const readRow = vi.spyOn(phone.device.disk.rows, 'get');
     phone.device.apiUrl = api.url;
     await phone.restart();
     await phone.account.sync.now();
     expect(await phone.account.words.save(testWord('olla'))).toBe('saved');
-    expect(getItem.mock.calls.filter(([key]) => key.includes('/words/'))).toEqual([]);
+    expect(readRow).toHaveBeenCalled();
+    expect(readRow.mock.calls.filter(([key]) => key.includes('/words/'))).toEqual([]);
   });
 
   test('a word saved before the rows have loaded is listed with them', async () => {
