@@ -3,7 +3,7 @@ import type { Request, RequestHandler } from 'express';
 import type { ApiContext } from '../context';
 import type { UserColumns } from '../db/models/accounts';
 import { HttpError } from '../http/errors';
-import { userOfToken } from './sessions';
+import { authenticateToken } from './sessions';
 
 const lookups = new WeakMap<Request, () => Promise<UserColumns | null>>();
 
@@ -15,7 +15,7 @@ export function identifyUser(context: ApiContext): RequestHandler {
   return (request, _response, next) => {
     const token = tokenOf(request);
     let user: Promise<UserColumns | null> | undefined;
-    if (token) lookups.set(request, () => (user ??= userOfToken(context, token)));
+    if (token) lookups.set(request, () => (user ??= authenticateToken(context, token)));
     next();
   };
 }
