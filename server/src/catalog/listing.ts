@@ -44,9 +44,18 @@ async function listBooks(
   });
 }
 
+type ListingQuery = { country: string | null; year: number; filling: boolean };
+
 /** Gives a country's catalog as gzipped JSON, which is built again only after a change. */
 export function createListing({ db, clock }: Pick<WorkerContext, 'db' | 'clock'>) {
-  const answers = new LRUCache<string, Buffer>({ max: 100 });
+  const answers = new LRUCache<string, Buffer, ListingQuery>({
+    max: 100,
+    // Concurrent requests for one key share one call.
+    fetchMethod: async (_key, _stale, { context: { country, year, filling } }) =>
+      gzipJson({ books: await listBooks(db, country, year), filling }),
+    // Otherwise, evicting an entry that is still being built would reject its requests.
+    ignoreFetchAbort: true,
+  });
 
   return async (country: string | null): Promise<Buffer> => {
     // Asked first, so that a list that is said to be whole was read after its last book came.
@@ -54,9 +63,6 @@ export function createListing({ db, clock }: Pick<WorkerContext, 'db' | 'clock'>
     const revision = await db.sequelize.query(REVISION, { plain: true });
     const year = yearOf(clock);
     const key = JSON.stringify([revision, filling, year, country]);
-    const answer =
-      answers.get(key) ?? (await gzipJson({ books: await listBooks(db, country, year), filling }));
-    answers.set(key, answer);
-    return answer;
+    return answers.forceFetch(key, { context: { country, year, filling } });
   };
 }
