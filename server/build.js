@@ -39,6 +39,8 @@ await build({
   bundle: true,
   platform: 'node',
   target: 'node20.19',
+  // Otherwise each literal with \p{…} becomes a RegExp call that runs on every evaluation.
+  supported: { 'regexp-unicode-property-escapes': true },
   format: 'esm',
   plugins: [preserveModuleUrls, externalizePackages],
 });

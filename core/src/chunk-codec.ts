@@ -76,6 +76,10 @@ function isSameAnalysis(a: Analysis, b: Analysis): boolean {
   );
 }
 
+function isSamePattern(a: Pattern, b: Pattern): boolean {
+  return a[0] === b[0] && a[2] === b[2] && a[4] === b[4] && a[1] === b[1] && a[3] === b[3];
+}
+
 function patternOf(word: string, { lemma, pos, form, sense }: Analysis): Pattern {
   let shared = 0;
   while (shared < word.length && word[shared] === lemma[shared]) shared += 1;
@@ -84,14 +88,17 @@ function patternOf(word: string, { lemma, pos, form, sense }: Analysis): Pattern
 
 export function packChunk(blocks: Block[]): PackedChunk {
   const patterns: Pattern[] = [];
-  const patternCodes = new Map<string, number>();
+  const indexesByForm = new Map<string, number[]>();
   const lastAnalyses = new Map<string, Analysis>();
 
   function codeOf(pattern: Pattern): number {
-    const key = pattern.join('\t');
-    const code = patternCodes.get(key) ?? patterns.push(pattern);
-    patternCodes.set(key, code);
-    return code;
+    const [, , , form] = pattern;
+    let indexes = indexesByForm.get(form);
+    if (!indexes) indexesByForm.set(form, (indexes = []));
+    const known = indexes.find((index) => isSamePattern(present(patterns[index]), pattern));
+    if (known !== undefined) return known + 1;
+    indexes.push(patterns.length);
+    return patterns.push(pattern);
   }
 
   function packSentence(sentence: Sentence, block: Block): PackedSentence {

@@ -19,9 +19,12 @@ function isTimeToCut(start: number, place: number, end: number): boolean {
 }
 
 function analyzeBlock({ kind, text }: SourceBlock, place: number, spanish: Analyzer): Block {
-  const sentences = spanish
-    .analyze(text)
-    .map(({ start, ...sentence }) => ({ id: String(place + start), ...sentence }));
+  const sentences = spanish.analyze(text).map((sentence) => ({
+    id: String(place + sentence.start),
+    text: sentence.text,
+    tokens: sentence.tokens,
+    expressions: sentence.expressions,
+  }));
   return { kind, place, text, sentences };
 }
 

@@ -19,6 +19,7 @@ const QUALIFIER =
 /** A stray qualifier, or a species' Latin name. */
 const NOT_A_SYNONYM =
   /^(?:especially|usually|or|and) |^[A-Z][a-z]+(?:us|a|um|is) [a-z]+(?:us|a|um|is)$/;
+const LEADING_LETTER = /^\p{L}/u;
 const PLACEHOLDER = / (?:someone|somebody|something)(?: or (?:someone|something))?$/;
 
 const OFFENSIVE = /vulgar|slang|offensive|slur|euphemistic/;
@@ -56,7 +57,7 @@ export function condense(text: string, pos: PartOfSpeech): string {
     .replace(RELATION, 'relating to ')
     .split(/[;,:.()]/)
     .map((phrase) => cleanPhrase(phrase.replace(/\/\S+/g, '').replace(/\s+/g, ' ').trim(), pos))
-    .filter((phrase) => /^\p{L}/u.test(phrase) && !NOT_A_SYNONYM.test(phrase));
+    .filter((phrase) => LEADING_LETTER.test(phrase) && !NOT_A_SYNONYM.test(phrase));
   const short = phrases.filter((phrase) => countWords(phrase) < MAX_BUBBLE_WORDS);
   if (short.length > 0) return fitBubble(short);
   const [first = ''] = phrases;

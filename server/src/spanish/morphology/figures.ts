@@ -1,6 +1,7 @@
 import { createEntry, createSense, type Entry } from '../dictionary/entry';
 
 const FIGURE_SENSE = 'n';
+const LEADING_DIGIT = /^\p{Nd}/u;
 const ROMAN_NUMERAL = /^(?=.)m{0,2}(?:c[md]|d?c{0,3})(?:x[cl]|l?x{0,3})(?:i[xv]|v?i{0,3})$/;
 const ROMAN_LETTERS = 'ivxlcdm';
 const ROMAN_VALUES = [1, 5, 10, 50, 100, 500, 1000];
@@ -12,7 +13,7 @@ function romanValue(numeral: string): number {
 
 /** A look-up key has lost its decimal mark, so the English of digits does not repeat them. */
 export function figureEntry(key: string): Entry | null {
-  const isDigits = /^\p{Nd}/u.test(key);
+  const isDigits = LEADING_DIGIT.test(key);
   if (!isDigits && (!ROMAN_NUMERAL.test(key) || key === 'mi' || key === 'di')) return null;
   const english = isDigits ? 'a number' : String(romanValue(key));
   const senses = [createSense(FIGURE_SENSE, english)];

@@ -18,6 +18,7 @@ export const ABBREVIATIONS = new Set([
 const ENDING = /[.!?…](?:[.!?…"'’]|\s?[”)\]]|»|\s»(?=\s|$)|\s\.|[—―–-](?=\.|\s*$))*/g;
 const NEXT_START = /([\s—―–\-«»“"‘'([¿¡*_.…]{0,12})([\p{Lu}\p{N}][\p{L}\p{M}]*)/uy;
 const LAST_WORD = /[\p{L}\p{M}\p{N}]*$/u;
+const INITIAL = /^\p{L}$/u;
 const LONGEST_ABBREVIATION = 6;
 const NUMBERING = /^[^\p{L}\p{N}]*(?:\d{1,3}|[IVXL]{1,6})?$/u;
 const LONGEST_NUMBERING = 12;
@@ -51,7 +52,7 @@ function endsSentence(text: string, mark: Range, isCommonWord: (word: string) =>
     if (!/^\p{Ll}{3}/u.test(word) || !/^\p{Lu}\p{Ll}/u.test(nextWord)) return false;
   }
   if (LEADING_ABBREVIATIONS.has(key) || word === 'Da') return false;
-  if (!ABBREVIATIONS.has(key) && !/^\p{L}$/u.test(word)) return true;
+  if (!ABBREVIATIONS.has(key) && !INITIAL.test(word)) return true;
   if (lead?.trim()) return true;
   const isAbbreviated = nextWord.length <= 4 && text[NEXT_START.lastIndex] === '.';
   return !isAbbreviated && isCommonWord(nextWord);

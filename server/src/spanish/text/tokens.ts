@@ -21,6 +21,7 @@ const ANY_WORD =
 /** The usual case of `ANY_WORD`, tried first because Unicode classes are slow to test. */
 const SPANISH_WORD = /[a-zA-Záéíóúñ]+(?=[ ,.;:])/;
 const WORD = new RegExp(`(?![ ,.;:])(?:${SPANISH_WORD.source}|${ANY_WORD.source})`, 'gu');
+const LEADING_CAPITAL = /^\p{Lu}/u;
 const OPENING = /[.:!?¡¿…—―–\-\n]/;
 const COMMA = /[,;()[\]]/;
 const OPENING_QUOTE = /[«“"‘']$/;
@@ -33,7 +34,7 @@ function gapOf(between: string, surface: string): Gap {
 }
 
 export function isCapitalized(word: string): boolean {
-  return /^\p{Lu}/u.test(word);
+  return LEADING_CAPITAL.test(word);
 }
 
 export function opensWithSpeech(text: string): boolean {
