@@ -33,6 +33,4 @@ module.exports = {
   globalTeardown: './support/stop-backend.mjs',
   // React Native requires modules lazily, so with a cold cache a test includes Babel's time.
   testTimeout: 300_000,
-  // The app and its libraries start timers that last as long as the process.
-  forceExit: true,
 };

@@ -19,6 +19,24 @@ for (const [target, propertyNames] of MISSING_FROM_HERMES) {
   for (const propertyName of propertyNames) delete target[propertyName];
 }
 
+/**
+ * The app's services and Sentry have no shutdown, since a phone ends the whole process. Jest leaves
+ * their timers pending after a test file, which would delay its exit.
+ */
+function clearTimersAfterAll() {
+  const timers = [];
+  for (const functionName of ['setTimeout', 'setInterval']) {
+    const startTimer = globalThis[functionName];
+    globalThis[functionName] = (...args) => {
+      const timer = startTimer(...args);
+      timers.push(timer);
+      return timer;
+    };
+  }
+  afterAll(() => timers.forEach((timer) => clearTimeout(timer)));
+}
+
+clearTimersAfterAll();
 configure({ asyncUtilTimeout: 120_000 });
 installNativeModules();
 installFixedLayout();
