@@ -5,13 +5,17 @@ import { packChunk } from '@glosa/core/chunk-codec';
 
 import { detectVariety, type Variety } from '../spanish/text/variety';
 import type { Spanish } from '../spanish/types';
+import { analyzeBlocks } from './analyze-blocks';
 import { chunksOf, spanOf } from './chunking';
 import { gzipJson } from './gzip-json';
 import type { SourceChapter } from './source';
 import { Tally, type Counts } from './tally';
 
 /** Neighbouring chapters that one thread analyses in one go. */
-export type Batch = (SourceChapter & { index: number; place: number; variety: Variety })[];
+export type Batch = {
+  variety: Variety;
+  chapters: (SourceChapter & { index: number; place: number })[];
+};
 
 export type AnalyzedBatch = {
   chapters: BookOutline['chapters'];
@@ -28,9 +32,9 @@ export function batchesOf(chapters: SourceChapter[]): Batch[] {
   const batches: Batch[] = [];
   let place = 0;
   for (const [index, chapter] of chapters.entries()) {
-    const start = batches.at(-1)?.[0]?.place ?? -Infinity;
-    if (place - start >= BATCH_CHARS) batches.push([]);
-    batches.at(-1)?.push({ ...chapter, index, place, variety });
+    const start = batches.at(-1)?.chapters[0]?.place ?? -Infinity;
+    if (place - start >= BATCH_CHARS) batches.push({ variety, chapters: [] });
+    batches.at(-1)?.chapters.push({ ...chapter, index, place });
     place += spanOf(chapter.blocks);
   }
   return batches;
@@ -40,10 +44,14 @@ export async function analyzeBatch(batch: Batch, spanish: Spanish): Promise<Anal
   const tally = new Tally();
   const chapters = [];
   const chunks = [];
-  for (const { index, title, variety, ...chapter } of batch) {
-    const analyzer = { analyze: (text: string) => spanish.analyze(text, variety) };
+  const analyses = analyzeBlocks(
+    batch.chapters.flatMap(({ blocks }) => blocks),
+    batch.variety,
+    spanish,
+  );
+  for (const { index, title, ...chapter } of batch.chapters) {
     const wordsBefore = tally.words;
-    for (const { place, blocks } of chunksOf(chapter.blocks, chapter.place, analyzer)) {
+    for (const { place, blocks } of chunksOf(chapter.blocks, chapter.place, analyses)) {
       tally.add(blocks);
       // Another thread compresses this chunk while the next is analysed.
       chunks.push(gzipJson(packChunk(blocks)).then((data) => ({ chapter: index, place, data })));

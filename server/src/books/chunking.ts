@@ -1,9 +1,7 @@
 import { placeOf, type Block, type Sentence } from '@glosa/core/book';
 
-import type { Spanish } from '../spanish/types';
+import type { AnalyzedSentence } from '../spanish/types';
 import type { SourceBlock } from './source';
-
-type Analyzer = Pick<Spanish, 'analyze'>;
 
 /** About 2,000 words. */
 export const CHUNK_CHARS = 11_000;
@@ -18,8 +16,12 @@ function isTimeToCut(start: number, place: number, end: number): boolean {
   return place - start >= CHUNK_CHARS && end - place >= CHUNK_CHARS / 2;
 }
 
-function analyzeBlock({ kind, text }: SourceBlock, place: number, spanish: Analyzer): Block {
-  const sentences = spanish.analyze(text).map((sentence) => ({
+function createBlock(
+  { kind, text }: SourceBlock,
+  place: number,
+  analysis: AnalyzedSentence[],
+): Block {
+  const sentences = analysis.map((sentence) => ({
     id: String(place + sentence.start),
     text: sentence.text,
     tokens: sentence.tokens,
@@ -46,17 +48,17 @@ function* piecesOf(block: Block): Generator<Block> {
   yield { kind: block.kind, place, text: block.text.slice(place - block.place), sentences };
 }
 
-/** Analyses the chapter that begins at `start`, one chunk at a time. */
+/** Cuts the chapter that begins at `start` into chunks. Takes one of `analyses` for each block. */
 export function* chunksOf(
   blocks: SourceBlock[],
   start: number,
-  spanish: Analyzer,
+  analyses: Iterator<AnalyzedSentence[], undefined>,
 ): Generator<{ place: number; blocks: Block[] }> {
   const end = start + spanOf(blocks);
   let chunk: { place: number; blocks: Block[] } = { place: start, blocks: [] };
   let place = start;
   for (const block of blocks) {
-    for (const piece of piecesOf(analyzeBlock(block, place, spanish))) {
+    for (const piece of piecesOf(createBlock(block, place, analyses.next().value ?? []))) {
       const followsHeading = chunk.blocks.at(-1)?.kind === 'heading' && piece.kind !== 'heading';
       if (!followsHeading && isTimeToCut(chunk.place, piece.place, end)) {
         yield chunk;

@@ -1,13 +1,11 @@
 import type { Expression, Token } from '@glosa/core/book';
 
-import type { FindCandidates } from './context/candidates';
 import { findCuedSense } from './context/cues';
-import { tagSentence } from './context/tag-sentence';
+import { tagWords } from './context/tag-sentence';
 import type { Word } from './context/word';
 import { findExpressions, type FoundExpression } from './expressions/matcher';
 import type { PatternIndex } from './expressions/patterns';
-import { splitSentences } from './text/sentences';
-import { opensWithSpeech } from './text/tokens';
+import type { ParsedParagraph } from './parse-paragraphs';
 import type { Variety } from './text/variety';
 import type { AnalyzedSentence } from './types';
 
@@ -30,20 +28,12 @@ function toExpression({
 }
 
 export function analyzeParagraph(
-  paragraph: string,
-  findCandidates: FindCandidates,
+  { sentences, findCandidates }: ParsedParagraph,
   patterns: PatternIndex,
   variety: Variety,
 ): AnalyzedSentence[] {
-  const isCommonWord = (word: string) =>
-    !['name', 'noun', 'adjective'].includes(findCandidates(word).chosen.pos);
-  return splitSentences(paragraph, isCommonWord).map(({ start, text }) => {
-    const words = tagSentence(
-      text,
-      findCandidates,
-      opensWithSpeech(paragraph) || opensWithSpeech(text),
-      variety,
-    );
+  return sentences.map(({ start, text, writtenWords }) => {
+    const words = tagWords(writtenWords, findCandidates, variety);
     const expressions = findExpressions(words, patterns).map(toExpression);
     return { start, text, tokens: words.map(toToken), expressions };
   });

@@ -11,6 +11,7 @@ import { findExpressions } from './expressions/matcher';
 import { indexPatterns } from './expressions/patterns';
 import { modernizeSentence } from './modernize';
 import { createWordParser } from './morphology/word-parser';
+import { parseParagraph, parseParagraphs } from './parse-paragraphs';
 import { stripAccents } from './text/accents';
 import { detectVariety } from './text/variety';
 import type { Spanish } from './types';
@@ -32,8 +33,12 @@ export async function loadSpanish(context: ContentContext): Promise<Spanish> {
   return {
     version: `${RULES_VERSION}-${dictionary.hash}-${reference ? 'full' : 'own'}`,
     hasReference: reference !== null,
-    analyze: (paragraph, variety = detectVariety([paragraph])) =>
-      analyzeParagraph(paragraph, findCandidates, patterns, variety),
+    analyze: (
+      paragraph,
+      variety = detectVariety([paragraph]),
+      parsed = parseParagraph(paragraph, findCandidates),
+    ) => analyzeParagraph(parsed, patterns, variety),
+    parseParagraphs: (paragraphs) => parseParagraphs(paragraphs, findCandidates),
     tag(sentence) {
       const words = tagSentence(sentence, findCandidates);
       return { words, expressions: findExpressions(words, patterns) };

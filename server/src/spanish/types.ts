@@ -3,6 +3,7 @@ import type { Conjugation, Reading } from '@glosa/core/translation';
 
 import type { Word } from './context/word';
 import type { FoundExpression } from './expressions/matcher';
+import type { ParsedParagraph } from './parse-paragraphs';
 import type { Variety } from './text/variety';
 
 export type TaggedSentence = { words: Word[]; expressions: FoundExpression[] };
@@ -19,8 +20,11 @@ export type Spanish = {
   /**
    * The sentences cover every character of the paragraph but the white space between them.
    * `variety` is that of the paragraph's book, and defaults to the paragraph's own.
+   * `parsed` is the paragraph's result from `parseParagraphs`.
    */
-  analyze(paragraph: string, variety?: Variety): AnalyzedSentence[];
+  analyze(paragraph: string, variety?: Variety, parsed?: ParsedParagraph): AnalyzedSentence[];
+  /** The first step of `analyze`, which is faster for many paragraphs at once. */
+  parseParagraphs(paragraphs: string[]): ParsedParagraph[];
   /** One sentence with its full readings, for the sentence engine. */
   tag(sentence: string): TaggedSentence;
   /** The word groups that cues may name, such as @clothes. */

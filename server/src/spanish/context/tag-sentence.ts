@@ -1,18 +1,17 @@
-import { opensWithSpeech, splitWords } from '../text/tokens';
-import { detectVariety } from '../text/variety';
+import { opensWithSpeech, splitWords, type WrittenWord } from '../text/tokens';
+import { detectVariety, type Variety } from '../text/variety';
 import type { FindCandidates } from './candidates';
 import { settleNames } from './names';
 import { chooseReadings } from './tagger';
 import type { Word } from './word';
 
-/** A sentence's words, each with the reading that it has there. */
-export function tagSentence(
-  text: string,
+/** Gives each word of a sentence the reading that it has there. */
+export function tagWords(
+  writtenWords: WrittenWord[],
   findCandidates: FindCandidates,
-  isSpeech = opensWithSpeech(text),
-  variety = detectVariety([text]),
+  variety: Variety,
 ): Word[] {
-  const words = splitWords(text, isSpeech).map((written): Word => {
+  const words = writtenWords.map((written): Word => {
     const { start, gap, followsSpeech, tone } = written;
     const { surface, key, keyHash, candidates, chosen, isKnownName } = findCandidates(
       written.surface,
@@ -34,4 +33,9 @@ export function tagSentence(
   settleNames(words);
   chooseReadings(words);
   return words;
+}
+
+/** Tags a sentence that stands alone, without its paragraph or book. */
+export function tagSentence(text: string, findCandidates: FindCandidates): Word[] {
+  return tagWords(splitWords(text, opensWithSpeech(text)), findCandidates, detectVariety([text]));
 }
