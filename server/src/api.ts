@@ -8,6 +8,7 @@ import { listen } from './http/listen';
 import { createRequestListener } from './http/request-listener';
 import { startImportUpkeep } from './imports/upkeep';
 import type { Running } from './lifecycle';
+import { startTranslationSweep } from './translate/sentence-cache';
 
 const TIMEOUTS = {
   // Node's five minutes would cut off a large upload from a slow phone.
@@ -21,13 +22,14 @@ export async function startApi(context: ApiContext): Promise<Running & { port: n
   const server = createServer(TIMEOUTS, createRequestListener(context));
   const port = await listen(server, { host: settings.HOST, port: settings.PORT, setting: 'PORT' });
   const upkeep = startImportUpkeep(context);
+  const translationSweep = startTranslationSweep(context);
   logger.info(`The API is listening on port ${port}`);
 
   return {
     port,
     async stop() {
       await drain(server);
-      await upkeep.stop();
+      await Promise.all([upkeep.stop(), translationSweep.stop()]);
       await context.db.sequelize.close();
     },
   };

@@ -3,6 +3,7 @@ import { createHash } from 'node:crypto';
 import { indexAtPlace } from '@glosa/core/book';
 import type { PackedChunk } from '@glosa/core/chunk-codec';
 import { collapseSpaces } from '@glosa/core/text';
+import { HOUR_MS } from '@glosa/core/time';
 import {
   TRANSLATION_LIFETIME_MS,
   type Passage,
@@ -15,6 +16,8 @@ import type { WorkerContext } from '../context';
 import type { Database } from '../db/database';
 import type { BookColumns } from '../db/models/books';
 import type { SentenceTranslationColumns } from '../db/models/translations';
+import { repeat } from '../jobs/repeat';
+import type { Running } from '../lifecycle';
 
 type Lookup = {
   userId: string;
@@ -59,12 +62,22 @@ export async function cachedTranslation(
   if (cached) return cached.translated;
 
   const translated = await translate();
-  const now = clock.now();
-  await Promise.all([
-    db.SentenceTranslation.upsert({ ...scope, key, translated, createdAt: new Date(now) }),
-    db.SentenceTranslation.destroy({
-      where: { createdAt: { [Op.lt]: new Date(now - TRANSLATION_LIFETIME_MS) } },
-    }),
-  ]).catch((error: unknown) => logger.warn({ err: error }, 'A translation was not cached'));
+  const row = { ...scope, key, translated, createdAt: new Date(clock.now()) };
+  await db.SentenceTranslation.upsert(row, { returning: false }).catch((error: unknown) =>
+    logger.warn({ err: error }, 'A translation was not cached'),
+  );
   return translated;
+}
+
+/** Deletes translations older than TRANSLATION_LIFETIME_MS, at once and then every hour. */
+export function startTranslationSweep({ db, clock, logger }: WorkerContext): Running {
+  async function deleteExpiredTranslations() {
+    const cutoff = new Date(clock.now() - TRANSLATION_LIFETIME_MS);
+    await db.SentenceTranslation.destroy({ where: { createdAt: { [Op.lt]: cutoff } } });
+  }
+  return repeat(logger, {
+    name: 'Sweeping translations',
+    everyMs: HOUR_MS,
+    run: deleteExpiredTranslations,
+  });
 }

@@ -15,6 +15,7 @@ import { addTestBook } from '../../../../test/support/books';
 import { createCaller, startTestApi } from '../../../../test/support/test-api';
 import { startApi } from '../../api';
 import { openDatabase } from '../../db/database';
+import { startTranslationSweep } from '../sentence-cache';
 import { countQueuedSentences } from '../sentence-queue';
 import { MAX_QUEUED_SENTENCES } from '../sentences';
 
@@ -278,6 +279,19 @@ describe('the cache', () => {
     expect((await translate(user, from(book))).status).toBe(200);
     expect(await rowsOf({ ownerId: user.id })).toBe(0);
   });
+
+  test.each([
+    { ageDays: 89, expectedRowCount: 1 },
+    { ageDays: 91, expectedRowCount: 0 },
+  ])(
+    'has a row count of $expectedRowCount after a sweep at $ageDays days',
+    async ({ ageDays, expectedRowCount }) => {
+      await translate(user);
+      api.clock.advance(ageDays * DAY_MS);
+      await startTranslationSweep(api).stop();
+      expect(await rowsOf({ ownerId: user.id })).toBe(expectedRowCount);
+    },
+  );
 
   test('goes with the account', async () => {
     await translate(user);
