@@ -5,6 +5,7 @@ import { tagWords } from './context/tag-sentence';
 import type { Word } from './context/word';
 import { findExpressions, type FoundExpression } from './expressions/matcher';
 import type { PatternIndex } from './expressions/patterns';
+import { mapPacked } from './packed-array';
 import type { ParsedParagraph } from './parse-paragraphs';
 import type { Variety } from './text/variety';
 import type { AnalyzedSentence } from './types';
@@ -35,6 +36,7 @@ export function analyzeParagraph(
   return sentences.map(({ start, text, writtenWords }) => {
     const words = tagWords(writtenWords, findCandidates, variety);
     const expressions = findExpressions(words, patterns).map(toExpression);
-    return { start, text, tokens: words.map(toToken), expressions };
+    const tokens = mapPacked(words, (word, index) => toToken(word, index, words));
+    return { start, text, tokens, expressions };
   });
 }

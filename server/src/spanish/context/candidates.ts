@@ -5,6 +5,7 @@ import { createEntry, hasCue } from '../dictionary/entry';
 import { isFigure } from '../morphology/figures';
 import { inflection } from '../morphology/inflection';
 import { createParse, type Parse, type ParseWord } from '../morphology/word-parser';
+import { mapPacked } from '../packed-array';
 import { hasAccent, stripAccents } from '../text/accents';
 import { hashWord } from '../text/bloom-filter';
 import { CONTRACTIONS } from '../text/contractions';
@@ -103,11 +104,14 @@ function capitalizedParses(
   const translated = parses.find(({ entry }) => entry.pos === 'name');
   const weight = isListed || translated ? KNOWN_NAME_WEIGHT : unlistedNameWeight(key, parses);
   const lemma = surface.replace(/\p{Cf}/gu, '').normalize('NFC');
-  const name = translated ? { ...translated, weight } : withoutEntry(lemma, 'name', key, weight);
+  const name = translated
+    ? createParse(translated, translated.band, weight)
+    : withoutEntry(lemma, 'name', key, weight);
   const common = parses.flatMap((parse) => {
     if (!isFigure(parse.entry)) return parse.entry.pos === 'name' ? [] : parse;
     const isNumeral = surface === parse.entry.lemma && !/^[LCDM]$/.test(surface);
-    return isNumeral ? { ...parse, weight: surface === 'V' ? 0 : ROMAN_NUMERAL_WEIGHT } : [];
+    const numeralWeight = surface === 'V' ? 0 : ROMAN_NUMERAL_WEIGHT;
+    return isNumeral ? createParse(parse, parse.band, numeralWeight) : [];
   });
   return [...common, name].sort((a, b) => b.weight - a.weight);
 }
@@ -135,7 +139,7 @@ export function createCandidateFinder(
     const parses = isCapitalized(surface)
       ? capitalizedParses(surface, key, keyParses, plainNames.has(stripAccents(key)))
       : lowerCaseParses(keyParses);
-    const candidates = parses.map(toCandidate);
+    const candidates = mapPacked(parses, toCandidate);
     const chosen = (candidates[0] ??= toCandidate(withoutEntry(key, 'unknown', key, 0)));
     const isKnownName = parses.some(({ weight }) => weight === KNOWN_NAME_WEIGHT);
     return { surface, key, keyHash: hashWord(key), candidates, chosen, isKnownName };

@@ -1,3 +1,4 @@
+import { mapPacked } from '../packed-array';
 import { opensWithSpeech, splitWords, type WrittenWord } from '../text/tokens';
 import { detectVariety, type Variety } from '../text/variety';
 import type { FindCandidates } from './candidates';
@@ -11,7 +12,7 @@ export function tagWords(
   findCandidates: FindCandidates,
   variety: Variety,
 ): Word[] {
-  const words = writtenWords.map((written): Word => {
+  const words = mapPacked(writtenWords, (written): Word => {
     const { start, gap, followsSpeech, tone } = written;
     const { surface, key, keyHash, candidates, chosen, isKnownName } = findCandidates(
       written.surface,

@@ -1,4 +1,4 @@
-import type { Entry } from '../dictionary/entry';
+import { createEntry, type Entry } from '../dictionary/entry';
 import type { Lexicon } from '../dictionary/lexicon';
 import { Multimap } from '../text/multimap';
 import { inflection, type Inflection } from '../morphology/inflection';
@@ -41,7 +41,10 @@ function withContraction(pattern: Pattern): Pattern[] {
 
 function patternsOf(listed: Entry, band: number): Pattern[] {
   const bare = listed.pos === 'verb' ? listed.lemma.replace(/(?<=^\S+r)se /, ' ') : listed.lemma;
-  const entry = { ...listed, isPronominal: bare !== listed.lemma };
+  const entry = createEntry(listed.lemma, listed.pos, {
+    ...listed,
+    isPronominal: bare !== listed.lemma,
+  });
   const pattern = { entry, parts: bare.split(' '), plural: false, band };
   const plurals =
     entry.pos === 'noun' ? [{ ...pattern, parts: inPlural(pattern.parts), plural: true }] : [];

@@ -1,7 +1,7 @@
 import type { FindEntries } from '../dictionary/lexicon';
 import { accentAt, addSyllables } from '../text/accents';
 import type { Tense } from '../verbs/tenses';
-import type { Inflection } from './inflection';
+import { changeForm, type Inflection } from './inflection';
 import { verbForms } from './verb-forms';
 
 /** Pronouns attach in this order, with at most one from each group. */
@@ -51,14 +51,13 @@ function listSplits(
 /** Vamos loses its s before nos, and sentad its d before os. */
 function clippedForms({ verb, pronouns: [first] }: Split, findVerbs: FindEntries): Inflection[] {
   if (verb.endsWith('mo') && (first === 'nos' || first === 'se')) {
-    return verbForms(`${verb}s`, findVerbs).map((form) => ({
-      ...form,
-      standard: form.standard.slice(0, -1),
-    }));
+    return verbForms(`${verb}s`, findVerbs).map((form) =>
+      changeForm(form, { standard: form.standard.slice(0, -1) }),
+    );
   }
   if (first !== 'os' || verb.length < 3) return [];
   const standard = accentAt(verb, verb.length - 1);
-  return verbForms(`${verb}d`, findVerbs).map((form) => ({ ...form, standard }));
+  return verbForms(`${verb}d`, findVerbs).map((form) => changeForm(form, { standard }));
 }
 
 /** A command to tú cannot be reflexive with se, so hállase is a statement. */
@@ -81,7 +80,7 @@ export function formsWithPronouns(plain: string, findVerbs: FindEntries): Inflec
       const share = form.tense && ATTACHING_SHARES[form.tense];
       if (!share || !canCarry(form, pronouns)) continue;
       const standard = addSyllables(form.standard, pronouns.join(''));
-      forms.push({ ...form, standard, share: form.share * share, pronouns });
+      forms.push(changeForm(form, { standard, share: form.share * share, pronouns }));
     }
   }
   return forms;

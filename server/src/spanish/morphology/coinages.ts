@@ -5,7 +5,7 @@ import { fitBubble, synonymsOf } from '../english/bubble';
 import { toAdverb } from '../english/nominals';
 import { inflectVerb } from '../english/verbs';
 import { stripAccents } from '../text/accents';
-import { inflection, type FindForms, type Inflection } from './inflection';
+import { changeForm, inflection, type FindForms, type Inflection } from './inflection';
 
 /** A way to make a new word from a known one, and its English from the known English. */
 type Derivation = {
@@ -119,7 +119,7 @@ export function coinedForms(word: string, baseForms: FindForms): Inflection[] {
       .filter((form) => form.entry.pos === pos && lead + form.standard === word)
       .map((form) => {
         const entry = derivedEntry(form, lead + form.entry.lemma, pos, english);
-        return { ...form, entry, standard: word };
+        return changeForm(form, { entry, standard: word });
       });
   });
   return [...prefixed, ...DERIVATIONS.flatMap((rule) => derive(word, rule, baseForms))];

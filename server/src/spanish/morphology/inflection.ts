@@ -43,8 +43,13 @@ export function inflection(
   };
 }
 
+/** A copy of `form` with `changes`. Unlike a spread, it keeps the one shape that V8 optimizes for. */
+export function changeForm(form: Inflection, changes: Partial<Inflection>): Inflection {
+  return Object.assign(inflection(form.entry, form.standard, form), changes);
+}
+
 export function rarer(form: Inflection, factor: number): Inflection {
-  return { ...form, share: form.share * factor };
+  return changeForm(form, { share: form.share * factor });
 }
 
 export function isOwnWord({ entry }: Inflection): boolean {

@@ -1,5 +1,5 @@
 import { stripAccents } from '../text/accents';
-import type { FindForms, Inflection, Suffix } from './inflection';
+import { changeForm, type FindForms, type Inflection, type Suffix } from './inflection';
 
 /** `pattern` matches the suffix with the word's gender and number. */
 type SuffixRule = { suffix: Suffix; pattern: RegExp; share: number };
@@ -77,8 +77,8 @@ export function suffixedForms(word: string, baseForms: FindForms): Inflection[] 
       [...agreeing, ...bases].find((forms) => forms.length > 0);
     const standard = suffix === 'sup' ? word.replace(/isim(?=[oa]s?$)/, 'ísim') : word;
     return (best ?? []).map((form): Inflection => {
-      const derived = { ...form, standard, suffix, share: form.share * share };
-      return form.entry.pos === 'adverb' ? derived : { ...derived, gender, plural };
+      const derived = changeForm(form, { standard, suffix, share: form.share * share });
+      return form.entry.pos === 'adverb' ? derived : changeForm(derived, { gender, plural });
     });
   });
 }

@@ -12,7 +12,7 @@ import {
   type Person,
   type Tense,
 } from '../verbs/tenses';
-import { inflection, type Inflection } from './inflection';
+import { changeForm, inflection, type Inflection } from './inflection';
 
 /** Rough shares in narrative prose. They only break ties between readings. */
 const TENSE_SHARES: Record<Tense, number> = {
@@ -145,13 +145,14 @@ function agreeingParticiples(plain: string, findVerbs: FindEntries): Inflection[
   if (!ending) return [];
   return conjugatedForms(`${plain.slice(0, -ending.length)}o`, findVerbs)
     .filter(({ tense }) => tense === 'part')
-    .map((form) => ({
-      ...form,
-      standard: form.standard.slice(0, -1) + ending,
-      share: AGREEING_PARTICIPLE_SHARE,
-      gender: ending.startsWith('a') ? 'f' : 'm',
-      plural: ending.endsWith('s'),
-    }));
+    .map((form) =>
+      changeForm(form, {
+        standard: form.standard.slice(0, -1) + ending,
+        share: AGREEING_PARTICIPLE_SHARE,
+        gender: ending.startsWith('a') ? 'f' : 'm',
+        plural: ending.endsWith('s'),
+      }),
+    );
 }
 
 /** Takes a word without accents. */
