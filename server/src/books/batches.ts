@@ -25,15 +25,28 @@ export type AnalyzedBatch = {
 
 export type BatchAnalyzer = (batch: Batch) => Promise<AnalyzedBatch>;
 
-const BATCH_CHARS = 40_000;
+/** With a second batch queued, a helper never waits for the busy main thread to send the next. */
+export const BATCHES_PER_HELPER = 2;
+
+const MAX_BATCH_CHARS = 40_000;
+const MIN_BATCH_CHARS = 10_000;
+/** Batches shrink towards the end of a book, so that all threads finish at about the same time. */
+const SHARE_OF_REMAINING_CHARS = 0.1;
+
+function getBatchChars(remainingChars: number): number {
+  const chars = remainingChars * SHARE_OF_REMAINING_CHARS;
+  return Math.max(MIN_BATCH_CHARS, Math.min(MAX_BATCH_CHARS, chars));
+}
 
 export function batchesOf(chapters: SourceChapter[]): Batch[] {
-  const variety = detectVariety(chapters.flatMap(({ blocks }) => blocks.map(({ text }) => text)));
+  const blocks = chapters.flatMap((chapter) => chapter.blocks);
+  const variety = detectVariety(blocks.map(({ text }) => text));
+  const end = spanOf(blocks);
   const batches: Batch[] = [];
   let place = 0;
   for (const [index, chapter] of chapters.entries()) {
     const start = batches.at(-1)?.chapters[0]?.place ?? -Infinity;
-    if (place - start >= BATCH_CHARS) batches.push({ variety, chapters: [] });
+    if (place - start >= getBatchChars(end - place)) batches.push({ variety, chapters: [] });
     batches.at(-1)?.chapters.push({ ...chapter, index, place });
     place += spanOf(chapter.blocks);
   }
@@ -67,6 +80,7 @@ export async function shareOut(
   batches: Batch[],
   own: BatchAnalyzer,
   helpers: Promise<BatchAnalyzer | null>[],
+  onAnalyzed: (batch: AnalyzedBatch) => void,
 ): Promise<AnalyzedBatch[]> {
   const results: Promise<AnalyzedBatch>[] = [];
   const waiting = batches.values();
@@ -74,10 +88,14 @@ export async function shareOut(
     for (const batch of waiting) {
       const result = analyze(batch);
       results.push(result);
-      await Promise.allSettled([result]);
+      await Promise.allSettled([result.then(onAnalyzed)]);
     }
   }
-  for (const helper of helpers) void helper.then((analyze) => analyze && work(analyze));
+  for (let slot = 0; slot < BATCHES_PER_HELPER; slot += 1) {
+    for (const helper of helpers) void helper.then((analyze) => analyze && work(analyze));
+  }
+  // Ready helpers get their first batches before this thread is busy with its own.
+  await yieldToEventLoop();
   await work(own);
   return Promise.all(results);
 }

@@ -2,10 +2,7 @@ import { Piscina } from 'piscina';
 
 import type { ContentContext } from '../content/pinned-files';
 import { WITH_TYPESCRIPT } from '../threads/typescript';
-import type { BatchAnalyzer } from './batches';
-
-/** With a second batch queued, a thread never waits for the busy main thread to send the next. */
-const BATCHES_PER_THREAD = 2;
+import { BATCHES_PER_HELPER, type BatchAnalyzer } from './batches';
 
 export type HelperThreads = ReturnType<typeof createHelperThreads>;
 
@@ -20,7 +17,7 @@ export function createHelperThreads({ settings, logger }: ContentContext, thread
     workerData: settings,
     minThreads: 1,
     maxThreads: 1,
-    concurrentTasksPerWorker: BATCHES_PER_THREAD,
+    concurrentTasksPerWorker: BATCHES_PER_HELPER,
   };
   const logFailure = (err: unknown) => logger.warn({ err }, 'A helper thread stopped');
   const threads = Array.from({ length: threadCount }, () =>
@@ -36,11 +33,7 @@ export function createHelperThreads({ settings, logger }: ContentContext, thread
 
   return {
     /** A thread helps only when its dictionaries are those of `version`. */
-    getAnalyzers: (version: string) =>
-      threads.flatMap((thread) => {
-        const analyzer = getAnalyzer(thread, version);
-        return Array.from({ length: BATCHES_PER_THREAD }, () => analyzer);
-      }),
+    getAnalyzers: (version: string) => threads.map((thread) => getAnalyzer(thread, version)),
     stop: async () => void (await Promise.all(threads.map((thread) => thread.destroy()))),
   };
 }

@@ -1,15 +1,16 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+
 import type { BookOutline } from '@glosa/core/book';
 
 import type { Spanish } from '../spanish/types';
-import { analyzeBatch, batchesOf, shareOut } from './batches';
+import { analyzeBatch, batchesOf, shareOut, type BatchAnalyzer } from './batches';
 import { spanOf } from './chunking';
 import { gzipJson } from './gzip-json';
-import type { HelperThreads } from './helper-threads';
 import type { BookSource } from './source';
 import { Tally } from './tally';
 
 const SOURCE_FORMAT = 1;
-const BATCHES_WORTH_SHARING = 4;
+const CHARS_WORTH_SHARING = 120_000;
 
 /** A book that is ready to store. Its bytes are gzipped JSON, and it can cross threads. */
 export type PreparedBook = {
@@ -25,18 +26,23 @@ export type PreparedBook = {
 export async function prepareBook(
   source: BookSource,
   spanish: Spanish,
-  threads?: Pick<HelperThreads, 'getAnalyzers'>,
+  helpers: Promise<BatchAnalyzer | null>[] = [],
 ): Promise<PreparedBook> {
-  const keptSource = gzipJson({ ...source, format: SOURCE_FORMAT });
-  const batches = batchesOf(source.chapters);
-  const helpers =
-    threads && batches.length >= BATCHES_WORTH_SHARING ? threads.getAnalyzers(spanish.version) : [];
-  const analyzed = await shareOut(batches, (batch) => analyzeBatch(batch, spanish), helpers);
+  const end = spanOf(source.chapters.flatMap((chapter) => chapter.blocks));
+  const tally = new Tally();
+  const [analyzed, keptSource] = await Promise.all([
+    shareOut(
+      batchesOf(source.chapters),
+      (batch) => analyzeBatch(batch, spanish),
+      end >= CHARS_WORTH_SHARING ? helpers : [],
+      ({ counts }) => tally.merge(counts),
+    ),
+    // Waits until the helpers have their first batches.
+    yieldToEventLoop().then(() => gzipJson({ ...source, format: SOURCE_FORMAT })),
+  ]);
 
   const chapters = analyzed.flatMap((batch) => batch.chapters);
   const chunks = analyzed.flatMap((batch) => batch.chunks);
-  const tally = analyzed.reduce((total, batch) => total.merge(batch.counts), new Tally());
-  const end = spanOf(source.chapters.flatMap((chapter) => chapter.blocks));
   return {
     outline: {
       title: source.title,
@@ -51,8 +57,8 @@ export async function prepareBook(
     sentenceCount: tally.sentences,
     analysisVersion: spanish.version,
     hasReference: spanish.hasReference,
-    lookupKeys: await gzipJson(tally.lookupKeys()),
+    lookupKeys: await gzipJson([...tally.lookupKeys].sort()),
     chunks: chunks.map(({ chapter, data }) => ({ chapter, data })),
-    source: await keptSource,
+    source: keptSource,
   };
 }

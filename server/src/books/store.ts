@@ -6,6 +6,14 @@ import { notFound } from '../http/errors';
 import { gunzipJson } from './gzip-json';
 import type { PreparedBook } from './prepare';
 
+type ChunkRow = [
+  bookId: string,
+  index: number,
+  contentVersion: number,
+  chapter: number,
+  data: Buffer,
+];
+
 const CHUNKS_PER_INSERT = 200;
 
 /** Makes other writers of a book wait for this transaction, even before the book exists. */
@@ -14,6 +22,20 @@ export async function lockBook(db: Database, id: string, transaction: Transactio
     bind: [`book:${id}`],
     transaction,
   });
+}
+
+/** Binds the data as binary. `bulkCreate` writes it into the SQL in hex, which is 4 times slower. */
+async function insertChunks(
+  db: Database,
+  rows: ChunkRow[],
+  transaction: Transaction,
+): Promise<void> {
+  let parameterCount = 0;
+  const tuples = rows.map((row) => `(${row.map(() => `$${++parameterCount}`).join(', ')})`);
+  await db.sequelize.query(
+    `INSERT INTO book_chunks (book_id, index, content_version, chapter, data) VALUES ${tuples.join(', ')}`,
+    { bind: rows.flat(), transaction },
+  );
 }
 
 /** Stores a book, or replaces its content all at once under the next `contentVersion`. */
@@ -48,13 +70,14 @@ export async function saveBook(
   );
 
   await db.BookChunk.destroy({ where: { bookId: id }, transaction });
-  const rows = chunks.map(({ chapter, data }, index) => {
-    return { bookId: id, index, contentVersion, chapter, data: Buffer.from(data) };
-  });
-  while (rows.length > 0) {
-    const batch = rows.splice(0, CHUNKS_PER_INSERT);
-    await db.BookChunk.bulkCreate(batch, { transaction, returning: false });
-  }
+  const rows = chunks.map(({ chapter, data }, index): ChunkRow => [
+    id,
+    index,
+    contentVersion,
+    chapter,
+    Buffer.from(data),
+  ]);
+  while (rows.length > 0) await insertChunks(db, rows.splice(0, CHUNKS_PER_INSERT), transaction);
   return { id, contentVersion, ...outline };
 }
 

@@ -4,40 +4,44 @@ import { BAND_COUNT } from '@glosa/core/frequency';
 import { toLookupKey } from '../spanish/text/lookup-key';
 
 /** What is left of a tally that has crossed threads. */
-export type Counts = Pick<Tally, 'words' | 'sentences' | 'bandCounts' | 'surfaces'>;
+export type Counts = Pick<Tally, 'words' | 'sentences' | 'bandCounts' | 'lookupKeys'>;
 
 /** Counts a book's sentences and vocabulary as its chunks go by. */
 export class Tally {
   words = 0;
   sentences = 0;
   bandCounts = new Array<number>(BAND_COUNT).fill(0);
-  readonly surfaces = new Set<string>();
+  /** The distinct keys that the words and expressions are looked up by. */
+  readonly lookupKeys = new Set<string>();
+  readonly #surfaces = new Set<string>();
 
   add(blocks: Block[]): this {
     for (const { tokens, expressions } of blocks.flatMap((block) => block.sentences)) {
       this.sentences += 1;
       this.words += tokens.length;
       for (const { surface, band } of tokens) {
-        this.surfaces.add(surface);
+        this.addSurface(surface);
         if (band !== null) this.bandCounts[band] = (this.bandCounts[band] ?? 0) + 1;
       }
       for (const expression of expressions) {
-        this.surfaces.add(expression.tokens.map((index) => tokens[index]?.surface).join(' '));
+        this.addSurface(expression.tokens.map((index) => tokens[index]?.surface).join(' '));
       }
     }
     return this;
   }
 
-  merge({ words, sentences, bandCounts, surfaces }: Counts): this {
+  merge({ words, sentences, bandCounts, lookupKeys }: Counts): this {
     this.words += words;
     this.sentences += sentences;
     this.bandCounts = this.bandCounts.map((count, band) => count + (bandCounts[band] ?? 0));
-    for (const surface of surfaces) this.surfaces.add(surface);
+    for (const key of lookupKeys) this.lookupKeys.add(key);
     return this;
   }
 
-  /** The distinct keys that the words and expressions are looked up by. */
-  lookupKeys(): string[] {
-    return [...new Set(Array.from(this.surfaces, toLookupKey))].filter(Boolean).sort();
+  private addSurface(surface: string): void {
+    if (this.#surfaces.has(surface)) return;
+    this.#surfaces.add(surface);
+    const key = toLookupKey(surface);
+    if (key) this.lookupKeys.add(key);
   }
 }

@@ -26,10 +26,11 @@ async function makeBook(context: ImportContext, pending: ImportColumns, title: s
   const { db, threads } = context;
   const { id, userId } = pending;
   const spanish = await context.spanish;
+  const helpers = threads?.getAnalyzers(spanish.version);
   const epub = await openEpub(await loadUpload(db, id));
   const source = await readEpub(epub, { title, spanish });
   const [prepared, cover] = await Promise.all([
-    prepareBook(source, spanish, threads),
+    prepareBook(source, spanish, helpers),
     readCover(epub),
   ]);
 

@@ -28,9 +28,7 @@ const comparable = ({ chunks, ...rest }) => ({
 
 test('a book that a helper shares comes out the same', async () => {
   const helper = vi.fn(await threads.getAnalyzers(spanish.version)[0]);
-  const shared = await prepareBook(novel, spanish, {
-    getAnalyzers: () => [Promise.resolve(helper)],
-  });
+  const shared = await prepareBook(novel, spanish, [Promise.resolve(helper)]);
   expect(helper).toHaveBeenCalled();
   expect(comparable(shared)).toEqual(comparable(await prepareBook(novel, spanish)));
 });
@@ -40,13 +38,11 @@ test('a helper with other dictionaries stays out', async () => {
 });
 
 test('a helper that never gets ready delays nothing', async () => {
-  const { outline } = await prepareBook(novel, spanish, {
-    getAnalyzers: () => [new Promise(() => {})],
-  });
+  const { outline } = await prepareBook(novel, spanish, [new Promise(() => {})]);
   expect(outline.chapters).toHaveLength(5);
 });
 
 test('a helper that fails gives an error, and no book with a gap', async () => {
-  const getAnalyzers = () => [Promise.resolve(() => Promise.reject(new Error('Out of memory')))];
-  await expect(prepareBook(novel, spanish, { getAnalyzers })).rejects.toThrow('Out of memory');
+  const helpers = [Promise.resolve(() => Promise.reject(new Error('Out of memory')))];
+  await expect(prepareBook(novel, spanish, helpers)).rejects.toThrow('Out of memory');
 });

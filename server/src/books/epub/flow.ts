@@ -12,9 +12,14 @@ import type { Epub } from './open';
  */
 export type FlowBlock = HtmlBlock;
 
+/** Reading checks the nesting too. A larger book is scanned first, to refuse it in little memory. */
+const MAX_UNSCANNED_BYTES = 4 * 1024 * 1024;
+
 export async function readFlow({ archive, documents }: Epub): Promise<FlowBlock[]> {
-  // Refuses before any text is held in memory.
-  for (const { bytes } of documents) scanNesting(bytes);
+  const byteCount = documents.reduce((total, { bytes }) => total + bytes.length, 0);
+  if (byteCount > MAX_UNSCANNED_BYTES) {
+    for (const { bytes } of documents) scanNesting(bytes);
+  }
   const flow: FlowBlock[] = [];
   // A link to a page without text, such as a chapter's picture, leads to the next text.
   const waiting: string[] = [];

@@ -1,8 +1,8 @@
 import { normalizeWord } from '@glosa/core/text';
 
-const NORMALIZED_WORDS = /^[a-zñáéíóúü]+(?: [a-zñáéíóúü]+)*$/;
+const SPANISH_WORDS = /^[a-zñáéíóúü]+(?: [a-zñáéíóúü]+)*$/i;
 
-/** `normalizeWord`, skipped for the many words that it would leave unchanged. */
+/** `normalizeWord`, with a fast path for the many words of which it changes only the case. */
 export function toLookupKey(surface: string): string {
-  return NORMALIZED_WORDS.test(surface) ? surface : normalizeWord(surface);
+  return SPANISH_WORDS.test(surface) ? surface.toLowerCase() : normalizeWord(surface);
 }
