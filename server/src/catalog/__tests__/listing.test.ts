@@ -1,14 +1,18 @@
-import { afterAll, afterEach, expect, test, vi } from 'vitest';
+import { afterAll, afterEach, beforeAll, expect, test, vi } from 'vitest';
 
 import { addTestBook } from '../../../../test/support/books';
 import { startTestApi } from '../../../../test/support/test-api';
 import { gunzipJson } from '../../books/gzip-json';
 import { createListing } from '../listing';
 
-const api = await startTestApi();
-const book = await addTestBook(api);
+let api;
+let book;
+beforeAll(async () => {
+  api = await startTestApi();
+  book = await addTestBook(api);
+});
 afterEach(() => vi.restoreAllMocks());
-afterAll(api.stop);
+afterAll(() => api.stop());
 
 test('concurrent requests share one build of the listing', async () => {
   const getListing = createListing(api);

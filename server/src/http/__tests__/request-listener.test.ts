@@ -1,13 +1,16 @@
 import { LANGUAGES } from '@glosa/core/translate-api';
-import { afterAll, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
 import { startTestApi } from '../../../../test/support/test-api';
 
 const BROWSER_ORIGIN = 'https://app.glosa.example';
 const WORD_REQUEST = { ...LANGUAGES, kind: 'word', text: 'casa' };
 
-const api = await startTestApi({ environment: { BROWSER_ORIGINS: BROWSER_ORIGIN } });
-afterAll(api.stop);
+let api;
+beforeAll(async () => {
+  api = await startTestApi({ environment: { BROWSER_ORIGINS: BROWSER_ORIGIN } });
+});
+afterAll(() => api.stop());
 
 describe.each([
   ['the word route', 'POST', '/translate', WORD_REQUEST],
