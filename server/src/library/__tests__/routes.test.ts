@@ -1,12 +1,15 @@
 import { catalogItem, REMOVAL_UNDO_MS } from '@glosa/core/library';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { addTestBook } from '../../../../test/support/books';
 import { startTestApi } from '../../../../test/support/test-api';
 import { finishRemovals, putImport } from '../items';
 
-const api = await startTestApi();
-afterAll(api.stop);
+let api;
+beforeAll(async () => {
+  api = await startTestApi();
+});
+afterAll(() => api.stop());
 
 const now = () => new Date(api.clock.now()).toISOString();
 const add = async (user, id, country = 'US') =>

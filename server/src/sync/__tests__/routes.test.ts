@@ -1,12 +1,15 @@
 import { MAX_FACT_CHARS, MAX_FACTS } from '@glosa/core/sync/changes';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { startTestApi } from '../../../../test/support/test-api';
 import { seedWords } from '../../../../test/support/words';
 import { ENTRIES_PER_PAGE } from '../pull';
 
-const api = await startTestApi();
-afterAll(api.stop);
+let api;
+beforeAll(async () => {
+  api = await startTestApi();
+});
+afterAll(() => api.stop());
 
 const pull = async (user, since) => (await user.call('GET', `/sync?since=${since}`)).body;
 async function setFact(user, key, value) {

@@ -3,13 +3,16 @@ import { randomUUID } from 'node:crypto';
 import { FREE_SAVED_WORDS } from '@glosa/core/limits';
 import { wordRules } from '@glosa/core/sync/word-rules';
 import { HOUR_MS, MINUTE_MS } from '@glosa/core/time';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { startTestApi } from '../../../../test/support/test-api';
 import { seedWords, testWord } from '../../../../test/support/words';
 
-const api = await startTestApi();
-afterAll(api.stop);
+let api;
+beforeAll(async () => {
+  api = await startTestApi();
+});
+afterAll(() => api.stop());
 
 const time = (offset = 0) => new Date(api.clock.now() + offset).toISOString();
 const pathOf = (lemma) => `/words/${encodeURIComponent(lemma)}`;
