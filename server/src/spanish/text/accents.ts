@@ -13,7 +13,7 @@ export function stripAccents(word: string): string {
   return ANY_MARK.test(word) ? word.replace(ALL_MARKS, plainVowel) : word;
 }
 
-/** `stripAccents(word) === plain`, without building a string. */
+/** `stripAccents(word) === plain`, without building a string. `plain` must have no accents. */
 export function equalsWithoutAccents(word: string, plain: string): boolean {
   if (word.length !== plain.length) return false;
   for (let index = word.length - 1; index >= 0; index -= 1) {
