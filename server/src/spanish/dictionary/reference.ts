@@ -122,3 +122,16 @@ export async function loadReference(context: ContentContext): Promise<Reference 
     ),
   };
 }
+
+/** The word forms that the frequency list counts at least `minCount` times. Empty without it. */
+export async function readCommonForms(
+  context: ContentContext,
+  minCount: number,
+): Promise<string[]> {
+  const file = await readPinnedFile(pinnedFileSchema.parse(manifest.modernFrequencies), context);
+  const forms: string[] = [];
+  for (const [, count, form = ''] of file?.toString().matchAll(/(\d+):([^|\n]+)/g) ?? []) {
+    if (Number(count) >= minCount) forms.push(form);
+  }
+  return forms;
+}
