@@ -1,4 +1,6 @@
 const NOT_PART_OF_A_WORD = /[^\p{L}\p{M}\p{N}\s]/gu;
+/** Any white space but a single space, which is most of it and needs no replacing. */
+const IRREGULAR_WHITESPACE = /\s{2,}|[^\S ]/g;
 
 /** The key a word or expression is looked up by: lower case, no punctuation, accents kept. */
 export function normalizeWord(text: string): string {
@@ -11,5 +13,5 @@ export function foldText(text: string): string {
 }
 
 export function collapseSpaces(text: string): string {
-  return text.replace(/\s+/g, ' ').trim();
+  return text.replace(IRREGULAR_WHITESPACE, ' ').trim();
 }

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { foldText, normalizeWord } from '../text';
+import { collapseSpaces, foldText, normalizeWord } from '../text';
 
 test.each([
   ['¿Árboles', 'árboles'],
@@ -14,4 +14,8 @@ test.each([
 
 test('search ignores case and accents', () => {
   expect(foldText(' PÉREZ  Galdós')).toBe('perez galdos');
+});
+
+test.each([' ', '\n', '\u00a0', '  ', ' \t', '\r\n '])('%j collapses to one space', (gap) => {
+  expect(collapseSpaces(`${gap}sin${gap}embargo${gap}`)).toBe('sin embargo');
 });
