@@ -1,3 +1,5 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+
 import { collapseSpaces } from '@glosa/core/text';
 import { clipSentence, type Passage } from '@glosa/core/translate-api';
 
@@ -16,12 +18,17 @@ export async function translatePassage(
   spanish: Pick<Spanish, 'modernize'>,
   passage: Passage,
 ): Promise<string> {
+  async function prepareText(text: string): Promise<string> {
+    // Word requests are answered between paragraphs.
+    await yieldToEventLoop();
+    return spanish.modernize(clean(text));
+  }
+
+  const paragraphsBefore: string[] = [];
+  for (const paragraph of passage.before?.split('\n') ?? []) {
+    paragraphsBefore.push(await prepareText(paragraph));
+  }
   const clipped = clipSentence(passage.text);
-  const prepareText = (text: string) => spanish.modernize(clean(text));
-  const paragraphsBefore = passage.before?.split('\n') ?? [];
-  const english = await engine.translate(
-    prepareText(clipped),
-    paragraphsBefore.map(prepareText).join('\n'),
-  );
+  const english = await engine.translate(await prepareText(clipped), paragraphsBefore.join('\n'));
   return clipped === passage.text ? english : english.replace(/[\s.,;:…]*$/, '…');
 }

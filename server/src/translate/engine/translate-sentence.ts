@@ -118,8 +118,10 @@ async function parseText(
   text: string,
   context: Phrase[] = [],
 ) {
+  await yieldToEventLoop();
   const sentence = spanish.tag(text);
   resolveShortReply(sentence.words, context);
+  await yieldToEventLoop();
   const list = new PhraseList(convertTokens(lexicon, text, sentence), context);
   await runPasses(list, PARSE_PASSES);
   return list;
