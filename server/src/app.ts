@@ -35,14 +35,14 @@ export function createApp(context: ApiContext): Express {
   app.set('trust proxy', settings.TRUSTED_PROXIES);
   app.disable('x-powered-by');
 
-  app.use(identifyUser(context));
-  app.use(compression());
-
   app.get('/live', (_request, response) => void response.status(204).end());
   app.get('/health', async (_request, response) => {
     await db.sequelize.authenticate();
     response.json({ status: 'ok' });
   });
+
+  app.use(identifyUser(context));
+  app.use(compression());
   for (const addRoutes of FEATURES) addRoutes(app, context);
 
   app.use(() => {
