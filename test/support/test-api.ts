@@ -110,9 +110,12 @@ export async function startTestApi({
     },
 
     async stop() {
-      for (const worker of workers) await worker.stop();
-      await api.stop();
-      await database.drop();
+      try {
+        for (const worker of workers) await worker.stop();
+        await api.stop();
+      } finally {
+        await database.drop();
+      }
     },
   };
 }
