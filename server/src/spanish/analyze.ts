@@ -7,6 +7,7 @@ import { findExpressions, type FoundExpression } from './expressions/matcher';
 import type { PatternIndex } from './expressions/patterns';
 import { mapPacked } from './packed-array';
 import type { ParsedParagraph } from './parse-paragraphs';
+import { opensWithSpeech } from './text/tokens';
 import type { Variety } from './text/variety';
 import type { AnalyzedSentence } from './types';
 
@@ -29,12 +30,14 @@ function toExpression({
 }
 
 export function analyzeParagraph(
-  { sentences, findCandidates }: ParsedParagraph,
+  paragraph: string,
+  sentences: ParsedParagraph,
   patterns: PatternIndex,
   variety: Variety,
 ): AnalyzedSentence[] {
-  return sentences.map(({ start, text, writtenWords }) => {
-    const words = tagWords(writtenWords, findCandidates, variety);
+  return sentences.map(({ start, text, forms }) => {
+    const isSpeech = opensWithSpeech(paragraph) || opensWithSpeech(text);
+    const words = tagWords(text, forms, isSpeech, variety);
     const expressions = findExpressions(words, patterns).map(toExpression);
     const tokens = mapPacked(words, (word, index) => toToken(word, index, words));
     return { start, text, tokens, expressions };

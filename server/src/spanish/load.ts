@@ -11,7 +11,7 @@ import { findExpressions } from './expressions/matcher';
 import { indexPatterns } from './expressions/patterns';
 import { modernizeSentence } from './modernize';
 import { createWordParser } from './morphology/word-parser';
-import { parseParagraph, parseParagraphs } from './parse-paragraphs';
+import { parseParagraphs } from './parse-paragraphs';
 import { stripAccents } from './text/accents';
 import { detectVariety } from './text/variety';
 import type { Spanish } from './types';
@@ -36,8 +36,8 @@ export async function loadSpanish(context: ContentContext): Promise<Spanish> {
     analyze: (
       paragraph,
       variety = detectVariety([paragraph]),
-      parsed = parseParagraph(paragraph, findCandidates),
-    ) => analyzeParagraph(parsed, patterns, variety),
+      parsed = parseParagraphs([paragraph], findCandidates).flat(),
+    ) => analyzeParagraph(paragraph, parsed, patterns, variety),
     parseParagraphs: (paragraphs) => parseParagraphs(paragraphs, findCandidates),
     tag(sentence) {
       const words = tagSentence(sentence, findCandidates);

@@ -1,42 +1,40 @@
-import type { FindCandidates } from './context/candidates';
+import type { Candidates, FindCandidates } from './context/candidates';
+import { mapPacked } from './packed-array';
 import { splitSentences, type SentenceSpan } from './text/sentences';
-import { opensWithSpeech, splitWords, type WrittenWord } from './text/tokens';
+import { splitWords } from './text/tokens';
 
-/** A paragraph that is split into sentences and words, and is ready to be tagged. */
-export type ParsedParagraph = {
-  sentences: (SentenceSpan & { writtenWords: WrittenWord[] })[];
-  findCandidates: FindCandidates;
-};
-
-export function parseParagraph(paragraph: string, findCandidates: FindCandidates): ParsedParagraph {
-  const spans = splitSentences(
-    paragraph,
-    (word) => !['name', 'noun', 'adjective'].includes(findCandidates(word).chosen.pos),
-  );
-  const sentences = spans.map(({ start, text }) => {
-    const isSpeech = opensWithSpeech(paragraph) || opensWithSpeech(text);
-    return { start, text, writtenWords: splitWords(text, isSpeech) };
-  });
-  return { sentences, findCandidates };
-}
+/** A paragraph's sentences, with the candidate readings of each word. */
+export type ParsedParagraph = (SentenceSpan & { forms: Candidates[] })[];
 
 /**
- * Also parses the distinct words of `paragraphs` in one pass, into a small table. Parsing a word
- * only when the tagger reaches it is slower, because each evicts the other from the CPU cache.
+ * Splits `paragraphs`, then parses their distinct words in one pass. Parsing a word only when the
+ * tagger reaches it is slower, because each evicts the other from the CPU cache.
  */
 export function parseParagraphs(
   paragraphs: string[],
   findCandidates: FindCandidates,
 ): ParsedParagraph[] {
-  const parsed = paragraphs.map((paragraph) => parseParagraph(paragraph, findCandidates));
-  const surfaces = new Set<string>();
-  for (const { writtenWords } of parsed.flatMap(({ sentences }) => sentences)) {
-    for (const { surface } of writtenWords) surfaces.add(surface);
-  }
-  const vocabulary = new Map<string, ReturnType<FindCandidates>>();
-  for (const surface of surfaces) vocabulary.set(surface, findCandidates(surface));
+  const indexesBySurface = new Map<string, number>();
 
-  const findInVocabulary: FindCandidates = (surface) =>
-    vocabulary.get(surface) ?? findCandidates(surface);
-  return parsed.map(({ sentences }) => ({ sentences, findCandidates: findInVocabulary }));
+  function internSurface(surface: string): number {
+    let index = indexesBySurface.get(surface);
+    if (index === undefined) indexesBySurface.set(surface, (index = indexesBySurface.size));
+    return index;
+  }
+
+  function isCommonWord(word: string): boolean {
+    return !['name', 'noun', 'adjective'].includes(findCandidates(word).chosen.pos);
+  }
+
+  const splitParagraphs = paragraphs.map((paragraph) =>
+    splitSentences(paragraph, isCommonWord).map(({ start, text }) => {
+      return { start, text, indexes: mapPacked(splitWords(text), internSurface) };
+    }),
+  );
+  const vocabulary = Array.from(indexesBySurface.keys(), findCandidates);
+  return splitParagraphs.map((sentences) =>
+    sentences.map(({ start, text, indexes }) => {
+      return { start, text, forms: mapPacked(indexes, (index) => vocabulary[index] as Candidates) };
+    }),
+  );
 }

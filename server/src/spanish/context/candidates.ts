@@ -15,7 +15,7 @@ import { getClassNames, roleAheadOf, roleOf, ROLES } from './roles';
 import type { Candidate, Word } from './word';
 
 /** All that a word's spelling says before its sentence is looked at. */
-type Candidates = Pick<
+export type Candidates = Pick<
   Word,
   'surface' | 'key' | 'keyHash' | 'candidates' | 'chosen' | 'isKnownName'
 >;

@@ -1,22 +1,21 @@
 import { mapPacked } from '../packed-array';
-import { opensWithSpeech, splitWords, type WrittenWord } from '../text/tokens';
+import { locateWords, opensWithSpeech, splitWords } from '../text/tokens';
 import { detectVariety, type Variety } from '../text/variety';
-import type { FindCandidates } from './candidates';
+import type { Candidates, FindCandidates } from './candidates';
 import { settleNames } from './names';
 import { chooseReadings } from './tagger';
 import type { Word } from './word';
 
-/** Gives each word of a sentence the reading that it has there. */
+/** Gives each word of a sentence the reading that it has there. `forms` has one item a word. */
 export function tagWords(
-  writtenWords: WrittenWord[],
-  findCandidates: FindCandidates,
+  text: string,
+  forms: Candidates[],
+  isSpeech: boolean,
   variety: Variety,
 ): Word[] {
-  const words = mapPacked(writtenWords, (written): Word => {
-    const { start, gap, followsSpeech, tone } = written;
-    const { surface, key, keyHash, candidates, chosen, isKnownName } = findCandidates(
-      written.surface,
-    );
+  const words = mapPacked(locateWords(text, forms, isSpeech), (located): Word => {
+    const { start, gap, followsSpeech, tone } = located;
+    const { surface, key, keyHash, candidates, chosen, isKnownName } = located.form;
     return {
       surface,
       start,
@@ -38,5 +37,10 @@ export function tagWords(
 
 /** Tags a sentence that stands alone, without its paragraph or book. */
 export function tagSentence(text: string, findCandidates: FindCandidates): Word[] {
-  return tagWords(splitWords(text, opensWithSpeech(text)), findCandidates, detectVariety([text]));
+  return tagWords(
+    text,
+    splitWords(text).map(findCandidates),
+    opensWithSpeech(text),
+    detectVariety([text]),
+  );
 }

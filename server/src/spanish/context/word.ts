@@ -1,6 +1,6 @@
 import type { Entry } from '../dictionary/entry';
 import type { Parse } from '../morphology/word-parser';
-import type { WrittenWord } from '../text/tokens';
+import type { WordPosition } from '../text/tokens';
 import type { Variety } from '../text/variety';
 import type { Role } from './roles';
 
@@ -29,7 +29,8 @@ export type Candidate = Parse &
   };
 
 /** A word of a sentence that is being analysed. */
-export type Word = WrittenWord & {
+export type Word = WordPosition & {
+  surface: string;
   /** What the word is looked up by. */
   key: string;
   keyHash: number;

@@ -15,9 +15,7 @@ export function parseExpression(key: string, index: PatternIndex, parseWord: Par
   const patternsFrom = (first: string, isVerb: boolean) =>
     [...(spellings[1] ?? [])]
       .flatMap((second) => index.find(first, second))
-      .filter(
-        ({ entry, parts }) => (entry.pos === 'verb') === isVerb && parts.length === keys.length,
-      )
+      .filter((pattern) => pattern.isVerb === isVerb && pattern.parts.length === keys.length)
       .filter(({ parts }) => parts.every((part, at) => at === 0 || spellings[at]?.has(part)));
 
   const fixed = [...(spellings[0] ?? [])]

@@ -78,8 +78,7 @@ function findPatterns(
 
   const firstPart = isVerb ? head.lemma : head.standard;
   const asWritten = find(firstPart, second.key);
-  const patterns = asWritten.length > 0 ? asWritten : find(firstPart, second.chosen.standard);
-  return patterns.filter(({ entry }) => (entry.pos === 'verb') === isVerb);
+  return asWritten.length > 0 ? asWritten : find(firstPart, second.chosen.standard);
 }
 
 /** Appends to `found` the verbal or else the fixed expressions that start at `first`. */
@@ -95,6 +94,7 @@ function collectMatches(
     const word = wordAfter(words, second - 1);
     if (!word) return;
     for (const pattern of findPatterns(index, head, word, isVerb)) {
+      if (pattern.isVerb !== isVerb) continue;
       const expression = match(words, pattern, head, first, second);
       if (expression) found.push(expression);
     }

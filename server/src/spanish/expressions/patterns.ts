@@ -12,6 +12,7 @@ export type Pattern = {
   entry: Entry;
   parts: string[];
   plural: boolean;
+  isVerb: boolean;
   band: number;
 };
 
@@ -45,7 +46,13 @@ function patternsOf(listed: Entry, band: number): Pattern[] {
     ...listed,
     isPronominal: bare !== listed.lemma,
   });
-  const pattern = { entry, parts: bare.split(' '), plural: false, band };
+  const pattern = {
+    entry,
+    parts: bare.split(' '),
+    plural: false,
+    isVerb: entry.pos === 'verb',
+    band,
+  };
   const plurals =
     entry.pos === 'noun' ? [{ ...pattern, parts: inPlural(pattern.parts), plural: true }] : [];
   return [pattern, ...plurals.filter(({ parts }) => parts.join(' ') !== bare)].flatMap(

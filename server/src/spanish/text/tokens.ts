@@ -6,14 +6,16 @@ export type Gap = 'space' | 'comma' | 'opening';
 /** A command is likely in speech, and impossible in a question. */
 type Tone = 'narration' | 'speech' | 'question';
 
-export type WrittenWord = {
-  surface: string;
+/** Where a word stands in its sentence. */
+export type WordPosition = {
   start: number;
   gap: Gap;
   /** Follows a line of dialogue, where the verb that tags it would stand. */
   followsSpeech: boolean;
   tone: Tone;
 };
+
+type LocatedWord<Form> = WordPosition & { form: Form };
 
 /** Soft hyphens, joiners and apostrophes stay inside a word, and separators inside a figure. */
 const ANY_WORD =
@@ -42,8 +44,8 @@ export function opensWithSpeech(text: string): boolean {
 }
 
 /** The point of Vd. or Sr. is no pause. */
-function closesAbbreviation(word: WrittenWord | undefined, between: string): boolean {
-  return between === '. ' && ABBREVIATIONS.has(word?.surface.toLowerCase() ?? '');
+function closesAbbreviation(surface: string, between: string): boolean {
+  return between === '. ' && ABBREVIATIONS.has(surface.toLowerCase());
 }
 
 function readTone(punctuation: string, previous: Tone): Tone {
@@ -51,22 +53,34 @@ function readTone(punctuation: string, previous: Tone): Tone {
   return /[¡?]/.test(punctuation) ? 'speech' : previous;
 }
 
-export function splitWords(sentence: string, isSpeech: boolean): WrittenWord[] {
-  const words: WrittenWord[] = [];
+export function splitWords(sentence: string): string[] {
+  return sentence.match(WORD) ?? [];
+}
+
+/** Gives each of a sentence's words its offset, and reads the punctuation before it. */
+export function locateWords<Form extends { surface: string }>(
+  sentence: string,
+  forms: Form[],
+  isSpeech: boolean,
+): LocatedWord<Form>[] {
+  const words: LocatedWord<Form>[] = [];
   let tone: Tone = isSpeech ? 'speech' : 'narration';
+  let previous = '';
   let end = 0;
-  for (const surface of sentence.match(WORD) ?? []) {
+  for (const form of forms) {
+    const { surface } = form;
     const start = sentence.indexOf(surface, end);
     const between = sentence.slice(end, start);
     if (between !== ' ') tone = readTone(between, tone);
-    const word: WrittenWord = { surface, start, gap: 'space', followsSpeech: false, tone };
+    const word: LocatedWord<Form> = { form, start, gap: 'space', followsSpeech: false, tone };
     if (words.length === 0) {
       word.gap = 'opening';
-    } else if (between !== ' ' && !closesAbbreviation(words.at(-1), between)) {
+    } else if (between !== ' ' && !closesAbbreviation(previous, between)) {
       word.gap = gapOf(between, surface);
       word.followsSpeech = !isCapitalized(surface) && END_OF_SPEECH.test(between.trimEnd());
     }
     words.push(word);
+    previous = surface;
     end = start + surface.length;
   }
   return words;
