@@ -7,9 +7,11 @@ const STARTS_WITH_STOP = /^(?:[,;]|\.(?!\.))/;
 /** Analysis holds a whole block in memory, so a book without paragraphs is given some. */
 const LONGEST_BLOCK = 50_000;
 
+function isProse({ kind, isItem, isLink }: FlowBlock): boolean {
+  return kind === 'paragraph' && !isItem && !isLink;
+}
+
 function runsOn(previous: FlowBlock, next: FlowBlock, isFromPdf: boolean): boolean {
-  const isProse = ({ kind, isItem, isLink }: FlowBlock) =>
-    kind === 'paragraph' && !isItem && !isLink;
   if (!isProse(previous) || !isProse(next)) return false;
   const [before, after] = [previous.text, next.text];
   if (startsInLowerCase(after))

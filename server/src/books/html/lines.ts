@@ -8,6 +8,7 @@ const INVISIBLE = /[^\P{Cc}\s]|[\p{Cs}\u200b\u2060\ufeff]|\u00ad\s*/gu;
 const PILED_ACCENTS = /(\p{M}{8})\p{M}+/gu;
 const LIGATURE = /[\ufb00-\ufb06]/g;
 const SPACES_TO_COLLAPSE = /\s{2,}|[^\S ]/g;
+const LOWER_CASE_START = /^[¿¡«“"(]?\p{Ll}(?!\))/u;
 /** Most lines hold only printable Latin-1 and common punctuation, and need little cleaning. */
 const UNUSUAL = /[^ -~¡-¬®-ÿ–-…]/;
 
@@ -28,7 +29,7 @@ export function endsSentence(text: string): boolean {
 }
 
 export function startsInLowerCase(text: string): boolean {
-  return /^[¿¡«“"(]?\p{Ll}(?!\))/u.test(text);
+  return LOWER_CASE_START.test(text);
 }
 
 /** The last line is left out of the average, since that of a wrapped paragraph is short too. */
