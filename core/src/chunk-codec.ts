@@ -82,7 +82,8 @@ function isSamePattern(a: Pattern, b: Pattern): boolean {
 
 function patternOf(word: string, { lemma, pos, form, sense }: Analysis): Pattern {
   let shared = 0;
-  while (shared < word.length && word[shared] === lemma[shared]) shared += 1;
+  const maxShared = Math.min(word.length, lemma.length);
+  while (shared < maxShared && word.charCodeAt(shared) === lemma.charCodeAt(shared)) shared += 1;
   return [word.length - shared, lemma.slice(shared), pos, form, sense];
 }
 
@@ -92,11 +93,12 @@ export function packChunk(blocks: Block[]): PackedChunk {
   const lastAnalyses = new Map<string, Analysis>();
 
   function codeOf(pattern: Pattern): number {
-    const [, , , form] = pattern;
+    const form = pattern[3];
     let indexes = indexesByForm.get(form);
     if (!indexes) indexesByForm.set(form, (indexes = []));
-    const known = indexes.find((index) => isSamePattern(present(patterns[index]), pattern));
-    if (known !== undefined) return known + 1;
+    for (const index of indexes) {
+      if (isSamePattern(present(patterns[index]), pattern)) return index + 1;
+    }
     indexes.push(patterns.length);
     return patterns.push(pattern);
   }

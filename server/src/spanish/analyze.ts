@@ -5,7 +5,7 @@ import { tagWords } from './context/tag-sentence';
 import type { Word } from './context/word';
 import { findExpressions, type FoundExpression } from './expressions/matcher';
 import type { PatternIndex } from './expressions/patterns';
-import { mapPacked } from './packed-array';
+import { mapArray } from './map-array';
 import type { ParsedParagraph } from './parse-paragraphs';
 import { opensWithSpeech } from './text/tokens';
 import type { Variety } from './text/variety';
@@ -39,7 +39,7 @@ export function analyzeParagraph(
     const isSpeech = opensWithSpeech(paragraph) || opensWithSpeech(text);
     const words = tagWords(text, forms, isSpeech, variety);
     const expressions = findExpressions(words, patterns).map(toExpression);
-    const tokens = mapPacked(words, (word, index) => toToken(word, index, words));
+    const tokens = mapArray(words, (word, index) => toToken(word, index, words));
     return { start, text, tokens, expressions };
   });
 }

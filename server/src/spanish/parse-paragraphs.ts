@@ -1,5 +1,5 @@
 import type { Candidates, FindCandidates } from './context/candidates';
-import { mapPacked } from './packed-array';
+import { mapArray } from './map-array';
 import { splitSentences, type SentenceSpan } from './text/sentences';
 import { splitWords } from './text/tokens';
 
@@ -28,13 +28,13 @@ export function parseParagraphs(
 
   const splitParagraphs = paragraphs.map((paragraph) =>
     splitSentences(paragraph, isCommonWord).map(({ start, text }) => {
-      return { start, text, indexes: mapPacked(splitWords(text), internSurface) };
+      return { start, text, indexes: mapArray(splitWords(text), internSurface) };
     }),
   );
   const vocabulary = Array.from(indexesBySurface.keys(), findCandidates);
   return splitParagraphs.map((sentences) =>
     sentences.map(({ start, text, indexes }) => {
-      return { start, text, forms: mapPacked(indexes, (index) => vocabulary[index] as Candidates) };
+      return { start, text, forms: mapArray(indexes, (index) => vocabulary[index] as Candidates) };
     }),
   );
 }

@@ -5,7 +5,7 @@ import { createEntry, hasCue } from '../dictionary/entry';
 import { isFigure } from '../morphology/figures';
 import { inflection } from '../morphology/inflection';
 import { createParse, type Parse, type ParseWord } from '../morphology/word-parser';
-import { mapPacked } from '../packed-array';
+import { mapArray } from '../map-array';
 import { hasAccent, stripAccents } from '../text/accents';
 import { hashWord } from '../text/bloom-filter';
 import { CONTRACTIONS } from '../text/contractions';
@@ -139,7 +139,7 @@ export function createCandidateFinder(
     const parses = isCapitalized(surface)
       ? capitalizedParses(surface, key, keyParses, plainNames.has(stripAccents(key)))
       : lowerCaseParses(keyParses);
-    const candidates = mapPacked(parses, toCandidate);
+    const candidates = mapArray(parses, toCandidate);
     const chosen = (candidates[0] ??= toCandidate(withoutEntry(key, 'unknown', key, 0)));
     const isKnownName = parses.some(({ weight }) => weight === KNOWN_NAME_WEIGHT);
     return { surface, key, keyHash: hashWord(key), candidates, chosen, isKnownName };

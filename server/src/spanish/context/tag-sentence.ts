@@ -1,4 +1,4 @@
-import { mapPacked } from '../packed-array';
+import { mapArray } from '../map-array';
 import { locateWords, opensWithSpeech, splitWords } from '../text/tokens';
 import { detectVariety, type Variety } from '../text/variety';
 import type { Candidates, FindCandidates } from './candidates';
@@ -13,7 +13,7 @@ export function tagWords(
   isSpeech: boolean,
   variety: Variety,
 ): Word[] {
-  const words = mapPacked(locateWords(text, forms, isSpeech), (located): Word => {
+  const words = mapArray(locateWords(text, forms, isSpeech), (located): Word => {
     const { start, gap, followsSpeech, tone } = located;
     const { surface, key, keyHash, candidates, chosen, isKnownName } = located.form;
     return {

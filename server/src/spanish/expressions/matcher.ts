@@ -48,19 +48,19 @@ function match(
 ): FoundExpression | null {
   const { entry, parts } = pattern;
   const last = second + parts.length - 2;
-  const tokens = [first];
-  for (let at = second; at <= last; at += 1) {
+  for (let at = last; at >= second; at -= 1) {
     const word = wordAfter(words, at - 1);
-    const part = parts[tokens.length];
+    const part = parts[at - second + 1];
     if (!word || (word.key !== part && word.chosen.standard !== part)) return null;
-    tokens.push(at);
   }
   if (entry.pos === 'adverb' && runsOn(words, last)) return null;
 
   const reading = readingOf(pattern, head);
   if (entry.isPronominal && !isReflexive(words, first, reading)) return null;
   const sense = fittingSense({ words, first, last, reading });
-  return sense ? { tokens, parse: reading, sense } : null;
+  if (!sense) return null;
+  const tokens = parts.map((_, index) => (index === 0 ? first : second + index - 1));
+  return { tokens, parse: reading, sense };
 }
 
 /** The patterns that start with `head`, by its lemma if `isVerb`, and continue with `second`. */
