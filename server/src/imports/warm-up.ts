@@ -4,10 +4,10 @@ import { readStories } from '../catalog/stories';
 import type { ContentContext } from '../content/pinned-files';
 import { readCommonForms } from '../spanish/dictionary/reference';
 
-/** Selects about 24,000 forms, half of what one thread caches. */
-const MIN_FORM_COUNT = 1000;
+/** Selects about 49,000 forms, two thirds of what one thread caches. */
+const MIN_FORM_COUNT = 300;
 /** Enough copies of the stories to hold those forms. */
-const VARIED_COPY_COUNT = 10;
+const VARIED_COPY_COUNT = 20;
 const LONG_WORD = /\p{Ll}{6,}/gu;
 
 function replaceLongWords(

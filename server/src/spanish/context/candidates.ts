@@ -1,4 +1,5 @@
 import { bandOfRank } from '@glosa/core/frequency';
+import { LRUCache } from 'lru-cache';
 
 import { toClassMask } from '../dictionary/cue-step';
 import { createEntry, hasCue } from '../dictionary/entry';
@@ -22,7 +23,7 @@ export type Candidates = Pick<
 
 export type FindCandidates = (surface: string) => Candidates;
 
-const CACHED_WORDS = 50_000;
+const MAX_CACHED_FORMS = 75_000;
 /** On the scale of a parse's weight: a listed name is as likely as a common noun. */
 const KNOWN_NAME_WEIGHT = 5.5;
 const OTHER_NAME_WEIGHT = -0.5;
@@ -131,7 +132,7 @@ export function createCandidateFinder(
   personalNames: Set<string>,
 ): FindCandidates {
   const plainNames = new Set([...personalNames].map((name) => stripAccents(name.toLowerCase())));
-  const cache = new Map<string, Candidates>();
+  const cache = new LRUCache<string, Candidates>({ max: MAX_CACHED_FORMS });
 
   function find(surface: string): Candidates {
     const key = toLookupKey(surface);
@@ -148,7 +149,6 @@ export function createCandidateFinder(
   return (surface) => {
     let found = cache.get(surface);
     if (found) return found;
-    if (cache.size >= CACHED_WORDS) cache.clear();
     found = find(copyString(surface));
     cache.set(found.surface, found);
     return found;
