@@ -86,9 +86,12 @@ export async function shareOut(
   const waiting = batches.values();
   async function work(analyze: BatchAnalyzer): Promise<void> {
     for (const batch of waiting) {
-      const result = analyze(batch);
+      const result = analyze(batch).then((analyzed) => {
+        onAnalyzed(analyzed);
+        return analyzed;
+      });
       results.push(result);
-      await Promise.allSettled([result.then(onAnalyzed)]);
+      await Promise.allSettled([result]);
     }
   }
   for (let slot = 0; slot < BATCHES_PER_HELPER; slot += 1) {
