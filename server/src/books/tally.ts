@@ -1,7 +1,6 @@
 import type { Block } from '@glosa/core/book';
 import { BAND_COUNT } from '@glosa/core/frequency';
-
-import { toLookupKey } from '../spanish/text/lookup-key';
+import { normalizeWord } from '@glosa/core/text';
 
 /** What is left of a tally that has crossed threads. */
 export type Counts = Pick<Tally, 'words' | 'sentences' | 'bandCounts' | 'lookupKeys'>;
@@ -41,7 +40,7 @@ export class Tally {
   private addSurface(surface: string): void {
     if (this.#surfaces.has(surface)) return;
     this.#surfaces.add(surface);
-    const key = toLookupKey(surface);
+    const key = normalizeWord(surface);
     if (key) this.lookupKeys.add(key);
   }
 }

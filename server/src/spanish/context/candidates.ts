@@ -1,4 +1,5 @@
 import { bandOfRank } from '@glosa/core/frequency';
+import { normalizeWord } from '@glosa/core/text';
 import { LRUCache } from 'lru-cache';
 
 import { toClassMask } from '../dictionary/cue-step';
@@ -10,7 +11,6 @@ import { mapArray } from '../map-array';
 import { hasAccent, stripAccents } from '../text/accents';
 import { hashWord } from '../text/bloom-filter';
 import { CONTRACTIONS } from '../text/contractions';
-import { toLookupKey } from '../text/lookup-key';
 import { isCapitalized } from '../text/tokens';
 import { getClassNames, roleAheadOf, roleOf, ROLES } from './roles';
 import type { Candidate, Word } from './word';
@@ -135,7 +135,7 @@ export function createCandidateFinder(
   const cache = new LRUCache<string, Candidates>({ max: MAX_CACHED_FORMS });
 
   function find(surface: string): Candidates {
-    const key = toLookupKey(surface);
+    const key = normalizeWord(surface);
     const keyParses = parseWord(key);
     const parses = isCapitalized(surface)
       ? capitalizedParses(surface, key, keyParses, plainNames.has(stripAccents(key)))
